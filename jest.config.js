@@ -1,0 +1,22 @@
+const esModulePackages = [
+  "(jest-)?react-native(-.*)?",
+  "@react-native(-.*)?",
+  "@react-navigation",
+  "@formatjs",
+  "color(-.*)?",
+  "crypto-es",
+  "jotai",
+  "uuid",
+];
+
+module.exports = {
+  preset: "@react-native/jest-preset",
+  resolver: "react-native-reanimated/jest/resolver",
+  roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"],
+  testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
+  transform: { "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer" },
+  transformIgnorePatterns: [`node_modules/(?!(${esModulePackages.join("|")})/)`],
+  testTimeout: 60_000,
+};

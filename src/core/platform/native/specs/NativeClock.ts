@@ -1,0 +1,10 @@
+import { type TurboModule, TurboModuleRegistry } from "react-native";
+
+export interface Spec extends TurboModule {
+  /** Milliseconds since boot, including sleep. */
+  getMonotonicMs(): number;
+  /** Identifies the current boot. Empty on iPadOS, which has no boot counter. */
+  getBootId(): string;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>("Clock");
