@@ -1,0 +1,3 @@
+export { AnswerPicture } from "./AnswerPicture";
+export { Illustration } from "./Illustration";
+export { IllustrationShapes } from "./IllustrationShapes";
