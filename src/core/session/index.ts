@@ -1,0 +1,14 @@
+export { getNextChangeAt } from "./advance";
+export { isBedtimeMorning } from "./bedtime";
+export { getLocalDayStart, getNightEnd, resolveTonightTime } from "./calendar";
+export { TIME_STEP_MINUTES, WEEKDAYS } from "./constants";
+export { getCountdown } from "./countdown";
+export { createSession } from "./createSession";
+export { previewCommand } from "./previewCommand";
+export { reduceSession } from "./reduceSession";
+export { doesBedtimeChangeStartTomorrow } from "./scheduleChange";
+export { sessionSchema } from "./sessionSchema";
+export { getLockKind, isSessionLocked } from "./state";
+export { canRequestTime } from "./timeRequest";
+export { listTransitions } from "./transitions";
+export type * from "./types";
