@@ -1,0 +1,45 @@
+import { createContext, type ReactNode, useCallback, useContext, useState } from "react";
+import { Snackbar } from "react-native-paper";
+
+type ShowSnackbar = (text: string) => void;
+
+type Props = { children: ReactNode };
+
+const VISIBLE_DURATION_MS = 5000;
+
+/** Keeps the message above a tab bar or a pinned footer, and lets touches through to them. */
+const WRAPPER_STYLE = { bottom: 80, maxWidth: 560, alignSelf: "center" } as const;
+
+const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+export function SnackbarHost({ children }: Props) {
+  const [message, setMessage] = useState({ id: 0, text: "", isVisible: false });
+  const showSnackbar = useCallback(
+    (text: string) => setMessage(({ id }) => ({ id: id + 1, text, isVisible: true })),
+    [],
+  );
+
+  return (
+    <SnackbarContext value={showSnackbar}>
+      {children}
+      <Snackbar
+        key={message.id}
+        visible={message.isVisible}
+        duration={VISIBLE_DURATION_MS}
+        wrapperStyle={WRAPPER_STYLE}
+        onDismiss={() => setMessage((current) => ({ ...current, isVisible: false }))}
+      >
+        {message.text}
+      </Snackbar>
+    </SnackbarContext>
+  );
+}
+
+/** Returns a function that shows a brief message, replacing the previous one. */
+export function useShowSnackbar(): ShowSnackbar {
+  const showSnackbar = useContext(SnackbarContext);
+  if (!showSnackbar) {
+    throw new Error("useShowSnackbar requires a SnackbarHost ancestor");
+  }
+  return showSnackbar;
+}

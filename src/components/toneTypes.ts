@@ -1,0 +1,3 @@
+import type { DefaultTheme } from "styled-components/native";
+
+export type ToneName = keyof DefaultTheme["tones"];
