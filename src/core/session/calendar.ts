@@ -1,7 +1,7 @@
 import { tzOffset } from "@date-fns/tz";
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, WEEKDAYS } from "./constants";
-import type { Schedule } from "./types";
+import type { Schedule, Weekday } from "./types";
 
 // `wallMs` is a local date and time encoded as if it were UTC, so that date arithmetic needs no
 // zone. A night is identified by `nightDate`, the `wallMs` of the midnight that starts its weekday.
@@ -60,7 +60,7 @@ export function resolveTonightTime(time: string, nowMs: number, timeZone: string
 
 export function getScheduledBedtime(schedule: Schedule, nightDate: number): number | null {
   const weekdayIndex = (new Date(nightDate).getUTCDay() + 6) % WEEKDAYS.length;
-  const time = schedule.bedtimes[WEEKDAYS[weekdayIndex]];
+  const time = schedule.bedtimes[WEEKDAYS[weekdayIndex] as Weekday];
   return time === null ? null : resolveNightTime(time, nightDate, schedule.timeZone);
 }
 
