@@ -72,3 +72,8 @@ export interface PushChannel {
   unregister(): void;
   onMessage(listener: (message: PushMessage) => void): Unsubscribe;
 }
+
+export interface ScreenReader {
+  isEnabled(): Promise<boolean>;
+  announce(text: string): void;
+}

@@ -1,0 +1,48 @@
+import type { ApiCommand } from "../api/types";
+import type { ServiceContext } from "../services/types";
+import type { Command } from "../session";
+import { sessionRecordAtom, type SessionStore } from "../tablet/SessionStore";
+import type { CommandQueue } from "./commandQueue";
+
+type CommandSyncTarget = {
+  context: ServiceContext;
+  commandQueue: CommandQueue;
+  sessions: SessionStore;
+};
+
+function toEngineCommand({ id, type, payload, createdAt }: ApiCommand): Command {
+  return { id, type, payload, createdAt: Date.parse(createdAt) };
+}
+
+/** Applies fetched commands and tells the server each outcome that it has not confirmed yet. */
+export async function applyPendingCommands(
+  target: CommandSyncTarget,
+  commands: ApiCommand[],
+): Promise<void> {
+  const { commandQueue, sessions } = target;
+  const deliveries = commands
+    .filter(({ status }) => status === "sent")
+    .map(({ id }) => ({ id, status: "delivered" as const }));
+  if (deliveries.length > 0) {
+    // The outcome supersedes this acknowledgement, so nothing waits for it or retries it.
+    commandQueue.acknowledge(deliveries).catch(() => undefined);
+  }
+  if (commands.length > 0) {
+    await sessions.runRemoteCommands(commands.map(toEngineCommand));
+  }
+  await acknowledgeOutcomes(target);
+}
+
+async function acknowledgeOutcomes({
+  context,
+  commandQueue,
+  sessions,
+}: CommandSyncTarget): Promise<void> {
+  const outcomes = (context.store.get(sessionRecordAtom)?.handledCommands ?? [])
+    .filter(({ isAcknowledgementPending }) => isAcknowledgementPending)
+    .map(({ id, status, failureReason }) => ({ id, status, failureReason }));
+  if (outcomes.length > 0) {
+    await commandQueue.acknowledge(outcomes);
+    await sessions.confirmAcknowledgements(outcomes.map(({ id }) => id));
+  }
+}
