@@ -1,0 +1,17 @@
+import { getServices } from "../core/services/createServices";
+import type { AppDependencies } from "../core/services/types";
+import { RootNavigator } from "../navigation/RootNavigator";
+import { AppProviders } from "./AppProviders";
+import { StartupBoundary } from "./StartupBoundary";
+
+type Props = { dependencies: AppDependencies };
+
+export function App({ dependencies }: Props) {
+  return (
+    <AppProviders services={getServices(dependencies)}>
+      <StartupBoundary>
+        <RootNavigator />
+      </StartupBoundary>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,58 @@
+import { atom, useAtomValue } from "jotai";
+
+import { signedInParentAtom } from "../core/account/ParentAccount";
+import type { Session } from "../core/session";
+import { sessionAtom } from "../core/tablet/SessionStore";
+import { type TabletSettings, tabletSettingsAtom } from "../core/tablet/SettingsStore";
+
+const QUIET_LOOK_MIN_AGE = 9;
+
+export type DeviceRole = "unconfigured" | "childTablet" | "parentPhone";
+
+export const deviceRoleAtom = atom((get): DeviceRole => {
+  if (get(tabletSettingsAtom)) {
+    return get(sessionAtom) ? "childTablet" : "unconfigured";
+  }
+  return get(signedInParentAtom)?.isOwnDevice ? "parentPhone" : "unconfigured";
+});
+
+export type ComfortSettings = {
+  isRobotStill: boolean;
+  isScenePlain: boolean;
+  areDigitsHidden: boolean;
+  isQuietLook: boolean;
+};
+
+export function isQuietLookDefault(age: number): boolean {
+  return age >= QUIET_LOOK_MIN_AGE;
+}
+
+export const comfortSettingsAtom = atom((get): ComfortSettings => {
+  const settings = get(tabletSettingsAtom);
+  return {
+    isRobotStill: settings?.schedule.stillRobotOn ?? false,
+    isScenePlain: settings?.schedule.plainSceneOn ?? false,
+    areDigitsHidden: settings?.schedule.digitsHidden ?? false,
+    isQuietLook:
+      settings !== null &&
+      (settings.schedule.quietLookOn ?? isQuietLookDefault(settings.child.age)),
+  };
+});
+
+/** For screens that exist only while the device's role is `childTablet`. */
+export function useTabletSettings(): TabletSettings {
+  const settings = useAtomValue(tabletSettingsAtom);
+  if (!settings) {
+    throw new Error("useTabletSettings was called on a device that is not a child's tablet");
+  }
+  return settings;
+}
+
+/** For screens that exist only while the device's role is `childTablet`. */
+export function useSession(): Session {
+  const session = useAtomValue(sessionAtom);
+  if (!session) {
+    throw new Error("useSession was called before setup was complete");
+  }
+  return session;
+}

@@ -1,0 +1,5 @@
+import { NavigationContainer } from "@react-navigation/native";
+
+export function RootNavigator() {
+  return <NavigationContainer>{null}</NavigationContainer>;
+}

@@ -1,0 +1,25 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { act, render } from "@testing-library/react-native";
+import type { ReactNode } from "react";
+
+import { AppProviders } from "../../src/app/AppProviders";
+import { flushAsyncWork, type TestDevice } from "./TestDevice";
+
+/** Runs `action` and the work that it starts, and lets React render the result. */
+export async function runAndRender(action: () => unknown): Promise<void> {
+  await act(async () => {
+    await action();
+    await flushAsyncWork();
+  });
+}
+
+/** Renders a screen, component or navigator inside the app's providers. */
+export async function renderOnDevice(device: TestDevice, element: ReactNode) {
+  const result = await render(
+    <AppProviders services={device.services}>
+      <NavigationContainer>{element}</NavigationContainer>
+    </AppProviders>,
+  );
+  await runAndRender(() => undefined);
+  return result;
+}
