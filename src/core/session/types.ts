@@ -148,6 +148,8 @@ export type Warning = {
   countdownTarget: LockKind | "breakEnd";
   /** Rounded up; at least 1. */
   remainingMinutes: number;
+  /** True when the banner reports a changed countdown in `playing`, with no stop near. */
+  isBeforeWarningPeriod: boolean;
 };
 
 export type Transition =

@@ -5,12 +5,13 @@ import { type Deadline, getBedtimeDeadline, getVisibleDeadline } from "./state";
 import type { Session, Warning, WarningKind } from "./types";
 import { createEmptyUpdate, recordChange, type SessionUpdate } from "./update";
 
-function createWarning(deadline: Deadline, at: number): Warning {
+function createWarning(deadline: Deadline, at: number, isBeforeWarningPeriod = false): Warning {
   return {
     id: `warning-${deadline.target}-${deadline.at}-${at}`,
     at,
     countdownTarget: deadline.target,
     remainingMinutes: Math.ceil((deadline.at - at) / MINUTE_MS),
+    isBeforeWarningPeriod,
   };
 }
 
@@ -70,5 +71,7 @@ export function getChangeWarning(before: Session, after: Session): Warning | und
   const previous = getVisibleDeadline(before);
   const deadline = getVisibleDeadline(after);
   const isUnchanged = deadline?.at === previous?.at && deadline?.target === previous?.target;
-  return deadline && !isUnchanged ? createWarning(deadline, after.updatedAt) : undefined;
+  return deadline && !isUnchanged
+    ? createWarning(deadline, after.updatedAt, after.state === "playing")
+    : undefined;
 }
