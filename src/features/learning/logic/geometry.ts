@@ -1,11 +1,8 @@
-import {
-  ILLUSTRATION_HEIGHT,
-  ILLUSTRATION_WIDTH,
-  type Point,
-} from "../../../models/illustration";
+import { ILLUSTRATION_HEIGHT, ILLUSTRATION_WIDTH, type Point } from "../../../models/illustration";
 
 export type Size = { width: number; height: number };
 export type Rectangle = Point & Size;
+export type LineSegment = { start: Point; end: Point };
 
 export function getDistance(first: Point, second: Point): number {
   "worklet";
@@ -30,4 +27,13 @@ export function fitIllustration(bounds: Rectangle, padding: number): Rectangle {
 
 export function scaleRectangle({ x, y, width, height }: Rectangle, scale: number): Rectangle {
   return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
+}
+
+export function expandRectangle({ x, y, width, height }: Rectangle, margin: number): Rectangle {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
+/** Returns the width of the white border around a puzzle that is laid out in `area`. */
+export function getBoardPadding(area: Size): number {
+  return Math.min(area.width, area.height) < 420 ? 8 : 16;
 }

@@ -60,7 +60,9 @@ export function isWithinSnapRange(piece: JigsawPiece, center: Point): boolean {
 
 function placeActivePiece(state: JigsawState): JigsawState {
   const activePiece = getActivePiece(state);
-  const trayStacks = state.trayStacks.map((stack) => stack.filter((piece) => piece !== activePiece));
+  const trayStacks = state.trayStacks.map((stack) =>
+    stack.filter((piece) => piece !== activePiece),
+  );
   return { ...state, trayStacks, selectedIndex: null };
 }
 

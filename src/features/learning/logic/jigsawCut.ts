@@ -1,8 +1,4 @@
-import {
-  ILLUSTRATION_HEIGHT,
-  ILLUSTRATION_WIDTH,
-  type Point,
-} from "../../../models/illustration";
+import { ILLUSTRATION_HEIGHT, ILLUSTRATION_WIDTH, type Point } from "../../../models/illustration";
 import type { Rectangle } from "./geometry";
 import type { Random } from "./random";
 

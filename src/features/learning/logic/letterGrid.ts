@@ -1,3 +1,5 @@
+import type { LineSegment } from "./geometry";
+
 export type Cell = { row: number; column: number };
 
 /** A straight run of cells; both ends are inclusive. */
@@ -42,7 +44,12 @@ export function listGridLines(grid: LetterGrid): string[] {
   const lines = new Map<string, string>();
   grid.forEach((letters, row) =>
     letters.forEach((letter, column) => {
-      const lineKeys = [`row ${row}`, `column ${column}`, `down ${row - column}`, `up ${row + column}`];
+      const lineKeys = [
+        `row ${row}`,
+        `column ${column}`,
+        `down ${row - column}`,
+        `up ${row + column}`,
+      ];
       lineKeys.forEach((key) => lines.set(key, (lines.get(key) ?? "") + letter));
     }),
   );
@@ -67,4 +74,13 @@ export function snapRangeEnd(start: Cell, pointer: Cell, gridSize: number): Cell
     stepCount -= 1;
   }
   return offsetCell(start, direction, stepCount);
+}
+
+/** Returns the line between the centres of the range's first and last cells. */
+export function getRangeSegment({ start, end }: CellRange, cellSize: number): LineSegment {
+  "worklet";
+  return {
+    start: { x: (start.column + 0.5) * cellSize, y: (start.row + 0.5) * cellSize },
+    end: { x: (end.column + 0.5) * cellSize, y: (end.row + 0.5) * cellSize },
+  };
 }

@@ -27,7 +27,8 @@ function solveQuestion(state: QuizState): QuizState {
 export function reduceQuizRound(state: QuizState, action: QuizAction): QuizState {
   if (state.isSolved) return state;
   if (action.type === "requestHelp") return recordHelpRequest(state, solveQuestion);
-  if (action.choiceIndex === state.question.correctIndex) return recordSuccess(solveQuestion(state));
+  if (action.choiceIndex === state.question.correctIndex)
+    return recordSuccess(solveQuestion(state));
   const rejectedIndexes = [...state.rejectedIndexes, action.choiceIndex];
   return recordMiss({ ...state, rejectedIndexes }, solveQuestion);
 }

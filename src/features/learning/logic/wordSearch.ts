@@ -23,7 +23,9 @@ export type WordSearchState = AssistanceState &
   };
 
 export type WordSearchAction =
-  { type: "tapCell"; cell: Cell } | { type: "dragRange"; range: CellRange } | { type: "requestHelp" };
+  | { type: "tapCell"; cell: Cell }
+  | { type: "dragRange"; range: CellRange }
+  | { type: "requestHelp" };
 
 export function createWordSearch(options: WordSearchOptions): WordSearchState {
   return { ...INITIAL_ASSISTANCE, ...generateWordSearch(options), foundWords: [], selection: null };
@@ -55,14 +57,18 @@ function tapCell(state: WordSearchState, cell: Cell): WordSearchState {
   const range = { start: state.selection.start, end: cell };
   const text = readCells(state.grid, listRangeCells(range));
   const isPartialWord =
-    text !== "" && listHiddenWords(state).some(({ word }) => word !== text && word.startsWith(text));
+    text !== "" &&
+    listHiddenWords(state).some(({ word }) => word !== text && word.startsWith(text));
   // After a miss the tapped cell starts the next selection.
   return isPartialWord
     ? { ...state, selection: range }
     : submitRange({ ...state, selection: newSelection }, range);
 }
 
-export function reduceWordSearch(state: WordSearchState, action: WordSearchAction): WordSearchState {
+export function reduceWordSearch(
+  state: WordSearchState,
+  action: WordSearchAction,
+): WordSearchState {
   if (listHiddenWords(state).length === 0) return state;
   switch (action.type) {
     case "tapCell":

@@ -84,7 +84,9 @@ function tryGeneratePuzzle(
   for (const word of words) {
     const range = findFreeRange(word, letters, difficulty, random);
     if (!range) return undefined;
-    listRangeCells(range).forEach((cell, index) => letters.set(getCellKey(cell), word.charAt(index)));
+    listRangeCells(range).forEach((cell, index) =>
+      letters.set(getCellKey(cell), word.charAt(index)),
+    );
     placedWords.push({ word, ...range });
   }
 

@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+import styled, { useTheme } from "styled-components/native";
+
+import { ChildCard } from "../../../components/child/ChildCard";
+import { useChildLayout } from "../../../components/child/useChildLayout";
+import { ColoredText } from "../../../components/ColoredText";
+import { Illustration } from "../../../components/illustration";
+import { getIllustration } from "../../../core/lessons";
+import type { LessonContent } from "../../../models/lesson";
+import { useActivityLayout } from "../hooks/useActivityLayout";
+import { CenteredScroll } from "./CenteredScroll";
+import { LessonEmblem } from "./LessonEmblem";
+
+type Props = {
+  lesson: LessonContent;
+  title: string;
+  /** Without it, the card shows the lesson's icon. */
+  illustrationId?: string;
+  children: ReactNode;
+};
+
+const Card = styled(ChildCard)<{ $isRow: boolean; $gap: number }>`
+  flex-direction: ${({ $isRow }) => ($isRow ? "row" : "column")};
+  align-items: center;
+  gap: ${({ $gap }) => $gap * 2}px;
+  padding: ${({ $gap }) => $gap * 2}px;
+`;
+
+const Texts = styled.View<{ $isRow: boolean; $gap: number }>`
+  flex: ${({ $isRow }) => ($isRow ? 1 : "none")};
+  align-self: ${({ $isRow }) => ($isRow ? "center" : "stretch")};
+  gap: ${({ $gap }) => $gap}px;
+`;
+
+/** A picture with a title and text: side by side in landscape, stacked in portrait. */
+export function LessonCard({ lesson, title, illustrationId, children }: Props) {
+  const { shape, tones } = useTheme();
+  const { width, height, isLandscape } = useChildLayout();
+  const { isPhone, isShort, gap } = useActivityLayout();
+  const pictureWidth = isLandscape
+    ? Math.min(width * 0.38, 460)
+    : Math.min(width - gap * 7, (height - 380) * 0.72);
+
+  return (
+    <CenteredScroll>
+      <Card $isRow={isLandscape} $gap={gap}>
+        {!isShort &&
+          (illustrationId === undefined ? (
+            <LessonEmblem lesson={lesson} width={pictureWidth} />
+          ) : (
+            <Illustration
+              illustration={getIllustration(illustrationId)}
+              width={pictureWidth}
+              cornerRadius={shape.card}
+            />
+          ))}
+        <Texts $isRow={isLandscape} $gap={gap}>
+          <ColoredText
+            role="heading"
+            variant={isPhone ? "headlineSmall" : "displaySmall"}
+            $color={tones.break.color}
+          >
+            {title}
+          </ColoredText>
+          {children}
+        </Texts>
+      </Card>
+    </CenteredScroll>
+  );
+}

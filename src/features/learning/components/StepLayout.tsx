@@ -1,0 +1,128 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import styled from "styled-components/native";
+
+import { useRobotSpeech } from "../../../atoms/useRobotSpeech";
+import { ChildButton } from "../../../components/child/ChildButton";
+import { SpeechBubble } from "../../../components/child/SpeechBubble";
+import { FadeIn } from "../../../components/FadeIn";
+import type { IconName } from "../../../components/Icon";
+import type { RobotPose } from "../../../components/robot/Robot";
+import { useActivityLayout } from "../hooks/useActivityLayout";
+import { joinSentences } from "../logic/speechText";
+import { LessonRobot } from "./LessonRobot";
+
+type StepAction = { kind: "next" | "finish" | "help"; onPress: () => void };
+
+type Props = {
+  /** The robot's words, shown in its bubble. */
+  message: string;
+  /** Everything to speak, in order. Each text must also be on screen. Defaults to `message`. */
+  spokenTexts?: string[];
+  robotPose: RobotPose;
+  action?: StepAction;
+  children?: ReactNode;
+};
+
+const ACTION_ICONS: Record<StepAction["kind"], IconName> = {
+  next: "arrow-right-bold",
+  finish: "check-bold",
+  help: "lightbulb-on-outline",
+};
+
+/** Fits three lines on a phone, so that a new message does not resize the puzzle. */
+const FOOTER_MIN_HEIGHT = 96;
+const SIDEBAR_WIDTH = 176;
+
+const Container = styled.View<{ $isRow: boolean; $gap: number }>`
+  flex: 1;
+  flex-direction: ${({ $isRow }) => ($isRow ? "row" : "column")};
+  gap: ${({ $gap }) => $gap}px;
+`;
+
+const Stage = styled(FadeIn)`
+  flex: 1;
+  z-index: 1;
+`;
+
+const Footer = styled.View<{ $gap: number }>`
+  flex-direction: row;
+  align-items: center;
+  gap: ${({ $gap }) => $gap}px;
+  min-height: ${FOOTER_MIN_HEIGHT}px;
+`;
+
+const Sidebar = styled.View`
+  width: ${SIDEBAR_WIDTH}px;
+  gap: ${({ theme }) => theme.spacing.sm}px;
+`;
+
+const SidebarButtons = styled.View`
+  flex-direction: row-reverse;
+  justify-content: space-between;
+`;
+
+const BubbleScroll = styled.ScrollView<{ $maxHeight: number }>`
+  flex: 1;
+  max-height: ${({ $maxHeight }) => $maxHeight}px;
+`;
+
+export function StepLayout({
+  message,
+  spokenTexts = [message],
+  robotPose,
+  action,
+  children,
+}: Props) {
+  const { t } = useTranslation(["activity", "common"]);
+  const { isCompact, isPhone, isShort, gap, maxBubbleHeight } = useActivityLayout();
+  const { isVoiceOn, replay } = useRobotSpeech(joinSentences(spokenTexts));
+
+  const bubble = (
+    <BubbleScroll $maxHeight={maxBubbleHeight}>
+      <SpeechBubble
+        text={message}
+        tone="break"
+        onReplay={isVoiceOn && !isShort ? replay : undefined}
+      />
+    </BubbleScroll>
+  );
+  const actionButton = action && (
+    <ChildButton
+      label={t(action.kind)}
+      icon={ACTION_ICONS[action.kind]}
+      variant={action.kind === "help" ? "secondary" : "primary"}
+      isIconOnly={isCompact}
+      onPress={action.onPress}
+    />
+  );
+
+  return (
+    <Container $isRow={isShort} $gap={gap}>
+      <Stage>{children}</Stage>
+      {isShort ? (
+        <Sidebar>
+          {bubble}
+          <SidebarButtons>
+            {actionButton}
+            {isVoiceOn && (
+              <ChildButton
+                isIconOnly
+                variant="secondary"
+                icon="volume-high"
+                label={t("common:replaySpeech")}
+                onPress={replay}
+              />
+            )}
+          </SidebarButtons>
+        </Sidebar>
+      ) : (
+        <Footer $gap={gap}>
+          {!isPhone && <LessonRobot pose={robotPose} size={isCompact ? 88 : 112} />}
+          {bubble}
+          {actionButton}
+        </Footer>
+      )}
+    </Container>
+  );
+}

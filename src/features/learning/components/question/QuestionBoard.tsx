@@ -1,0 +1,76 @@
+import { useState } from "react";
+import styled from "styled-components/native";
+
+import { useChildLayout } from "../../../../components/child/useChildLayout";
+import { useActivityLayout } from "../../hooks/useActivityLayout";
+import type { Question } from "../../logic/question";
+import { CenteredScroll } from "../CenteredScroll";
+import { ChoiceCard, type ChoiceStatus } from "./ChoiceCard";
+import { QuestionCard } from "./QuestionCard";
+
+type Props = {
+  question: Question;
+  caption?: string;
+  isRevealed: boolean;
+  isHintVisible?: boolean;
+  rejectedIndexes?: readonly number[];
+  onSelect: (choiceIndex: number) => void;
+};
+
+/** The longest label, in characters at 100% text size, that fits a third of a phone's width. */
+const PHONE_COLUMN_MAX_LABEL_LENGTH = 10;
+
+const Choices = styled.View<{ $isList: boolean; $gap: number }>`
+  flex-direction: ${({ $isList }) => ($isList ? "column" : "row")};
+  gap: ${({ $gap }) => $gap}px;
+  margin-top: ${({ $gap }) => $gap}px;
+  min-height: ${({ $gap, $isList }) => ($isList ? 0 : $gap * 14)}px;
+`;
+
+export function QuestionBoard(props: Props) {
+  const { question, caption, isRevealed, isHintVisible = false, rejectedIndexes = [] } = props;
+  const { fontScale } = useChildLayout();
+  const { isPhone, gap } = useActivityLayout();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // When the content overflows, a vertical drag must scroll it instead of moving a card.
+  const isDraggable = contentHeight <= Math.ceil(viewportHeight);
+  const isList =
+    isPhone &&
+    question.choices.some(
+      ({ label, picture }) => !picture || label.length * fontScale > PHONE_COLUMN_MAX_LABEL_LENGTH,
+    );
+
+  function getChoiceStatus(index: number): ChoiceStatus {
+    const isCorrect = index === question.correctIndex;
+    if (isRevealed) return isCorrect ? "correct" : "rejected";
+    if (isCorrect && isHintVisible) return "hinted";
+    return rejectedIndexes.includes(index) ? "rejected" : "available";
+  }
+
+  return (
+    <CenteredScroll
+      scrollEnabled={!isDraggable}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+    >
+      <QuestionCard question={question} caption={caption} isRevealed={isRevealed} />
+      <Choices $isList={isList} $gap={gap}>
+        {question.choices.map((choice, index) => {
+          // In a list, the explanation takes the space of the other choices.
+          const isHidden = isList && isRevealed && index !== question.correctIndex;
+          return isHidden ? null : (
+            <ChoiceCard
+              key={choice.label}
+              choice={choice}
+              status={getChoiceStatus(index)}
+              isListItem={isList}
+              isDraggable={isDraggable}
+              onSelect={() => props.onSelect(index)}
+            />
+          );
+        })}
+      </Choices>
+    </CenteredScroll>
+  );
+}

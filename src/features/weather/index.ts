@@ -1,0 +1,2 @@
+export { WeatherBadge } from "./components/WeatherBadge";
+export { WeatherPermissionCard } from "./components/WeatherPermissionCard";
