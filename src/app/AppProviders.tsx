@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 
 import { themePreferenceAtom } from "../atoms/preferenceAtoms";
 import { providedServicesAtom } from "../atoms/serviceAtoms";
+import { SnackbarHost } from "../components/SnackbarHost";
 import { i18n } from "../core/i18n";
 import type { Services } from "../core/services/createServices";
 import { QueryProvider } from "./QueryProvider";
@@ -28,7 +29,7 @@ export function AppProviders({ services, children }: Props) {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <QueryProvider>
-              <AppThemeProvider isDark={colorScheme === "dark"}>{children}</AppThemeProvider>
+              <AppThemeProvider isDark={colorScheme === "dark"}><SnackbarHost>{children}</SnackbarHost></AppThemeProvider>
             </QueryProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

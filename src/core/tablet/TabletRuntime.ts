@@ -96,6 +96,8 @@ export class TabletRuntime {
     // The iOS keychain outlives the app, so a token without records is from an earlier install.
     if (store.get(tabletSettingsAtom) || store.get(sessionAtom)) {
       await this.credentials.load();
+    } else {
+      await this.protection.clear();
     }
     this.scheduler.start();
   }

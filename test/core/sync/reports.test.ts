@@ -1,0 +1,79 @@
+import { isServerReachableAtom } from "../../../src/core/sync/TabletSync";
+import { MINUTE_MS } from "../../support/builders";
+import { flushAsyncWork, startChildTablet, type TestDevice } from "../../support/TestDevice";
+
+function listReports(device: TestDevice) {
+  return device.server.listRequests("POST /tablet/report").map(({ body }) => body);
+}
+
+async function startOfflineTablet() {
+  const device = await startChildTablet();
+  await device.setOnline(false);
+  device.server.requests.length = 0;
+  return device;
+}
+
+describe("the tablet's reports", () => {
+  it("carry the new state after a change", async () => {
+    const device = await startChildTablet();
+
+    await device.advance(30 * MINUTE_MS);
+
+    expect(listReports(device).at(-1).session.state).toBe("onBreak");
+  });
+
+  it("say that the screen went off", async () => {
+    const device = await startChildTablet();
+
+    device.dependencies.screenTime.setScreenOn(false);
+    await flushAsyncWork();
+
+    const statuses = listReports(device).flatMap(({ status }) => status ?? []);
+    expect(statuses.at(-1).isScreenOn).toBe(false);
+  });
+
+  it("upload entries made offline, after a restart too", async () => {
+    const device = await startOfflineTablet();
+    await device.advance(30 * MINUTE_MS);
+    await device.restart();
+
+    await device.setOnline(true);
+
+    const entries = listReports(device).flatMap((report) => report.entries);
+    expect(entries.map(({ kind }) => kind)).toEqual(["warning", "warning", "breakStart"]);
+  });
+
+  it("upload a long backlog in batches that the server accepts", async () => {
+    const device = await startOfflineTablet();
+    for (let lessonIndex = 0; lessonIndex < 250; lessonIndex += 1) {
+      await device.services.tablet.recordLearningEvent(`lesson-${lessonIndex}`, true);
+    }
+
+    await device.setOnline(true);
+
+    const batchSizes = listReports(device).map(({ learningEvents }) => learningEvents.length);
+    expect(batchSizes).toEqual([100, 100, 50]);
+  });
+
+  it("do not repeat an event that the server rejected", async () => {
+    const device = await startOfflineTablet();
+    device.server.handle("POST /tablet/report", ({ body }) => ({
+      configVersion: 1,
+      rejectedIds: body.learningEvents.map(({ id }: { id: string }) => id),
+    }));
+    await device.services.tablet.recordLearningEvent("lesson", true);
+    await device.setOnline(true);
+
+    await device.advance(MINUTE_MS);
+
+    expect(listReports(device).flatMap(({ learningEvents }) => learningEvents)).toHaveLength(1);
+  });
+
+  it("mark the server as unreachable after a failure", async () => {
+    const device = await startOfflineTablet();
+
+    await device.advance(MINUTE_MS);
+
+    expect(device.read(isServerReachableAtom)).toBe(false);
+  });
+});
