@@ -86,8 +86,8 @@ describe("getLocalDayStart", () => {
   });
 
   it("gives 01:00 where daylight saving skips midnight", () => {
-    const dayStart = getLocalDayStart(Date.parse("2027-03-14T12:00-04:00"), "America/Havana");
+    const dayStart = getLocalDayStart(Date.parse("2027-03-28T12:00Z"), "Atlantic/Azores");
 
-    expect(dayStart).toBe(Date.parse("2027-03-14T01:00-04:00"));
+    expect(dayStart).toBe(Date.parse("2027-03-28T01:00Z"));
   });
 });
