@@ -10,7 +10,8 @@ type Props = {
   size: number;
 };
 
-const SWATCH_SCALE = 0.85;
+// Leaves a margin, so that rounding to device pixels cannot wrap a row of icons early.
+const CONTENT_SCALE = 0.9;
 const NUMERAL_COLOR = "#4F4FB5";
 
 const Frame = styled.View<{ $size: number }>`
@@ -43,13 +44,13 @@ function renderPicture(picture: AnswerPictureData, size: number): ReactNode {
     case "count": {
       // At least two columns, so that a single icon does not look like the largest amount.
       const columnCount = Math.max(2, Math.ceil(Math.sqrt(picture.count)));
-      const iconSize = Math.floor(size / columnCount);
+      const iconSize = Math.floor((size * CONTENT_SCALE) / columnCount);
       return Array.from({ length: picture.count }, (_, index) => (
         <Icon key={index} source={picture.icon} color={picture.color} size={iconSize} />
       ));
     }
     case "swatch":
-      return <Swatch testID="swatch" $color={picture.color} $diameter={size * SWATCH_SCALE} />;
+      return <Swatch testID="swatch" $color={picture.color} $diameter={size * CONTENT_SCALE} />;
     case "numeral": {
       const digitCount = String(picture.value).length;
       const fontSize = size * Math.min(0.75, 1.4 / digitCount);

@@ -26,7 +26,7 @@ it("draws a count of one no larger than a count of four", async () => {
     <AnswerPicture picture={{ kind: "count", icon: "duck", color, count: 1 }} size={90} />,
   );
 
-  expect(screen.getByText(DUCK_GLYPH, HIDDEN)).toHaveStyle({ fontSize: 45 });
+  expect(screen.getByText(DUCK_GLYPH, HIDDEN)).toHaveStyle({ fontSize: 40 });
 });
 
 it("fills a swatch with its colour", async () => {
