@@ -12,11 +12,14 @@ const esModulePackages = [
 module.exports = {
   preset: "@react-native/jest-preset",
   resolver: "react-native-reanimated/jest/resolver",
-  roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"],
+  roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/scripts", "<rootDir>/test"],
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
   transform: { "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer" },
   transformIgnorePatterns: [`node_modules/(?!(${esModulePackages.join("|")})/)`],
   testTimeout: 60_000,
+  collectCoverageFrom: ["src/**/*.{ts,tsx}", "!**/*.d.ts"],
+  coverageReporters: ["text-summary", "html"],
+  coverageThreshold: { global: { lines: 90 } },
 };

@@ -1,0 +1,60 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdir, readFile, stat } from "node:fs/promises";
+import path from "node:path";
+
+import { findDevelopmentSources } from "./findDevelopmentSources";
+import { runScript } from "./runScript";
+import { ROOT_DIRECTORY } from "./services/settings";
+
+const PLATFORMS = ["android", "ios"];
+const HERMESC_PATH = path.join(
+  path.dirname(require.resolve("hermes-compiler/package.json")),
+  "hermesc",
+  process.platform === "darwin" ? "osx-bin" : "linux64-bin",
+  "hermesc",
+);
+
+async function runCommand(command: string, args: string[]): Promise<void> {
+  const child = spawn(command, args, { cwd: ROOT_DIRECTORY, stdio: "inherit" });
+  const [exitCode] = await once(child, "exit");
+  if (exitCode !== 0) {
+    throw new Error(`${command} ${args.join(" ")} exited with code ${exitCode}`);
+  }
+}
+
+async function buildBundle(platform: string): Promise<void> {
+  const outputDirectory = path.join(ROOT_DIRECTORY, "build", platform);
+  const bundlePath = path.join(outputDirectory, "index.bundle");
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = path.join(outputDirectory, "index.hbc");
+  await mkdir(outputDirectory, { recursive: true });
+
+  // As in the Gradle and Xcode builds, Metro does not minify input for hermesc.
+  await runCommand("react-native", [
+    "bundle",
+    "--entry-file=index.js",
+    "--dev=false",
+    "--minify=false",
+    `--platform=${platform}`,
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${outputDirectory}`,
+  ]);
+
+  const { sources } = JSON.parse(await readFile(sourceMapPath, "utf8")) as { sources: string[] };
+  const developmentSources = findDevelopmentSources(sources, ROOT_DIRECTORY);
+  if (developmentSources.length > 0) {
+    throw new Error(`The ${platform} release bundle contains ${developmentSources.join(", ")}`);
+  }
+
+  await runCommand(HERMESC_PATH, ["-O", "-w", "-emit-binary", "-out", bytecodePath, bundlePath]);
+  const sizeMb = (await stat(bytecodePath)).size / 1e6;
+  console.log(`${platform}: ${sources.length} modules, ${sizeMb.toFixed(1)} MB of Hermes bytecode`);
+}
+
+runScript(async () => {
+  for (const platform of PLATFORMS) {
+    await buildBundle(platform);
+  }
+});
