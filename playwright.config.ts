@@ -1,0 +1,53 @@
+import { execSync } from "node:child_process";
+
+import { defineConfig } from "@playwright/test";
+
+import { getE2eSettings, getLocalUrl, loadEnvironment } from "./scripts/services/settings";
+
+const environment = loadEnvironment();
+const previewUrl = getLocalUrl(getE2eSettings(environment).ports.preview);
+
+function findChromium(): string {
+  const command = "command -v chromium || command -v chromium-browser || command -v google-chrome";
+  try {
+    return execSync(command, { encoding: "utf8" }).trim();
+  } catch {
+    throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH in .env.");
+  }
+}
+
+export default defineConfig({
+  testDir: "test/e2e",
+  testMatch: "*.spec.ts",
+  outputDir: "build/playwright",
+  globalSetup: "./test/e2e/support/buildPreview.ts",
+  // The server has one clock offset, which every test resets.
+  workers: 1,
+  forbidOnly: Boolean(environment.CI),
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: previewUrl,
+    actionTimeout: 15_000,
+    locale: "en-GB",
+    timezoneId: "Europe/London",
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: environment.CHROMIUM_PATH || findChromium(),
+      // Chromium's sandbox cannot start as root.
+      chromiumSandbox: process.getuid?.() !== 0,
+    },
+  },
+  projects: [
+    { name: "e2e", testIgnore: "screenshots/**" },
+    { name: "screenshots", testDir: "test/e2e/screenshots", timeout: 600_000 },
+  ],
+  webServer: {
+    command: "npm run --silent serve:e2e",
+    url: `${previewUrl}/api/dev/clock`,
+    reuseExistingServer: !environment.CI,
+    timeout: 180_000,
+    gracefulShutdown: { signal: "SIGINT", timeout: 10_000 },
+  },
+});
