@@ -1,6 +1,6 @@
 import { getServices } from "../core/services/createServices";
 import type { AppDependencies } from "../core/services/types";
-import { RootNavigator } from "../navigation/RootNavigator";
+import { AppNavigator } from "../navigation/AppNavigator";
 import { AppProviders } from "./AppProviders";
 import { StartupBoundary } from "./StartupBoundary";
 
@@ -10,7 +10,7 @@ export function App({ dependencies }: Props) {
   return (
     <AppProviders services={getServices(dependencies)}>
       <StartupBoundary>
-        <RootNavigator />
+        <AppNavigator />
       </StartupBoundary>
     </AppProviders>
   );

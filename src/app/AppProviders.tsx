@@ -29,7 +29,9 @@ export function AppProviders({ services, children }: Props) {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <QueryProvider>
-              <AppThemeProvider isDark={colorScheme === "dark"}><SnackbarHost>{children}</SnackbarHost></AppThemeProvider>
+              <AppThemeProvider isDark={colorScheme === "dark"}>
+                <SnackbarHost>{children}</SnackbarHost>
+              </AppThemeProvider>
             </QueryProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

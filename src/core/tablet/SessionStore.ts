@@ -63,7 +63,7 @@ export class SessionStore {
   }
 
   dispatch(event: SessionEvent): Promise<void> {
-    return this.update((record, nowMs) => applyEvent(record, event, nowMs).record);
+    return this.update((record, nowMs) => applyEvent(record, event, nowMs));
   }
 
   async runLocalCommand(command: Omit<Command, "id" | "createdAt">): Promise<HandledCommand> {
@@ -133,7 +133,7 @@ export class SessionStore {
     const { correctionMs } = clock.getAnchor();
     if (correctionMs !== record.clockCorrectionMs) {
       const offsetMs = correctionMs - record.clockCorrectionMs;
-      record = applyEvent(record, { type: "clockCorrected", offsetMs }, nowMs).record;
+      record = applyEvent(record, { type: "clockCorrected", offsetMs }, nowMs);
       record = { ...record, clockCorrectionMs: correctionMs };
     }
 
@@ -149,7 +149,7 @@ export class SessionStore {
       JSON.stringify(schedule) === JSON.stringify(sessionSchedule)
         ? { type: "tick" }
         : { type: "scheduleChanged", schedule };
-    return applyEvent(record, event, nowMs).record;
+    return applyEvent(record, event, nowMs);
   }
 
   /** The present, without any clock correction that `record` does not include yet. */
@@ -194,6 +194,6 @@ export class SessionStore {
       createdAt: nowMs,
       payload: {},
     };
-    await this.commit(applyEvent(record, { type: "command", command }, nowMs).record);
+    await this.commit(applyEvent(record, { type: "command", command }, nowMs));
   }
 }

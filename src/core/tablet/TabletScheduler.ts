@@ -37,10 +37,10 @@ export class TabletScheduler {
     const { store, clock, dependencies } = context;
     this.subscriptions = [
       store.sub(sessionRecordAtom, () => this.handleRecordChange()),
-      store.sub(tabletSettingsAtom, () => this.runInBackground()),
+      store.sub(tabletSettingsAtom, () => this.startDueWork()),
       store.sub(protectionStatusAtom, () => sync.syncReports().catch(logError)),
-      clock.onCorrection(() => this.runInBackground()),
-      dependencies.screenTime.onStatusChange(() => this.runInBackground()),
+      clock.onCorrection(() => this.startDueWork()),
+      dependencies.screenTime.onStatusChange(() => this.startDueWork()),
       dependencies.pushChannel.onMessage((message) => {
         sync.handlePushMessage(message).catch(logError);
       }),
@@ -55,7 +55,7 @@ export class TabletScheduler {
     ];
     this.handleRecordChange();
     sync.syncAll().catch(logError);
-    this.runInBackground();
+    this.startDueWork();
   }
 
   stop(): void {
@@ -88,7 +88,7 @@ export class TabletScheduler {
       await this.options.sessions.dispatch({ type: "tick" });
       this.scheduleTick();
     } catch (error) {
-      this.tickTimer.start(() => this.runInBackground(), RETRY_DELAY_MS);
+      this.tickTimer.start(() => this.startDueWork(), RETRY_DELAY_MS);
       throw error;
     }
   }
@@ -99,7 +99,7 @@ export class TabletScheduler {
     if (session && this.subscriptions.length > 0) {
       const untilChangeMs = (getNextChangeAt(session) ?? Infinity) - clock.getNowMs();
       const delayMs = Math.min(untilChangeMs, MAX_TICK_INTERVAL_MS);
-      this.tickTimer.start(() => this.runInBackground(), delayMs);
+      this.tickTimer.start(() => this.startDueWork(), delayMs);
     }
   }
 
@@ -117,14 +117,14 @@ export class TabletScheduler {
 
   private handleLifecycleChange(isInForeground: boolean): void {
     if (isInForeground) {
-      this.runInBackground();
+      this.startDueWork();
     } else {
       this.options.prompts.dismissWarning();
       this.options.prompts.dismissReturnPrompt();
     }
   }
 
-  private runInBackground(): void {
+  private startDueWork(): void {
     this.runDueWork().catch(logError);
   }
 }

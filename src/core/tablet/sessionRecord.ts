@@ -10,10 +10,12 @@ import {
   type Command,
   type CommandFailureReason,
   createSession,
+  getNextChangeAt,
   reduceSession,
   type Schedule,
   type Session,
   type SessionEvent,
+  type SessionResult,
   sessionSchema,
   type Warning,
 } from "../session";
@@ -85,25 +87,14 @@ export function createSessionRecord(
   return appendEntry(record, "screenOn", nowMs, {});
 }
 
-export function applyEvent(record: SessionRecord, event: SessionEvent, nowMs: number) {
-  const result = reduceSession(record.session, event, nowMs);
-  const isUnchanged =
-    result.entries.length === 0 &&
-    !result.warning &&
-    JSON.stringify({ ...result.session, updatedAt: 0 }) ===
-      JSON.stringify({ ...record.session, updatedAt: 0 });
-  const nextRecord: SessionRecord = isUnchanged
-    ? record
-    : stageEntries(
-        {
-          ...record,
-          session: result.session,
-          latestWarning: result.warning ?? record.latestWarning,
-          sequence: record.sequence + 1,
-        },
-        result.entries,
-      );
-  return { ...result, record: nextRecord };
+export function applyEvent(
+  record: SessionRecord,
+  event: SessionEvent,
+  nowMs: number,
+): SessionRecord {
+  // An idle tick returns the same record, so that nothing is saved, reported or rendered.
+  const isIdleTick = event.type === "tick" && nowMs < (getNextChangeAt(record.session) ?? Infinity);
+  return isIdleTick ? record : applyResult(record, reduceSession(record.session, event, nowMs));
 }
 
 /** A command whose id was already handled changes nothing. */
@@ -116,7 +107,7 @@ export function applyCommand(
   if (record.handledCommands.some(({ id }) => id === command.id)) {
     return record;
   }
-  const result = applyEvent(record, { type: "command", command }, nowMs);
+  const result = reduceSession(record.session, { type: "command", command }, nowMs);
   const retainedCommands = record.handledCommands.filter(
     (handled) =>
       handled.isAcknowledgementPending || nowMs - handled.createdAt < HANDLED_COMMAND_AGE_MS,
@@ -128,7 +119,7 @@ export function applyCommand(
     origin,
     isAcknowledgementPending: origin === "remote",
   };
-  return { ...result.record, handledCommands: [...retainedCommands, handledCommand] };
+  return { ...applyResult(record, result), handledCommands: [...retainedCommands, handledCommand] };
 }
 
 export function applyNativeEvent(
@@ -141,7 +132,7 @@ export function applyNativeEvent(
   switch (event.type) {
     case "screenOff":
     case "screenOn":
-      return applyEvent(consumedRecord, { type: event.type }, atMs).record;
+      return applyEvent(consumedRecord, { type: event.type }, atMs);
     case "serviceGap": {
       const minutes = Math.round((event.at - event.lastRunAt) / millisecondsInMinute);
       return appendEntry(consumedRecord, "serviceGap", atMs, { minutes });
@@ -158,10 +149,20 @@ export function appendEntry(
   atMs: number,
   details: ActivityDetails,
 ): SessionRecord {
-  const advancedRecord = applyEvent(record, { type: "tick" }, atMs).record;
+  const advancedRecord = applyEvent(record, { type: "tick" }, atMs);
   const { state, isScreenOn, updatedAt } = advancedRecord.session;
   const at = Math.max(atMs, updatedAt);
   return stageEntries(advancedRecord, [{ kind, at, state, isScreenOn, details }]);
+}
+
+function applyResult(record: SessionRecord, result: SessionResult): SessionRecord {
+  const nextRecord = {
+    ...record,
+    session: result.session,
+    latestWarning: result.warning ?? record.latestWarning,
+    sequence: record.sequence + 1,
+  };
+  return stageEntries(nextRecord, result.entries);
 }
 
 function stageEntries(record: SessionRecord, entries: ActivityEntry[]): SessionRecord {

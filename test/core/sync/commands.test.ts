@@ -111,7 +111,9 @@ describe("remote commands", () => {
   it("resume a tablet whose PIN is locked out", async () => {
     const device = await startPairedTablet();
     await device.advance(36 * MINUTE_MS);
-    await Promise.all([..."01234"].map((digit) => device.services.tablet.pinGuard.verifyPin(digit)));
+    await Promise.all(
+      [..."01234"].map((digit) => device.services.tablet.pinGuard.verifyPin(digit)),
+    );
 
     await sendCommand(device, "first", "resume");
 

@@ -1,5 +1,5 @@
 import { NavigationContainer } from "@react-navigation/native";
 
-export function RootNavigator() {
+export function AppNavigator() {
   return <NavigationContainer>{null}</NavigationContainer>;
 }
