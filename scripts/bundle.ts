@@ -15,6 +15,8 @@ const HERMESC_PATH = path.join(
   "hermesc",
 );
 
+type IndexSourceMap = { sections: { map: { sources: string[] } }[] };
+
 async function runCommand(command: string, args: string[]): Promise<void> {
   const child = spawn(command, args, { cwd: ROOT_DIRECTORY, stdio: "inherit" });
   const [exitCode] = await once(child, "exit");
@@ -42,7 +44,8 @@ async function buildBundle(platform: string): Promise<void> {
     `--assets-dest=${outputDirectory}`,
   ]);
 
-  const { sources } = JSON.parse(await readFile(sourceMapPath, "utf8")) as { sources: string[] };
+  const sourceMap: IndexSourceMap = JSON.parse(await readFile(sourceMapPath, "utf8"));
+  const sources = sourceMap.sections.flatMap((section) => section.map.sources);
   const developmentSources = findDevelopmentSources(sources, ROOT_DIRECTORY);
   if (developmentSources.length > 0) {
     throw new Error(`The ${platform} release bundle contains ${developmentSources.join(", ")}`);

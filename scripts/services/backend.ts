@@ -16,7 +16,6 @@ function getServerEnvironment({ databaseUrl, redisUrl, ports }: ServiceSettings)
     DATABASE_URL: databaseUrl,
     REDIS_URL: redisUrl,
     EMAIL_URL: `smtp://${HOST}:${ports.smtp}`,
-    PUBLIC_URL: getLocalUrl(ports.api),
     PYTHONUNBUFFERED: "1",
   };
 }
