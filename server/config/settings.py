@@ -1,0 +1,183 @@
+"""Production settings. A variable that is read without a default is required."""
+
+from datetime import timedelta
+from pathlib import Path
+
+import environ
+from django.core.exceptions import ImproperlyConfigured
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+MIN_SECRET_KEY_LENGTH = 32
+SECRET_KEY = env.str("SECRET_KEY")
+if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
+    raise ImproperlyConfigured(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters")
+# Device tokens never expire, so a rotated key stays listed here while its tablets are in use.
+SECRET_KEY_FALLBACKS = env.list("SECRET_KEY_FALLBACKS", default=[])
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+
+INSTALLED_APPS = [
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "common",
+    "accounts",
+    "households",
+    "memberships",
+    "schedules",
+    "tablets",
+    "commands",
+    "activity",
+    "dashboard",
+    "realtime",
+]
+
+MIDDLEWARE = [
+    "common.middleware.ServerTimeMiddleware",
+    "django.middleware.security.SecurityMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+LANGUAGE_CODE = "en-gb"
+USE_I18N = False
+TIME_ZONE = "UTC"
+
+DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
+
+# Dotted paths of the implementations that another settings module can replace.
+CLOCK = "django.utils.timezone.now"
+INITIAL_MEMBERSHIP_FACTORY = "memberships.services.create_empty_membership"
+
+# PostgreSQL
+
+DATABASES = {"default": env.db("DATABASE_URL")}
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 2,
+    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    "timeout": 2,
+}
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+# Redis
+
+REDIS_URL = env.str("REDIS_URL")
+REDIS_KEY_PREFIX = "lullwing"
+REDIS_TIMEOUT_SECONDS = 2
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS}]
+        },
+    }
+}
+
+SOCKET_AUTHENTICATION_TIMEOUT_SECONDS = 5.0
+SOCKET_KEEPALIVE_INTERVAL_SECONDS = 10.0
+
+# Each value is a comma-separated list of COUNT/PERIOD. RATE_LIMIT_<SCOPE> overrides it.
+RATE_LIMITS = {
+    scope: env.str(f"RATE_LIMIT_{scope.upper()}", default=default_rates)
+    for scope, default_rates in {
+        "code_request_per_address": "30/hour",
+        "code_request_per_email": "5/hour,20/day",
+        "sign_in_per_address": "60/hour",
+        "pairing_per_address": "60/hour",
+        "pairing_claim_per_address": "60/hour",
+        "pairing_claim_per_user": "20/hour,60/day",
+    }.items()
+}
+
+# Celery
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    # A request that queues a task fails at once while Redis is down.
+    "max_retries": 0,
+}
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": interval}
+    for task, interval in {
+        "accounts.tasks.delete_expired_credentials": timedelta(hours=1),
+        "commands.tasks.expire_commands": timedelta(minutes=1),
+        "memberships.tasks.expire_memberships": timedelta(minutes=1),
+        "tablets.tasks.delete_expired_pairings": timedelta(hours=1),
+    }.items()
+}
+
+# Mail
+
+email_config = env.email("EMAIL_URL")
+EMAIL_BACKEND = email_config["EMAIL_BACKEND"]
+EMAIL_HOST = email_config["EMAIL_HOST"]
+EMAIL_PORT = email_config["EMAIL_PORT"]
+EMAIL_HOST_USER = email_config["EMAIL_HOST_USER"]
+EMAIL_HOST_PASSWORD = email_config["EMAIL_HOST_PASSWORD"]
+EMAIL_USE_TLS = email_config.get("EMAIL_USE_TLS", False)
+EMAIL_USE_SSL = email_config.get("EMAIL_USE_SSL", False)
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+
+# API
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["access.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["access.permissions.IsParent"],
+    "DEFAULT_PARSER_CLASSES": ["common.parsers.DepthSafeJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_SCHEMA_CLASS": "common.openapi.ApiSchema",
+    "EXCEPTION_HANDLER": "common.error_handlers.handle_api_exception",
+    "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
+    "UNAUTHENTICATED_USER": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Lullwing API",
+    "DESCRIPTION": "Conventions, limits and the socket protocol are in docs/api.md.",
+    "VERSION": "1",
+    "SERVE_URLCONF": "config.urls",
+    "SCHEMA_PATH_PREFIX": "/api/v1",
+    "CAMELIZE_NAMES": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_NAME_OVERRIDES": {
+        "AcknowledgementStatus": "commands.serializers.ACKNOWLEDGEMENT_STATUSES",
+        "ActivityKind": "activity.models.ActivityKind",
+        "ActivityTarget": "activity.serializers.ACTIVITY_TARGETS",
+        "ActivityType": "schedules.models.ActivityType",
+        "BedtimeStep": "schedules.models.BedtimeStep",
+        "CommandFailureReason": "commands.models.FailureReason",
+        "CommandStatus": "commands.models.CommandStatus",
+        "CommandTarget": "commands.serializers.COMMAND_TARGETS",
+        "CommandType": "commands.models.CommandType",
+        "ErrorCode": "common.openapi.ERROR_CODES",
+        "MembershipPlan": "memberships.models.Plan",
+        "MembershipStatus": "memberships.models.MembershipStatus",
+        "NextActivityCard": "schedules.models.NextActivityCard",
+        "PairingStatus": "tablets.models.PairingStatus",
+        "PermissionStatus": "tablets.models.PermissionStatus",
+        "Platform": "tablets.models.Platform",
+        "Role": "households.models.Role",
+        "SessionState": "activity.models.SessionState",
+        "SingleMode": "tablets.serializers.SELECTABLE_MODES",
+        "TabletMode": "tablets.models.TabletMode",
+        "TimeRequestStatus": "activity.serializers.TIME_REQUEST_STATUSES",
+        "WarningKind": "activity.serializers.WARNING_KINDS",
+    },
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
+}

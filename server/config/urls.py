@@ -1,0 +1,19 @@
+from django.urls import include, path
+
+api_urlpatterns = [
+    path("", include("accounts.urls")),
+    path("", include("households.urls")),
+    path("", include("schedules.urls")),
+    path("", include("tablets.urls")),
+    path("", include("commands.urls")),
+    path("", include("activity.urls")),
+    path("", include("dashboard.urls")),
+]
+
+urlpatterns = [
+    path("api/v1/", include(api_urlpatterns)),
+]
+
+handler400 = "common.error_handlers.handle_bad_request"
+handler404 = "common.error_handlers.handle_not_found"
+handler500 = "common.error_handlers.handle_server_error"

@@ -1,0 +1,13 @@
+from rest_framework import serializers
+
+from common.fields import InstantField
+from common.serializers import ApiSerializer
+from memberships.models import MembershipStatus, Plan
+
+
+class MembershipSerializer(ApiSerializer):
+    plan = serializers.ChoiceField(Plan.choices)
+    status = serializers.ChoiceField(MembershipStatus.choices, source="current_status")
+    trialEndsAt = InstantField(source="trial_ends_at", allow_null=True)
+    expiresAt = InstantField(source="expires_at", allow_null=True)
+    isActive = serializers.BooleanField(source="is_active")

@@ -1,0 +1,111 @@
+"""One keepalive loop for all sockets of a process, with a constant number of queries."""
+
+import asyncio
+import logging
+from collections.abc import Collection
+from dataclasses import dataclass
+from typing import Any, Protocol
+from uuid import UUID
+
+from channels.db import database_sync_to_async
+from django.conf import settings
+
+from accounts.models import ParentToken
+from commands.models import Command
+from common.clock import get_current_time
+from realtime.protocol import CloseCode
+from tablets.models import Tablet
+from tablets.presence import record_contacts
+
+logger = logging.getLogger(__name__)
+
+# The loop yields to other tasks after this many sends.
+SEND_BATCH_SIZE = 100
+
+Message = dict[str, Any]
+
+
+class Socket(Protocol):
+    async def send_message(self, message: Message) -> None: ...
+
+    async def close(self, code: int) -> None: ...
+
+
+@dataclass(frozen=True, slots=True)
+class SocketIdentity:
+    """The id of the socket's `Tablet` or `ParentToken`."""
+
+    id: UUID
+    is_tablet: bool
+
+
+def build_tablet_messages(tablet_ids: Collection[UUID]) -> dict[UUID, Message]:
+    record_contacts(tablet_ids)
+    pending_commands = Command.objects.filter_pending(get_current_time())
+    waiting_tablet_ids = set(pending_commands.values_list("tablet_id", flat=True))
+    config_versions = Tablet.objects.filter(pk__in=tablet_ids).values_list("pk", "config_version")
+    return {
+        tablet_id: {"type": "fetch"}
+        if tablet_id in waiting_tablet_ids
+        else {"type": "keepalive", "configVersion": config_version}
+        for tablet_id, config_version in config_versions
+    }
+
+
+def build_parent_messages(token_ids: Collection[UUID]) -> dict[UUID, Message]:
+    tokens = ParentToken.objects.filter_unexpired(get_current_time()).filter(pk__in=token_ids)
+    return {token_id: {"type": "keepalive"} for token_id in tokens.values_list("pk", flat=True)}
+
+
+def build_messages(identities: Collection[SocketIdentity]) -> dict[UUID, Message]:
+    """Return the keepalive message of each identity that is still valid."""
+    tablet_ids = [identity.id for identity in identities if identity.is_tablet]
+    token_ids = [identity.id for identity in identities if not identity.is_tablet]
+    return build_tablet_messages(tablet_ids) | build_parent_messages(token_ids)
+
+
+class KeepaliveLoop:
+    """Runs while at least one socket is registered."""
+
+    def __init__(self) -> None:
+        self.identities: dict[Socket, SocketIdentity] = {}
+        self.task: asyncio.Task[None] | None = None
+
+    def add_socket(self, socket: Socket, identity: SocketIdentity) -> None:
+        self.identities[socket] = identity
+        if self.task is None:
+            self.task = asyncio.create_task(self.run_forever())
+
+    def remove_socket(self, socket: Socket) -> None:
+        self.identities.pop(socket, None)
+        if not self.identities and self.task is not None:
+            self.task.cancel()
+            self.task = None
+
+    async def run_forever(self) -> None:
+        loop = asyncio.get_running_loop()
+        started_at = loop.time()
+        while True:
+            # Measured from the previous start: a tablet polls after 12 seconds of silence.
+            await asyncio.sleep(
+                started_at + settings.SOCKET_KEEPALIVE_INTERVAL_SECONDS - loop.time()
+            )
+            started_at = loop.time()
+            try:
+                await self.send_keepalives()
+            except Exception:
+                logger.exception("Keepalive round failed")
+
+    async def send_keepalives(self) -> None:
+        identities = dict(self.identities)
+        messages = await database_sync_to_async(build_messages)(identities.values())
+        for index, (socket, identity) in enumerate(identities.items(), start=1):
+            if identity.id in messages:
+                await socket.send_message(messages[identity.id])
+            else:
+                await socket.close(CloseCode.UNAUTHENTICATED)
+            if index % SEND_BATCH_SIZE == 0:
+                await asyncio.sleep(0)
+
+
+keepalive_loop = KeepaliveLoop()

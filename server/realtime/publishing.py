@@ -1,0 +1,62 @@
+"""Messages to open sockets, published when the current transaction commits.
+
+A message only prompts a client to fetch, so losing one loses nothing and never fails a write.
+"""
+
+import asyncio
+import logging
+from typing import Any
+from uuid import UUID
+
+from asgiref.sync import async_to_sync
+from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from django.conf import settings
+from django.db import transaction
+from redis import RedisError
+
+from households.models import Member
+from realtime.protocol import CloseCode, get_tablet_group, get_user_group
+
+logger = logging.getLogger(__name__)
+
+
+def notify_tablet(tablet_id: UUID) -> None:
+    publish_message([get_tablet_group(tablet_id)], {"type": "fetch"})
+
+
+def notify_parents(*, household_id: UUID, child_id: UUID | None = None) -> None:
+    """Tell the household's current members that something they can see has changed."""
+    user_ids = Member.objects.filter(household_id=household_id).values_list("user_id", flat=True)
+    publish_message(
+        [get_user_group(user_id) for user_id in user_ids],
+        build_changed_message(household_id, child_id),
+    )
+
+
+def build_changed_message(household_id: UUID, child_id: UUID | None = None) -> dict[str, Any]:
+    return {
+        "type": "changed",
+        "householdId": str(household_id),
+        "childId": str(child_id) if child_id else None,
+    }
+
+
+def publish_message(groups: list[str], message: dict[str, Any]) -> None:
+    publish_on_commit(groups, {"type": "forward.message", "message": message})
+
+
+def close_sockets(group: str, code: CloseCode) -> None:
+    publish_on_commit([group], {"type": "close.socket", "code": code.value})
+
+
+def publish_on_commit(groups: list[str], event: dict[str, Any]) -> None:
+    transaction.on_commit(lambda: async_to_sync(send_to_groups)(groups, event), robust=True)
+
+
+async def send_to_groups(groups: list[str], event: dict[str, Any]) -> None:
+    try:
+        async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
+            for group in groups:
+                await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, event)
+    except (RedisError, TimeoutError) as error:
+        logger.warning("Socket event %s was not published: %r", event["type"], error)

@@ -1,0 +1,94 @@
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+
+from accounts.models import ParentToken
+from common.errors import ApiError, ErrorCode
+from households.locks import lock_child
+from households.models import Child
+from households.notices import email_parents
+from realtime.publishing import notify_parents
+from tablets.config import notify_config_changed
+from tablets.emails import build_revocation_email
+from tablets.models import Tablet, TabletMode
+
+
+def lock_tablet(tablet_id: UUID) -> Tablet:
+    """Return a fresh, locked copy of the calling tablet."""
+    tablets = Tablet.objects.select_related("child").select_for_update(of=["self"], no_key=True)
+    try:
+        return tablets.get(pk=tablet_id)
+    except Tablet.DoesNotExist:
+        raise ApiError(ErrorCode.DEVICE_REMOVED) from None
+
+
+@transaction.atomic
+def create_tablet(
+    *,
+    child_id: UUID,
+    mode: TabletMode,
+    platform: str,
+    time_zone: str,
+    replace_tablet: bool,
+    registration_token: ParentToken | None = None,
+) -> Tablet:
+    child = lock_child(child_id)
+    if Tablet.objects.filter(child=child).exists():
+        if not replace_tablet:
+            raise ApiError(ErrorCode.TABLET_EXISTS)
+        delete_tablet(child)
+    notify_parents(household_id=child.household_id, child_id=child.id)
+    return Tablet.objects.create(
+        child=child,
+        mode=mode,
+        platform=platform,
+        time_zone=time_zone,
+        registration_token=registration_token,
+    )
+
+
+@transaction.atomic
+def remove_tablet(*, child_id: UUID) -> None:
+    """Unpair the child's tablet, if any. The child's schedule and history stay."""
+    child = lock_child(child_id)
+    delete_tablet(child)
+    notify_parents(household_id=child.household_id, child_id=child.id)
+
+
+def delete_tablet(child: Child) -> None:
+    # The lock waits for a report in progress, whose new rows the cascade would otherwise miss.
+    for tablet in Tablet.objects.select_for_update().filter(child=child):
+        tablet.delete()
+
+
+@transaction.atomic
+def set_tablet_mode(*, tablet: Tablet, mode: str) -> None:
+    if Tablet.objects.filter(pk=tablet.pk).exclude(mode=mode).update(mode=mode):
+        notify_config_changed(household_id=tablet.child.household_id, child_id=tablet.child_id)
+
+
+def update_tablet_status(
+    tablet: Tablet, *, protection: dict[str, Any], is_screen_on: bool, time_zone: str
+) -> bool:
+    """Store what a locked `tablet` reported, and return whether anything changed."""
+    status = {"protection": protection, "is_screen_on": is_screen_on, "time_zone": time_zone}
+    if all(getattr(tablet, name) == value for name, value in status.items()):
+        return False
+
+    was_authorised = tablet.is_authorised
+    for name, value in status.items():
+        setattr(tablet, name, value)
+    if tablet.is_authorised != was_authorised:
+        tablet.is_revoked = tablet.is_revocation_email_due = was_authorised
+    tablet.save(update_fields=[*status, "is_revoked", "is_revocation_email_due"])
+    return True
+
+
+@transaction.atomic
+def send_due_revocation_email(tablet: Tablet) -> None:
+    """E-mail the parents once. If queueing fails, the e-mail stays due for the next report."""
+    due_tablets = Tablet.objects.filter(pk=tablet.pk, is_revocation_email_due=True)
+    if due_tablets.update(is_revocation_email_due=False):
+        content = build_revocation_email(nickname=tablet.child.nickname)
+        email_parents(household_id=tablet.child.household_id, content=content)
