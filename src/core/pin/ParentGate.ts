@@ -4,7 +4,7 @@ import { atom } from "jotai";
 import { Timer } from "../async/Timer";
 import type { ServiceContext } from "../services/types";
 
-const IDLE_TIMEOUT_MS = 2 * millisecondsInMinute;
+export const IDLE_TIMEOUT_MS = 2 * millisecondsInMinute;
 
 /** What follows a correct PIN: the parent's screens, or only a resume. */
 export type PinPurpose = "parentArea" | "resume";
