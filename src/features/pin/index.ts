@@ -1,0 +1,3 @@
+export { NewPinForm } from "./components/NewPinForm";
+export { PinGate } from "./screens/PinGate";
+export { PinSettingsScreen } from "./screens/PinSettingsScreen";

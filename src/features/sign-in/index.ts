@@ -1,0 +1,2 @@
+export { SignInForm } from "./components/SignInForm";
+export { SignInScreen } from "./screens/SignInScreen";
