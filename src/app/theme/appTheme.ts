@@ -13,7 +13,12 @@ const TOKENS = {
   fadeDurationMs: 600,
 };
 
-export type AppTheme = MD3Theme & typeof TOKENS & { tones: Tones };
+export type AppTheme = MD3Theme &
+  typeof TOKENS & {
+    tones: Tones;
+    /** Set on the dark theme, for child screens, which are always light. */
+    lightVariant?: AppTheme;
+  };
 
 declare module "styled-components/native" {
   export interface DefaultTheme extends AppTheme {}
@@ -33,6 +38,7 @@ export const DARK_APP_THEME: AppTheme = {
   fonts: FONTS,
   colors: DARK_COLORS,
   tones: DARK_TONES,
+  lightVariant: LIGHT_APP_THEME,
 };
 
 export function createNavigationTheme({ dark, colors }: AppTheme): NavigationTheme {

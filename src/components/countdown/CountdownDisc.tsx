@@ -10,7 +10,9 @@ type Props = {
   remainingMs: number;
   totalMs: number;
   isRunning: boolean;
-  /** Diameter in points. The unit is shown from 88, and `caption` from 200. */
+  /** Countdown milliseconds per real millisecond. */
+  timeScale?: number;
+  /** Diameter in points. The unit is shown from 88, and `caption` from 180. */
   size: number;
   tone?: ToneName;
   /** Follows the unit, as in "18 minutes until your break". */
@@ -22,7 +24,7 @@ type Props = {
 
 const MIN_SIZE_FOR_UNIT = 88;
 const MIN_SIZE_FOR_FULL_UNIT = 140;
-const MIN_SIZE_FOR_CAPTION = 200;
+const MIN_SIZE_FOR_CAPTION = 180;
 
 const Frame = styled.View<{ $size: number }>`
   width: ${({ $size }) => $size}px;
@@ -50,6 +52,7 @@ const Digits = styled.Text<{ $fontSize: number }>`
 `;
 
 const Caption = styled.Text<{ $fontSize: number }>`
+  max-width: ${({ $fontSize }) => $fontSize * 7.2}px;
   margin-top: ${({ $fontSize }) => -$fontSize * 0.35}px;
   padding-bottom: ${({ $fontSize }) => $fontSize * 0.4}px;
   color: ${({ theme }) => theme.colors.onSurfaceVariant};
@@ -71,6 +74,7 @@ function getDisplayedTime(remainingMs: number) {
 export function CountdownDisc({
   totalMs,
   isRunning,
+  timeScale = 1,
   size,
   tone = "play",
   caption,
@@ -104,7 +108,7 @@ export function CountdownDisc({
       <DiscRing
         remainingMs={remainingMs}
         totalMs={totalMs}
-        isRunning={isRunning}
+        timeScale={isRunning ? timeScale : 0}
         radius={Math.round(size * 0.43)}
         color={tones[tone].fill}
         trackColor={tone === "bedtime" ? tones.play.container : tones[tone].container}
@@ -119,7 +123,7 @@ export function CountdownDisc({
             </Digits>
             {hasUnit && (
               <Caption allowFontScaling={false} $fontSize={Math.max(12, Math.round(size * 0.05))}>
-                {hasFullCaption ? `${unitText}\n${caption}` : shortCaption}
+                {hasFullCaption ? `${unitText} ${caption}` : shortCaption}
               </Caption>
             )}
           </>

@@ -15,7 +15,8 @@ import { useIsMotionReduced } from "../hooks/useIsMotionReduced";
 type Props = {
   remainingMs: number;
   totalMs: number;
-  isRunning: boolean;
+  /** 0 pauses the ring. */
+  timeScale: number;
   radius: number;
   color: string;
   trackColor: string;
@@ -78,24 +79,24 @@ function HalfDisc({ side, fraction, radius, color }: HalfDiscProps) {
  * A sector that empties clockwise. Two clipped half discs rotate on the UI thread, because an
  * animated SVG arc is rasterised again on every frame.
  */
-export function DiscRing({ remainingMs, totalMs, isRunning, radius, color, trackColor }: Props) {
+export function DiscRing({ remainingMs, totalMs, timeScale, radius, color, trackColor }: Props) {
   const isMotionReduced = useIsMotionReduced();
   const currentFraction = totalMs > 0 ? Math.min(1, remainingMs / totalMs) : 0;
   const fraction = useSharedValue(currentFraction);
 
   useEffect(() => {
     fraction.set(currentFraction);
-    if (isRunning && !isMotionReduced) {
+    if (timeScale > 0 && !isMotionReduced) {
       fraction.set(
         withTiming(0, {
-          duration: remainingMs,
+          duration: remainingMs / timeScale,
           easing: Easing.linear,
           reduceMotion: ReduceMotion.Never,
         }),
       );
     }
     return () => cancelAnimation(fraction);
-  }, [currentFraction, fraction, isMotionReduced, isRunning, remainingMs]);
+  }, [currentFraction, fraction, isMotionReduced, remainingMs, timeScale]);
 
   return (
     <Track $radius={radius} $color={trackColor}>

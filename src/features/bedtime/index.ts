@@ -1,0 +1,1 @@
+export { BedtimeScreen } from "./screens/BedtimeScreen";

@@ -1,0 +1,79 @@
+import { useTranslation } from "react-i18next";
+import { useTheme } from "styled-components/native";
+
+import { useSession, useTabletSettings } from "../../../atoms/tabletAtoms";
+import { useChildLayout } from "../../../components/child/useChildLayout";
+import { ColoredText } from "../../../components/ColoredText";
+import {
+  ParentButton,
+  SessionDisc,
+  StatusDisc,
+  TopBarButton,
+  useWordingContext,
+} from "../../child-shell";
+import { TodayLearningCard } from "../../learning";
+import { WeatherBadge } from "../../weather";
+import { HomeExtras } from "../components/HomeExtras";
+import { HomeView } from "../components/HomeView";
+import { getHomeMessage, getNextStop } from "../logic/homeState";
+
+type Props = { onStartPractice: () => void };
+
+const PRACTICE_LABEL_MIN_WIDTH = 480;
+
+export function ChildHomeScreen({ onStartPractice }: Props) {
+  const { t } = useTranslation("child");
+  const { colors } = useTheme();
+  const { width, fontScale, isCompact } = useChildLayout();
+  const session = useSession();
+  const { child } = useTabletSettings();
+  const context = useWordingContext();
+  const isWarning = session.state !== "playing";
+
+  function renderDisc(size: number) {
+    return session.areBreaksPaused && !isWarning ? (
+      <StatusDisc
+        size={size}
+        tone="play"
+        icon="weather-sunny"
+        label={t("home.breaksPausedStatus")}
+      />
+    ) : (
+      <SessionDisc size={size} tone={isWarning ? "warning" : "play"} />
+    );
+  }
+
+  return (
+    <HomeView
+      nextStop={getNextStop(session)}
+      isWarning={isWarning}
+      message={getHomeMessage(session, { name: child.nickname, context }, t)}
+      renderDisc={renderDisc}
+      topBarStart={<WeatherBadge />}
+      topBarEnd={
+        <>
+          {!isWarning && (
+            <TopBarButton
+              icon="human-male-child"
+              label={t("practice.start")}
+              isIconOnly={width / fontScale < PRACTICE_LABEL_MIN_WIDTH}
+              onPress={onStartPractice}
+            />
+          )}
+          <ParentButton />
+        </>
+      }
+      secondaryRow={<HomeExtras />}
+      panel={<TodayLearningCard />}
+      footnote={
+        <ColoredText
+          variant={isCompact ? "labelSmall" : "titleSmall"}
+          $color={colors.onSurface}
+          $isCentered
+        >
+          {t("home.privacy", { context })}
+        </ColoredText>
+      }
+    />
+  );
+}

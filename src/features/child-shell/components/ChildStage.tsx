@@ -1,0 +1,117 @@
+import type { ComponentProps, ReactNode } from "react";
+import styled from "styled-components/native";
+
+import { StepStrip } from "../../../components/child/StepStrip";
+import { useChildLayout } from "../../../components/child/useChildLayout";
+import type { RobotPose } from "../../../components/robot/Robot";
+import type { SceneVariant } from "../../../components/scene/scenePalettes";
+import { ChildFrame } from "./ChildFrame";
+import { ComfortRobot } from "./ComfortRobot";
+import { FittedSquare } from "./FittedSquare";
+import { RobotMessage } from "./RobotMessage";
+
+/** The parts that differ between the real session and the practice run. */
+export type StageSlots = {
+  renderDisc: (size: number) => ReactNode;
+  topBarStart?: ReactNode;
+  topBarEnd?: ReactNode;
+  /** Beside the step strip, or below it on a narrow screen. */
+  panel: ReactNode;
+  /** A row of further cards and buttons. */
+  secondaryRow?: ReactNode;
+  footnote?: ReactNode;
+};
+
+type Props = StageSlots & {
+  tone: Extract<SceneVariant, "play" | "warning" | "break">;
+  robotPose: RobotPose;
+  hasFlyIn?: boolean;
+  message: string;
+  isMessageSilent?: boolean;
+  steps: Omit<ComponentProps<typeof StepStrip>, "tone">;
+};
+
+const SIDE_BY_SIDE_MIN_WIDTH = 720;
+
+const Region = styled.View<{ $isRow?: boolean; $gap?: number }>`
+  flex-direction: ${({ $isRow }) => ($isRow ? "row" : "column")};
+  gap: ${({ $gap = 8 }) => $gap}px;
+`;
+
+const GrowingRegion = styled(Region)`
+  flex-grow: 1;
+  justify-content: center;
+`;
+
+const PortraitFigures = styled(GrowingRegion)<{ $maxHeight: number }>`
+  max-height: ${({ $maxHeight }) => $maxHeight}px;
+`;
+
+/** A share of a row; in a column (`$weight` 0) it keeps its natural height. */
+const Cell = styled(Region)<{ $weight: number }>`
+  flex-grow: ${({ $weight }) => $weight};
+  flex-basis: ${({ $weight }) => ($weight > 0 ? "0px" : "auto")};
+  min-width: 0;
+  justify-content: center;
+`;
+
+const MessageArea = styled.View<{ $indent: number }>`
+  margin-left: ${({ $indent }) => $indent}px;
+  align-items: flex-start;
+`;
+
+/** Keeps the robot, the disc and the step strip in the same positions in every daytime state. */
+export function ChildStage(props: Props) {
+  const { tone, robotPose, hasFlyIn, renderDisc, secondaryRow } = props;
+  const { width, fontScale, isCompact, isLandscape } = useChildLayout();
+  const isSideBySide = width / fontScale >= SIDE_BY_SIDE_MIN_WIDTH;
+  const gap = isCompact ? 8 : 16;
+  const maxDiscSize = Math.min(440, width * 0.55);
+
+  const message = (
+    <MessageArea $indent={isCompact ? 12 : width * 0.09}>
+      <RobotMessage text={props.message} tone={tone} isSilent={props.isMessageSilent} />
+    </MessageArea>
+  );
+  const robot = (
+    <FittedSquare
+      minSize={isCompact ? 96 : 160}
+      maxSize={330}
+      renderContent={(size) => (
+        <ComfortRobot pose={robotPose} size={size * 0.96} hasFlyIn={hasFlyIn} />
+      )}
+    />
+  );
+  const disc = <FittedSquare minSize={180} maxSize={maxDiscSize} renderContent={renderDisc} />;
+
+  return (
+    <ChildFrame sceneVariant={tone} topBarStart={props.topBarStart} topBarEnd={props.topBarEnd}>
+      {isLandscape ? (
+        <GrowingRegion $isRow $gap={gap}>
+          <Cell $weight={1}>
+            {message}
+            {robot}
+          </Cell>
+          <Cell $weight={1}>{disc}</Cell>
+        </GrowingRegion>
+      ) : (
+        <GrowingRegion $gap={gap}>
+          {message}
+          <PortraitFigures $isRow $maxHeight={maxDiscSize}>
+            <Cell $weight={2}>{robot}</Cell>
+            <Cell $weight={3}>{disc}</Cell>
+          </PortraitFigures>
+        </GrowingRegion>
+      )}
+      {isSideBySide && secondaryRow}
+      <Region $isRow={isSideBySide} $gap={gap}>
+        <Cell $weight={isSideBySide ? 1 : 0}>
+          <StepStrip {...props.steps} tone={tone} />
+        </Cell>
+        {!isSideBySide && secondaryRow}
+        <Cell $weight={isSideBySide ? 1 : 0}>{props.panel}</Cell>
+      </Region>
+      {props.footnote}
+    </ChildFrame>
+  );
+}

@@ -1,0 +1,24 @@
+import { useAtomValue } from "jotai";
+import type { ComponentProps } from "react";
+
+import { comfortSettingsAtom } from "../../../atoms/tabletAtoms";
+import { Robot } from "../../../components/robot/Robot";
+
+type Props = Omit<ComponentProps<typeof Robot>, "isStill">;
+
+const QUIET_SIZE_RATIO = 0.75;
+
+/** The robot with the child's comfort settings applied. In the quiet look it does not gesture. */
+export function ComfortRobot({ pose, size, hasFlyIn, isNight }: Props) {
+  const { isRobotStill, isQuietLook } = useAtomValue(comfortSettingsAtom);
+
+  return (
+    <Robot
+      pose={isQuietLook && pose !== "sleep" ? "idle" : pose}
+      size={isQuietLook ? size * QUIET_SIZE_RATIO : size}
+      hasFlyIn={hasFlyIn && !isQuietLook}
+      isNight={isNight}
+      isStill={isRobotStill}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+export { AllowedAppButtons } from "./components/AllowedAppButtons";
+export { ChildFrame } from "./components/ChildFrame";
+export { ChildStage, type StageSlots } from "./components/ChildStage";
+export { ComfortRobot } from "./components/ComfortRobot";
+export { FittedSquare } from "./components/FittedSquare";
+export { ParentButton, ResumePinButton } from "./components/ParentButtons";
+export { RobotMessage } from "./components/RobotMessage";
+export { SessionDisc, TargetDisc } from "./components/SessionDisc";
+export { StatusDisc } from "./components/StatusDisc";
+export { TopBarButton } from "./components/TopBarButton";
+export { useBlockBackButton } from "./hooks/useBlockBackButton";
+export { useTimeout } from "./hooks/useTimeout";
+export { useWordingContext } from "./hooks/useWordingContext";

@@ -1,0 +1,22 @@
+import { useState } from "react";
+
+import { WarningBanner } from "../../child-home";
+import { useTimeout } from "../../child-shell";
+
+type Props = { remainingMinutes: number };
+
+const WARNING_DURATION_MS = 8000;
+
+/** The real warning banner, for as long as a real one stays. */
+export function PracticeBanner({ remainingMinutes }: Props) {
+  const [isVisible, setIsVisible] = useState(true);
+  useTimeout(() => setIsVisible(false), WARNING_DURATION_MS, remainingMinutes);
+
+  return (
+    isVisible && (
+      <WarningBanner
+        warning={{ countdownTarget: "break", remainingMinutes, isBeforeWarningPeriod: false }}
+      />
+    )
+  );
+}

@@ -1,0 +1,1 @@
+export { PracticeRunScreen } from "./screens/PracticeRunScreen";
