@@ -18,7 +18,7 @@ function generateFiles(outputDirectory: string): void {
   execFileSync("poetry", [...managePy, ...spectacular, `--file=${openApiPath}`], options);
   execFileSync(
     "openapi-typescript",
-    [openApiPath, "--default-non-nullable=false", "-o", path.join(outputDirectory, TYPES_PATH)],
+    [openApiPath, "-o", path.join(outputDirectory, TYPES_PATH)],
     options,
   );
 }
