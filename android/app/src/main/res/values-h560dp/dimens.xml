@@ -1,0 +1,3 @@
+<resources>
+    <dimen name="lock_robot_size">260dp</dimen>
+</resources>
