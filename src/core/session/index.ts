@@ -6,7 +6,7 @@ export { getCountdown } from "./countdown";
 export { createSession } from "./createSession";
 export { previewCommand } from "./previewCommand";
 export { reduceSession } from "./reduceSession";
-export { doesBedtimeChangeStartTomorrow } from "./scheduleChange";
+export { doesBedtimeChangeStartTomorrow, pickTimingFields } from "./scheduleChange";
 export { sessionSchema } from "./sessionSchema";
 export { getLockKind, isSessionLocked } from "./state";
 export { canRequestTime } from "./timeRequest";

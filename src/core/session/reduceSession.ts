@@ -1,4 +1,5 @@
 import { advanceSession } from "./advance";
+import { restoreBedtime, shiftSession } from "./clockCorrection";
 import { applyCommand } from "./commands/applyCommand";
 import { isFailure } from "./commands/outcome";
 import { MAX_WARNING_DELAY_MS } from "./constants";
@@ -50,6 +51,10 @@ function applyEvent(session: Session, event: SessionEvent, nowMs: number): Sessi
       return session.isScreenOn ? createEmptyUpdate(session) : reduceScreenOn(session);
     case "scheduleChanged":
       return announceChange(session, changeSchedule(session, event.schedule));
+    case "clockCorrected": {
+      const shifted = shiftSession(session, event.offsetMs);
+      return announceChange(shifted, createEmptyUpdate(restoreBedtime(shifted, session)));
+    }
     case "timeRequested":
       return requestTime(session, event.requestId);
     case "command":
@@ -59,7 +64,8 @@ function applyEvent(session: Session, event: SessionEvent, nowMs: number): Sessi
 
 /** Advances `session` to `nowMs`, or to `updatedAt` if that is later, and then applies `event`. */
 export function reduceSession(session: Session, event: SessionEvent, nowMs: number): SessionResult {
-  const { session: advanced, entries, lastWarning } = advanceSession(session, nowMs);
+  const uncorrectedNowMs = event.type === "clockCorrected" ? nowMs - event.offsetMs : nowMs;
+  const { session: advanced, entries, lastWarning } = advanceSession(session, uncorrectedNowMs);
   const { warning: eventWarning, ...result } = applyEvent(advanced, event, nowMs);
   const isLastWarningCurrent =
     lastWarning !== undefined &&

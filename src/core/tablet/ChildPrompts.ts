@@ -5,7 +5,7 @@ import type { ServiceContext } from "../services/types";
 import { getLockKind, type Warning } from "../session";
 import type { SessionRecord } from "./sessionRecord";
 
-const WARNING_DURATION_MS = 8000;
+export const WARNING_DURATION_MS = 8000;
 
 /** The banner on screen. Native code shows it instead while another app is in front. */
 export const activeWarningAtom = atom<Warning | null>(null);

@@ -2,10 +2,9 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { atom } from "jotai";
 import { v4 as createUuid } from "uuid";
 
-import type { ChildSchedule } from "../api/types";
 import { createSerialQueue } from "../async/serialQueue";
 import type { ServiceContext } from "../services/types";
-import type { Command, Schedule, SessionEvent } from "../session";
+import { type Command, pickTimingFields, type SessionEvent } from "../session";
 import type { EventLog } from "./EventLog";
 import { addNotice } from "./notices";
 import {
@@ -26,12 +25,6 @@ export const sessionRecordAtom = atom<SessionRecord | null>(null);
 export const sessionAtom = atom((get) => get(sessionRecordAtom)?.session ?? null);
 
 type RecordUpdate = (record: SessionRecord, nowMs: number) => SessionRecord;
-
-function getTimingFields(schedule: ChildSchedule | Schedule): Schedule {
-  const { playMinutes, breakMinutes, headsUpMinutes, bedtimes, timeZone, timeRequestsOn } =
-    schedule;
-  return { playMinutes, breakMinutes, headsUpMinutes, bedtimes, timeZone, timeRequestsOn };
-}
 
 /** The only writer of the session. Every change first brings the session up to the present. */
 export class SessionStore {
@@ -143,8 +136,8 @@ export class SessionStore {
       record = appendEntry(record, "clockChange", nowMs, { minutes });
     }
 
-    const sessionSchedule = getTimingFields(record.session.schedule);
-    const schedule = getTimingFields(store.get(tabletSettingsAtom)?.schedule ?? sessionSchedule);
+    const sessionSchedule = record.session.schedule;
+    const schedule = pickTimingFields(store.get(tabletSettingsAtom)?.schedule ?? sessionSchedule);
     const event: SessionEvent =
       JSON.stringify(schedule) === JSON.stringify(sessionSchedule)
         ? { type: "tick" }
@@ -177,7 +170,7 @@ export class SessionStore {
       throw new Error("A session needs tablet settings, but this device is not registered");
     }
     const earlierEvents = await dependencies.screenTime.readEvents(0);
-    return createSessionRecord(getTimingFields(settings.schedule), clock.getNowMs(), {
+    return createSessionRecord(settings.schedule, clock.getNowMs(), {
       nativeEventSequence: earlierEvents.at(-1)?.sequence ?? 0,
       clockCorrectionMs: clock.getAnchor().correctionMs,
     });

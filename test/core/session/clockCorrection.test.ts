@@ -1,0 +1,64 @@
+import { reduceSession, type Session } from "../../../src/core/session";
+import { parseTime, sendCommand, sendTick, startSession } from "./support/builders";
+
+function correctClock(session: Session, fromMs: number, toMs: number) {
+  return reduceSession(session, { type: "clockCorrected", offsetMs: toMs - fromMs }, toMs);
+}
+
+describe("a clock correction", () => {
+  it("keeps the remaining play time", () => {
+    const { session } = correctClock(startSession("15:00"), parseTime("15:05"), parseTime("16:05"));
+
+    expect(session.stateEndsAt).toBe(parseTime("16:20"));
+  });
+
+  it("keeps the remaining time of a break", () => {
+    const { session } = correctClock(startSession("15:00"), parseTime("15:22"), parseTime("11:00"));
+
+    expect(session).toMatchObject({ state: "onBreak", stateEndsAt: parseTime("11:08") });
+  });
+
+  it("keeps bedtime at its wall time", () => {
+    const { session } = correctClock(startSession("15:00"), parseTime("15:05"), parseTime("16:05"));
+
+    expect(session.bedtimeAt).toBe(parseTime("19:00"));
+  });
+
+  it("keeps a bedtime that a parent set", () => {
+    const bedtimeAt = parseTime("21:00");
+    const moved = sendCommand(startSession("15:00"), "15:01", "setBedtime", { bedtimeAt }).session;
+
+    const { session } = correctClock(moved, parseTime("15:05"), parseTime("15:04"));
+
+    expect(session.bedtimeAt).toBe(bedtimeAt);
+  });
+
+  it("gives a minute's notice when it jumps past tonight's bedtime", () => {
+    const result = correctClock(startSession("15:00"), parseTime("15:05"), parseTime("19:30"));
+
+    expect(result.session.stateEndsAt).toBe(parseTime("19:31"));
+    expect(result.warning).toMatchObject({ countdownTarget: "bedtime", remainingMinutes: 1 });
+  });
+
+  it("does not lock for the bedtime of a night that it skips", () => {
+    const toMs = parseTime("10:00", 2);
+
+    const { session } = correctClock(startSession("15:00"), parseTime("15:05"), toMs);
+
+    expect(session.bedtimeAt).toBe(parseTime("19:00", 2));
+  });
+
+  it("brings back a bedtime that is ahead again", () => {
+    const { session } = correctClock(startSession("20:00"), parseTime("20:05"), parseTime("15:00"));
+
+    expect(session.bedtimeAt).toBe(parseTime("19:00"));
+  });
+
+  it("does not end bedtime", () => {
+    const locked = sendTick(startSession("18:50"), "19:05").session;
+
+    const { session } = correctClock(locked, parseTime("19:05"), parseTime("15:00"));
+
+    expect(session.state).toBe("bedtime");
+  });
+});
