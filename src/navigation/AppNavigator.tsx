@@ -1,5 +1,61 @@
 import { NavigationContainer } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import styled, { useTheme } from "styled-components/native";
 
+import { createNavigationTheme } from "../app/theme/appTheme";
+import { useServices } from "../atoms/serviceAtoms";
+import { type DeviceRole, deviceRoleAtom } from "../atoms/tabletAtoms";
+import { parentGateAtom, type ParentGateState } from "../core/pin/ParentGate";
+import { WarningOverlay } from "../features/child-home";
+import { PinGate } from "../features/pin";
+import { ChildNavigator } from "./ChildNavigator";
+
+const AREA_COMPONENTS = {
+  setup: () => null,
+  parent: () => null,
+  pinEntry: PinGate,
+  child: ChildNavigator,
+};
+
+type Area = keyof typeof AREA_COMPONENTS;
+
+const TABLET_AREAS: Record<ParentGateState["status"], Area> = {
+  closed: "child",
+  pinEntry: "pinEntry",
+  open: "parent",
+};
+
+const Container = styled.View`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.background};
+`;
+
+function selectArea(role: DeviceRole, gate: ParentGateState): Area {
+  if (role === "childTablet") {
+    return TABLET_AREAS[gate.status];
+  }
+  return role === "parentPhone" ? "parent" : "setup";
+}
+
+/** Mounts one area at a time, so that no navigation leads from the child's to the parent's. */
 export function AppNavigator() {
-  return <NavigationContainer>{null}</NavigationContainer>;
+  const theme = useTheme();
+  const { parentGate } = useServices();
+  const role = useAtomValue(deviceRoleAtom);
+  const area = selectArea(role, useAtomValue(parentGateAtom));
+  const AreaComponent = AREA_COMPONENTS[area];
+
+  function observeTouch(): boolean {
+    parentGate.recordInteraction();
+    return false;
+  }
+
+  return (
+    <Container onStartShouldSetResponderCapture={observeTouch}>
+      <NavigationContainer key={area} theme={createNavigationTheme(theme)}>
+        <AreaComponent />
+      </NavigationContainer>
+      {role === "childTablet" && <WarningOverlay />}
+    </Container>
+  );
 }
