@@ -1,0 +1,1 @@
+export { ScheduleForm } from "./components/ScheduleForm";
