@@ -18,7 +18,7 @@ export type Service = {
 };
 
 /**
- * Runs `services` until one exits or this process is interrupted, then stops them all.
+ * Runs `services` until one fails or this process is interrupted, then stops them all.
  * Prints `readyMessage` when every port is listening.
  */
 export async function runServices(services: Service[], readyMessage: string): Promise<void> {
@@ -31,7 +31,7 @@ export async function runServices(services: Service[], readyMessage: string): Pr
     services.map((service) => ({ ...service, command: `exec ${service.command}` })),
     {
       cwd: ROOT_DIRECTORY,
-      killOthersOn: ["failure", "success"],
+      killOthersOn: ["failure"],
       killTimeout: KILL_TIMEOUT_MS,
       padPrefix: true,
       prefixColors: ["auto"],

@@ -46,7 +46,7 @@ dt {
     sans-serif;
 }
 button {
-  padding: 7px 12px;
+  padding: 7px 10px;
   border: 0;
   border-radius: 10px;
   color: inherit;
@@ -146,7 +146,7 @@ dl {
 /* The columns are proportioned so that both screens have the same height. */
 .devices {
   display: grid;
-  grid-template-columns: minmax(0, 1204fr) minmax(0, 404fr);
+  grid-template-columns: minmax(0, 2.95fr) minmax(0, 1fr);
   gap: 24px;
   max-width: 1680px;
   padding: 20px 24px;
