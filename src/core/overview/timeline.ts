@@ -1,0 +1,96 @@
+import type { ApiSchemas } from "../api/types";
+import { type ActivityEntry, reduceSession, type Session } from "../session";
+
+export type SegmentKind = "play" | "break" | "bedtime" | "asleep";
+
+export type TimelineSegment = { kind: SegmentKind; fromMs: number; toMs: number };
+
+export type Timeline = {
+  /** In time order. Periods about which nothing is known have no segment. */
+  segments: TimelineSegment[];
+  durationsMs: Record<SegmentKind, number>;
+  breakCount: number;
+  /** The instants at which bedtime began. */
+  bedtimesMs: number[];
+};
+
+export type TimelineSource = {
+  /** Oldest first, beginning with the last entry before the range. */
+  entries: ActivityEntry[];
+  /** The tablet's latest session. Without one, nothing is known after the last entry. */
+  session: Session | null;
+  nowMs: number;
+};
+
+export type AttributedEntry = ActivityEntry & { id: string; sender: ApiSchemas["User"] | null };
+
+/** The entries of an activity response, including the one before its range. */
+export function parseEntries(activity: ApiSchemas["Activity"]): AttributedEntry[] {
+  const { previousEntry, entries } = activity;
+  return [...(previousEntry ? [previousEntry] : []), ...entries].map((entry) => ({
+    ...entry,
+    at: Date.parse(entry.at),
+  }));
+}
+
+function getSegmentKind({ state, isScreenOn }: ActivityEntry): SegmentKind {
+  if (state === "bedtime") {
+    return "bedtime";
+  }
+  if (state === "onBreak" || (state === "breakOver" && isScreenOn)) {
+    return "break";
+  }
+  return isScreenOn ? "play" : "asleep";
+}
+
+/** A tablet that is out of contact still runs its timers, so the engine supplies what follows. */
+function appendProjectedEntries({ entries, session, nowMs }: TimelineSource): ActivityEntry[] {
+  const lastEntryAtMs = entries.at(-1)?.at ?? -Infinity;
+  const projectedEntries = session ? reduceSession(session, { type: "tick" }, nowMs).entries : [];
+  return [...entries, ...projectedEntries.filter(({ at }) => at > lastEntryAtMs)];
+}
+
+function getSegmentEnd(
+  entry: ActivityEntry,
+  nextEntry: ActivityEntry | undefined,
+  { session, nowMs }: TimelineSource,
+): number {
+  if (!nextEntry) {
+    return session ? nowMs : entry.at;
+  }
+  // A screen that is on cannot come on: that entry starts the session of a replacement tablet.
+  return entry.isScreenOn && nextEntry.kind === "screenOn" ? entry.at : nextEntry.at;
+}
+
+/** Derives what happened from `fromMs` up to, but not including, `toMs`. */
+export function buildTimeline(source: TimelineSource, fromMs: number, toMs: number): Timeline {
+  const entries = appendProjectedEntries(source);
+  const segments: TimelineSegment[] = [];
+  const durationsMs = { play: 0, break: 0, bedtime: 0, asleep: 0 };
+
+  entries.forEach((entry, index) => {
+    const segment = {
+      kind: getSegmentKind(entry),
+      fromMs: Math.max(entry.at, fromMs),
+      toMs: Math.min(getSegmentEnd(entry, entries[index + 1], source), toMs),
+    };
+    if (segment.toMs <= segment.fromMs) {
+      return;
+    }
+    durationsMs[segment.kind] += segment.toMs - segment.fromMs;
+    const previousSegment = segments.at(-1);
+    if (previousSegment?.kind === segment.kind && previousSegment.toMs === segment.fromMs) {
+      previousSegment.toMs = segment.toMs;
+    } else {
+      segments.push(segment);
+    }
+  });
+
+  const entriesInRange = entries.filter(({ at }) => at >= fromMs && at < toMs);
+  return {
+    segments,
+    durationsMs,
+    breakCount: entriesInRange.filter(({ kind }) => kind === "breakStart").length,
+    bedtimesMs: entriesInRange.filter(({ kind }) => kind === "bedtime").map(({ at }) => at),
+  };
+}
