@@ -84,3 +84,8 @@ export function useRemoveTabletMutation(): UseMutationResult<void, Error, string
     await tablet.synchronise();
   });
 }
+
+/** The children of all of the parent's households. */
+export function listChildren(account: ApiSchemas["Account"] | undefined): Child[] {
+  return account?.households.flatMap((household) => household.children) ?? [];
+}

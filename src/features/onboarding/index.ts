@@ -1,0 +1,6 @@
+export { AccountSetupScreen } from "./screens/AccountSetupScreen";
+export { AddChildScreen } from "./screens/AddChildScreen";
+export { ChildChoiceScreen } from "./screens/ChildChoiceScreen";
+export { EditChildScreen } from "./screens/EditChildScreen";
+export { OnboardingScreen } from "./screens/OnboardingScreen";
+export { TabletSetupScreen } from "./screens/TabletSetupScreen";

@@ -1,0 +1,52 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+
+import { useServices } from "../../../atoms/serviceAtoms";
+import { Button } from "../../../components/Button";
+import { MutedText } from "../../../components/ColoredText";
+import { Hero } from "../../../components/Hero";
+import { Notice } from "../../../components/Notice";
+import { Page } from "../../../components/Page";
+import { logError } from "../../../core/async/logError";
+import { tabletNoticesAtom } from "../../../core/tablet/notices";
+
+type Props = { onSignIn: () => void; onPair: () => void };
+
+export function OnboardingScreen({ onSignIn, onPair }: Props) {
+  const { t } = useTranslation(["setup", "common"]);
+  const { tablet } = useServices();
+  const wasRemoved = useAtomValue(tabletNoticesAtom).includes("tabletRemoved");
+
+  return (
+    <Page
+      hero={
+        <Hero
+          isLarge={!wasRemoved}
+          title={t("common:appName")}
+          message={wasRemoved ? undefined : t("welcome.tagline")}
+        />
+      }
+      footer={
+        <>
+          <Button icon="email-outline" label={t("welcome.signIn")} onPress={onSignIn} />
+          <Button variant="secondary" icon="tablet" label={t("welcome.pair")} onPress={onPair} />
+          <MutedText variant="bodySmall" $isCentered>
+            {t("welcome.disclaimer")}
+          </MutedText>
+        </>
+      }
+    >
+      {wasRemoved && (
+        <Notice
+          tone="warning"
+          title={t("welcome.removedTitle")}
+          message={t("welcome.removedMessage")}
+          action={{
+            label: t("welcome.dismiss"),
+            onPress: () => tablet.dismissNotice("tabletRemoved").catch(logError),
+          }}
+        />
+      )}
+    </Page>
+  );
+}
