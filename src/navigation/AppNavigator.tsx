@@ -9,9 +9,10 @@ import { parentGateAtom, type ParentGateState } from "../core/pin/ParentGate";
 import { WarningOverlay } from "../features/child-home";
 import { PinGate } from "../features/pin";
 import { ChildNavigator } from "./ChildNavigator";
+import { SetupNavigator } from "./SetupNavigator";
 
 const AREA_COMPONENTS = {
-  setup: () => null,
+  setup: SetupNavigator,
   parent: () => null,
   pinEntry: PinGate,
   child: ChildNavigator,
