@@ -1,7 +1,7 @@
 """One-time codes that prove access to an e-mail address."""
 
 import secrets
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from django.db import transaction
 from django.utils.crypto import constant_time_compare
@@ -18,7 +18,7 @@ MAX_ATTEMPT_COUNT = 5
 
 def reset_code(*, email: str, purpose: CodePurpose) -> OneTimeCode:
     """Invalidate the previous code and start the lifetime of the next one."""
-    expires_at: datetime = get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES)
+    expires_at = get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES)
     record, _ = OneTimeCode.objects.update_or_create(
         email=email,
         purpose=purpose,

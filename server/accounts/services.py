@@ -1,3 +1,5 @@
+from django.db import transaction
+
 from accounts.codes import consume_code, reset_code
 from accounts.models import CodePurpose, User
 from accounts.tasks import send_code_email
@@ -9,7 +11,8 @@ def request_code(*, email: str, purpose: CodePurpose, client_address: str) -> No
     """E-mail a new code. The work is the same whether or not `email` has an account."""
     enforce_rate_limit("code_request_per_address", client_address)
     enforce_rate_limit("code_request_per_email", f"{purpose}:{email}")
-    send_code_email.delay_on_commit(reset_code(email=email, purpose=purpose).pk)
+    record = reset_code(email=email, purpose=purpose)
+    transaction.on_commit(lambda: send_code_email.delay(record.pk))
 
 
 def sign_in(*, email: str, code: str, client_address: str) -> tuple[User, str]:

@@ -52,12 +52,9 @@ class Batch:
 class BatchField(serializers.ListField):
     """A list in which an invalid item is rejected alone, so that it cannot block an outbox."""
 
-    def to_internal_value(self, data: Any) -> Any:
-        if isinstance(data, list) and len(data) > (self.max_length or len(data)):
-            self.fail("max_length", max_length=self.max_length)
-        return super().to_internal_value(data)
-
     def run_child_validation(self, data: list[Any]) -> Any:
+        # Checks the length first, so that an oversized batch costs nothing to reject.
+        self.run_validators(data)
         batch = Batch(valid_items=[], rejected_ids=[])
         for item in data:
             try:

@@ -1,4 +1,4 @@
-from datetime import date, datetime, time, timedelta
+from datetime import datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 NIGHT_END_TIME = time(6)
@@ -16,7 +16,7 @@ def get_day_range(instant: datetime, zone: ZoneInfo) -> tuple[datetime, datetime
 def get_night_end(instant: datetime, zone: ZoneInfo) -> datetime:
     """Return the first local 06:00 after `instant`."""
     local_instant = instant.astimezone(zone)
-    end_date: date = local_instant.date()
+    end_date = local_instant.date()
     if local_instant.time() >= NIGHT_END_TIME:
         end_date += timedelta(days=1)
     return datetime.combine(end_date, NIGHT_END_TIME, zone)

@@ -53,9 +53,7 @@ class Tablet(models.Model):
 
     @property
     def is_authorised(self) -> bool:
-        return (
-            bool(self.protection) and self.protection["authorisation"] == PermissionStatus.GRANTED
-        )
+        return (self.protection or {}).get("authorisation") == PermissionStatus.GRANTED
 
 
 class PairingStatus(models.TextChoices):

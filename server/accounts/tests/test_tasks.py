@@ -1,0 +1,45 @@
+from datetime import timedelta
+
+import pytest
+from django.core import mail
+from time_machine import TimeMachineFixture
+
+from accounts.codes import consume_code, reset_code
+from accounts.models import CodePurpose, OneTimeCode, ParentToken, User
+from accounts.tasks import delete_expired_credentials, send_code_email
+from accounts.tokens import issue_parent_token
+from testing.mail import get_latest_code
+
+pytestmark = pytest.mark.django_db
+
+EMAIL = "sam@example.com"
+
+
+def test_sends_a_working_confirmation_code() -> None:
+    send_code_email(reset_code(email=EMAIL, purpose=CodePurpose.CONFIRMATION).pk)
+
+    consume_code(email=EMAIL, purpose=CodePurpose.CONFIRMATION, code=get_latest_code())
+
+    assert mail.outbox[0].subject == "Your Lullwing confirmation code"
+
+
+def test_sends_no_code_that_expired_in_the_queue(time_machine: TimeMachineFixture) -> None:
+    record = reset_code(email=EMAIL, purpose=CodePurpose.SIGN_IN)
+    time_machine.shift(timedelta(minutes=10))
+
+    send_code_email(record.pk)
+
+    assert mail.outbox == []
+
+
+def test_deletes_only_expired_credentials(owner: User, time_machine: TimeMachineFixture) -> None:
+    issue_parent_token(owner)
+    reset_code(email="old@example.com", purpose=CodePurpose.SIGN_IN)
+    time_machine.shift(timedelta(days=180))
+    issue_parent_token(owner)
+    reset_code(email=EMAIL, purpose=CodePurpose.SIGN_IN)
+
+    delete_expired_credentials()
+
+    assert ParentToken.objects.count() == 1
+    assert OneTimeCode.objects.get().email == EMAIL

@@ -1,0 +1,90 @@
+import json
+from contextlib import suppress
+from typing import Any
+from unittest.mock import Mock
+
+import pytest
+from channels.testing import HttpCommunicator
+from django.db import OperationalError, connection
+from django.test import Client
+from pytest_django import Settings
+
+from config.asgi import application
+from testing.clients import ApiClient, get_error
+from testing.clock import START_TIME
+
+
+@pytest.mark.parametrize("path", ["/me", "/unknown"])
+def test_every_response_has_the_server_time(anonymous_client: ApiClient, path: str) -> None:
+    response = anonymous_client.get(path)
+
+    assert int(response["X-Server-Time"]) == START_TIME.timestamp() * 1000
+    assert response["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize("path", ["/unknown", "/me/", "/children/1/schedule"])
+def test_unknown_path_has_the_error_shape(owner_client: ApiClient, path: str) -> None:
+    assert get_error(owner_client.get(path)) == (404, "notFound")
+
+
+def test_unsupported_method_has_the_error_shape(owner_client: ApiClient) -> None:
+    assert get_error(owner_client.put("/me", {})) == (405, "methodNotAllowed")
+
+
+@pytest.mark.parametrize("body", ["{", "[" * 50_000, '{"email": NaN}', b"\xff"], ids=len)
+def test_rejects_malformed_json(anonymous_client: ApiClient, body: Any) -> None:
+    assert get_error(anonymous_client.post("/auth/codes", body)) == (400, "malformedRequest")
+
+
+@pytest.mark.parametrize("body", ["[]", "null", "3"])
+def test_rejects_a_body_that_is_not_an_object(anonymous_client: ApiClient, body: str) -> None:
+    assert list(anonymous_client.post("/auth/codes", body).json()["fields"]) == ["body"]
+
+
+def test_lists_each_invalid_field(anonymous_client: ApiClient) -> None:
+    response = anonymous_client.post("/auth/tokens", {"code": "1" * 65})
+
+    assert response.json() == {
+        "code": "validationFailed",
+        "message": "One or more fields are invalid.",
+        "fields": {"email": "required", "code": "maxLength"},
+    }
+
+
+def test_unexpected_failure_reveals_no_detail(monkeypatch: pytest.MonkeyPatch) -> None:
+    monkeypatch.setattr("accounts.views.request_code", Mock(side_effect=RuntimeError("detail")))
+
+    response = Client(raise_request_exception=False).post(
+        "/api/v1/auth/codes", {"email": "a@example.com"}, content_type="application/json"
+    )
+
+    assert get_error(response) == (500, "serverError")
+    assert b"detail" not in response.content
+
+
+@pytest.mark.django_db(transaction=True)
+def test_lost_database_connection_fails_one_request(owner_client: ApiClient) -> None:
+    with suppress(OperationalError), connection.cursor() as cursor:
+        cursor.execute("SELECT pg_terminate_backend(pg_backend_pid())")
+
+    assert get_error(owner_client.get("/me")) == (503, "serviceUnavailable")
+    # Django does this after each request, but its test client does not.
+    connection.close()
+    assert owner_client.get("/me").status_code == 200
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize(
+    ("excess_byte_count", "expected_code"), [(0, "validationFailed"), (1, "bodyTooLarge")]
+)
+async def test_limits_the_body_size(
+    settings: Settings, excess_byte_count: int, expected_code: str
+) -> None:
+    body = b"{}".ljust(settings.DATA_UPLOAD_MAX_MEMORY_SIZE + excess_byte_count)
+    headers = [(b"content-type", b"application/json"), (b"content-length", b"%d" % len(body))]
+    communicator = HttpCommunicator(application, "POST", "/api/v1/auth/codes", body, headers)
+
+    response = await communicator.get_response(timeout=10)
+
+    await communicator.wait()
+    assert json.loads(response["body"])["code"] == expected_code
