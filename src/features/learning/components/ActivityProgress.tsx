@@ -39,7 +39,7 @@ export function ActivityProgress({ currentStep }: Props) {
   const { colors, tones } = useTheme();
   const { width, fontScale } = useChildLayout();
   const { isPhone, isShort, gap } = useActivityLayout();
-  const hasLabels = !isPhone && width >= LABELLED_MIN_WIDTH * fontScale;
+  const hasLabels = !isShort && width >= LABELLED_MIN_WIDTH * fontScale;
   const currentIndex = ACTIVITY_STEPS.indexOf(currentStep);
   const label = t("steps.progress", {
     number: currentIndex + 1,

@@ -32,19 +32,22 @@ const Texts = styled.View<{ $isRow: boolean; $gap: number }>`
   gap: ${({ $gap }) => $gap}px;
 `;
 
-/** A picture with a title and text: side by side in landscape, stacked in portrait. */
+/** A picture with a title and text: side by side in a wide play area, otherwise stacked. */
 export function LessonCard({ lesson, title, illustrationId, children }: Props) {
   const { shape, tones } = useTheme();
   const { width, height, isLandscape } = useChildLayout();
   const { isPhone, isShort, gap } = useActivityLayout();
-  const pictureWidth = isLandscape
-    ? Math.min(width * 0.38, 460)
-    : Math.min(width - gap * 7, (height - 380) * 0.72);
+  const isRow = isLandscape && !isShort;
+  const hasPicture = !(isPhone && isLandscape);
+  const stackedPictureWidth = isShort
+    ? height * 0.42
+    : Math.min(width - gap * 7, (height - 330) * 0.72);
+  const pictureWidth = isRow ? Math.min(width * 0.38, 460) : stackedPictureWidth;
 
   return (
     <CenteredScroll>
-      <Card $isRow={isLandscape} $gap={gap}>
-        {!isShort &&
+      <Card $isRow={isRow} $gap={gap}>
+        {hasPicture &&
           (illustrationId === undefined ? (
             <LessonEmblem lesson={lesson} width={pictureWidth} />
           ) : (
@@ -54,7 +57,7 @@ export function LessonCard({ lesson, title, illustrationId, children }: Props) {
               cornerRadius={shape.card}
             />
           ))}
-        <Texts $isRow={isLandscape} $gap={gap}>
+        <Texts $isRow={isRow} $gap={gap}>
           <ColoredText
             role="heading"
             variant={isPhone ? "headlineSmall" : "displaySmall"}

@@ -11,6 +11,7 @@ type Props = {
   isComplete: boolean;
   onHelp: () => void;
   onNext: () => void;
+  sidebarContent?: ReactNode;
   children: ReactNode;
 };
 

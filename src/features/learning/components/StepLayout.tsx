@@ -8,9 +8,9 @@ import { SpeechBubble } from "../../../components/child/SpeechBubble";
 import { FadeIn } from "../../../components/FadeIn";
 import type { IconName } from "../../../components/Icon";
 import type { RobotPose } from "../../../components/robot/Robot";
+import { ComfortRobot } from "../../child-shell";
 import { useActivityLayout } from "../hooks/useActivityLayout";
 import { joinSentences } from "../logic/speechText";
-import { LessonRobot } from "./LessonRobot";
 
 type StepAction = { kind: "next" | "finish" | "help"; onPress: () => void };
 
@@ -21,6 +21,8 @@ type Props = {
   spokenTexts?: string[];
   robotPose: RobotPose;
   action?: StepAction;
+  /** Shown below the bubble in the sidebar layout only. */
+  sidebarContent?: ReactNode;
   children?: ReactNode;
 };
 
@@ -32,7 +34,8 @@ const ACTION_ICONS: Record<StepAction["kind"], IconName> = {
 
 /** Fits three lines on a phone, so that a new message does not resize the puzzle. */
 const FOOTER_MIN_HEIGHT = 96;
-const SIDEBAR_WIDTH = 176;
+const PHONE_SIDEBAR_WIDTH = 176;
+const TABLET_SIDEBAR_WIDTH = 216;
 
 const Container = styled.View<{ $isRow: boolean; $gap: number }>`
   flex: 1;
@@ -52,13 +55,13 @@ const Footer = styled.View<{ $gap: number }>`
   min-height: ${FOOTER_MIN_HEIGHT}px;
 `;
 
-const Sidebar = styled.View`
-  width: ${SIDEBAR_WIDTH}px;
+const Sidebar = styled.View<{ $isPhone: boolean }>`
+  width: ${({ $isPhone }) => ($isPhone ? PHONE_SIDEBAR_WIDTH : TABLET_SIDEBAR_WIDTH)}px;
   gap: ${({ theme }) => theme.spacing.sm}px;
 `;
 
 const SidebarButtons = styled.View`
-  flex-direction: row-reverse;
+  flex-direction: row;
   justify-content: space-between;
 `;
 
@@ -72,12 +75,14 @@ export function StepLayout({
   spokenTexts = [message],
   robotPose,
   action,
+  sidebarContent,
   children,
 }: Props) {
   const { t } = useTranslation(["activity", "common"]);
   const { isCompact, isPhone, isShort, gap, maxBubbleHeight } = useActivityLayout();
   const { isVoiceOn, replay } = useRobotSpeech(joinSentences(spokenTexts));
 
+  const robot = !isPhone && <ComfortRobot pose={robotPose} size={isCompact ? 88 : 112} />;
   const bubble = (
     <BubbleScroll $maxHeight={maxBubbleHeight}>
       <SpeechBubble
@@ -101,10 +106,11 @@ export function StepLayout({
     <Container $isRow={isShort} $gap={gap}>
       <Stage>{children}</Stage>
       {isShort ? (
-        <Sidebar>
+        <Sidebar $isPhone={isPhone}>
+          {robot}
           {bubble}
+          {sidebarContent}
           <SidebarButtons>
-            {actionButton}
             {isVoiceOn && (
               <ChildButton
                 isIconOnly
@@ -114,11 +120,12 @@ export function StepLayout({
                 onPress={replay}
               />
             )}
+            {actionButton}
           </SidebarButtons>
         </Sidebar>
       ) : (
         <Footer $gap={gap}>
-          {!isPhone && <LessonRobot pose={robotPose} size={isCompact ? 88 : 112} />}
+          {robot}
           {bubble}
           {actionButton}
         </Footer>

@@ -40,7 +40,7 @@ export function TodayLearningCard() {
         </Row>
       ) : (
         // One scrolling row keeps the card's height constant, so the robot and the disc do not move.
-        <TopicScroll horizontal tabIndex={0}>
+        <TopicScroll horizontal>
           <Row $gap="sm">
             {lessons.map((lesson) => (
               <TopicChip key={lesson.id} lesson={lesson} isLarge={!isCompact} />

@@ -1,39 +1,38 @@
 import { getBoardPadding, type Rectangle, type Size } from "./geometry";
 
-export type WordSearchLayout = {
-  card: Rectangle;
-  padding: number;
-  wordList: Rectangle;
-  isListVertical: boolean;
-  wordFontSize: number;
-};
+export type WordListPosition = "above" | "beside" | "none";
+
+export type WordSearchLayout = { card: Rectangle; padding: number; wordList: Rectangle | null };
 
 const MINIMUM_CELL_SIZE = 48;
-const HORIZONTAL_CHROME_SIZE = 48;
+/** The margins and the card's padding on both sides of the grid. */
+const GRID_INSET = 48;
+
+/** In multiples of the list's font size. */
+const LIST_WIDTH = 9;
+const LIST_HEIGHT = 4.5;
 
 /** Uses the window's shorter side, so that the grid still fits after a rotation. */
 export function getMaxGridSize(window: Size): number {
-  const shorterSide = Math.min(window.width, window.height);
-  return Math.floor((shorterSide - HORIZONTAL_CHROME_SIZE) / MINIMUM_CELL_SIZE);
+  return Math.floor((Math.min(window.width, window.height) - GRID_INSET) / MINIMUM_CELL_SIZE);
 }
 
-/** Puts the word list beside the grid in a wide `area` and above it in a tall one. */
-export function getWordSearchLayout(area: Size): WordSearchLayout {
+/** Centres the square grid and its word list inside `area`. */
+export function getWordSearchLayout(
+  area: Size,
+  listPosition: WordListPosition,
+  listFontSize: number,
+): WordSearchLayout {
   const padding = getBoardPadding(area);
-  const wordFontSize = padding + 7;
-  const isListVertical = area.width > area.height;
-  if (isListVertical) {
-    const listWidth = wordFontSize * 7 + padding * 3;
-    const size = Math.min(area.height, area.width - listWidth - padding);
-    const x = (area.width - size - listWidth - padding) / 2;
-    const card = { x, y: (area.height - size) / 2, width: size, height: size };
-    const wordList = { ...card, x: x + size + padding, width: listWidth };
-    return { card, padding, wordList, isListVertical, wordFontSize };
-  }
-  const listHeight = wordFontSize * 4.5;
-  const size = Math.min(area.width, area.height - listHeight);
-  const y = (area.height - size - listHeight) / 2;
-  const card = { x: (area.width - size) / 2, y: y + listHeight, width: size, height: size };
-  const wordList = { x: 0, y, width: area.width, height: listHeight };
-  return { card, padding, wordList, isListVertical, wordFontSize };
+  const listWidth = listPosition === "beside" ? LIST_WIDTH * listFontSize + padding : 0;
+  const listHeight = listPosition === "above" ? LIST_HEIGHT * listFontSize : 0;
+  const size = Math.min(area.width - listWidth, area.height - listHeight);
+  const x = (area.width - listWidth - size) / 2;
+  const y = (area.height + listHeight - size) / 2;
+  const wordList = {
+    above: { x: 0, y: y - listHeight, width: area.width, height: listHeight },
+    beside: { x: x + size + padding, y, width: listWidth - padding, height: size },
+    none: null,
+  }[listPosition];
+  return { card: { x, y, width: size, height: size }, padding, wordList };
 }

@@ -1,7 +1,5 @@
 import { useAtomValue } from "jotai";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler } from "react-native";
 
 import { ActivityFrame } from "../components/ActivityFrame";
 import { LessonPlayer } from "../components/LessonPlayer";
@@ -31,14 +29,6 @@ function SelectedLesson({ startedLessonIds, onClose }: Props & { startedLessonId
 /** Plays one lesson. It calls `onClose` when the child finishes or leaves, and never by itself. */
 export function ActivityScreen({ onClose }: Props) {
   const startedLessonIds = useAtomValue(lessonHistoryAtom);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
 
   return startedLessonIds ? (
     <SelectedLesson startedLessonIds={startedLessonIds} onClose={onClose} />

@@ -37,8 +37,9 @@ const DOT_RADIUS = 16;
 const DRAG_HIT_RADIUS = 26;
 const LINE_WIDTH = 4;
 
-const MAX_DOT_RADIUS_POINTS = 22;
-const MAX_PREVIEW_OPACITY = 0.3;
+const MAX_DOT_RADIUS_POINTS = 26;
+const INITIAL_OPACITY = 0.1;
+const PROGRESS_OPACITY = 0.3;
 
 export function DotsBoard(props: Props) {
   const { area, illustration, outline, isNextDotHighlighted, state, dispatch } = props;
@@ -47,7 +48,8 @@ export function DotsBoard(props: Props) {
   const padding = getBoardPadding(area);
   const board = fitIllustration({ x: 0, y: 0, ...area }, padding);
   const scale = board.width / ILLUSTRATION_WIDTH;
-  const points = outline.map(({ x, y }) => ({ x: x * scale, y: y * scale }));
+  const card = expandRectangle(board, padding);
+  const points = outline.map(({ x, y }) => ({ x: padding + x * scale, y: padding + y * scale }));
   const { visitCount } = state;
   const hitRadius = DRAG_HIT_RADIUS * scale;
   const { pan, dragSegment } = useDotsGesture({ points, hitRadius, visitCount, dispatch });
@@ -55,24 +57,26 @@ export function DotsBoard(props: Props) {
   const isComplete = isOutlineClosed(state);
   const nextIndex = getNextDotIndex(state);
   const nextPoint = points[nextIndex];
-  const opacity = isComplete ? 1 : (MAX_PREVIEW_OPACITY * visitCount) / points.length;
+  const opacity = isComplete
+    ? 1
+    : INITIAL_OPACITY + (PROGRESS_OPACITY * visitCount) / points.length;
   const visitedPoints = points.slice(0, visitCount).map(({ x, y }) => `${x},${y}`);
 
   return (
     <>
-      <BoardCard $frame={expandRectangle(board, padding)} $padding={padding} />
+      <BoardCard $frame={card} $padding={padding} />
       <PictureReveal illustration={illustration} frame={board} opacity={opacity} />
       {!isComplete && nextPoint && (
         <GestureDetector gesture={pan}>
-          <PositionedView $frame={board}>
+          <PositionedView $frame={card}>
             <PositionedPressable
-              $frame={{ ...board, x: 0, y: 0 }}
+              $frame={{ ...card, x: 0, y: 0 }}
               testID="dots-background"
               aria-hidden
               tabIndex={-1}
               onPress={() => dispatch({ type: "miss" })}
             >
-              <Svg width={board.width} height={board.height}>
+              <Svg width={card.width} height={card.height}>
                 <Polyline
                   points={visitedPoints.join(" ")}
                   stroke={tones.break.color}

@@ -48,6 +48,7 @@ export function DraggablePiece(props: Props) {
   const y = useSharedValue(restY);
   const scale = useSharedValue(restScale);
   const rotation = useSharedValue(restRotation);
+  const grabOffset = useSharedValue<Point>({ x: 0, y: 0 });
   const [isDragging, setIsDragging] = useState(false);
 
   useEffect(() => {
@@ -84,15 +85,20 @@ export function DraggablePiece(props: Props) {
   const pan = usePanGesture({
     enabled: !isPlaced,
     testID: props.gestureTestId,
+    // `translationX` excludes the movement before activation, which would offset the piece.
+    onBegin: ({ absoluteX, absoluteY }) => {
+      grabOffset.set({ x: restX - absoluteX, y: restY - absoluteY });
+    },
     onActivate: () => {
       scheduleOnRN(startDrag);
     },
-    onUpdate: ({ translationX, translationY }) => {
-      x.set(restX + translationX);
-      y.set(restY + translationY);
+    onUpdate: ({ absoluteX, absoluteY }) => {
+      x.set(grabOffset.get().x + absoluteX);
+      y.set(grabOffset.get().y + absoluteY);
     },
-    onDeactivate: ({ translationX, translationY, canceled }) => {
-      scheduleOnRN(endDrag, { x: restX + translationX, y: restY + translationY }, canceled);
+    onDeactivate: ({ absoluteX, absoluteY, canceled }) => {
+      const offset = grabOffset.get();
+      scheduleOnRN(endDrag, { x: offset.x + absoluteX, y: offset.y + absoluteY }, canceled);
     },
   });
 

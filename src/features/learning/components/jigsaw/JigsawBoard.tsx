@@ -1,9 +1,18 @@
 import type { Dispatch } from "react";
 import { useTranslation } from "react-i18next";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import styled, { useTheme } from "styled-components/native";
 
 import { ILLUSTRATION_WIDTH, type IllustrationData } from "../../../../models/illustration";
+import { useTransitionDuration } from "../../hooks/useTransitionDuration";
 import { isHintVisible } from "../../logic/assistance";
-import { expandRectangle, getBoardPadding, scaleRectangle, type Size } from "../../logic/geometry";
+import {
+  expandRectangle,
+  getBoardPadding,
+  getCenter,
+  scaleRectangle,
+  type Size,
+} from "../../logic/geometry";
 import {
   getActivePiece,
   type JigsawAction,
@@ -26,6 +35,10 @@ type Props = {
 
 const GUIDE_OPACITY = 0.22;
 
+const Container = styled(Animated.View)`
+  flex: 1;
+`;
+
 export function JigsawBoard({ area, illustration, state, dispatch }: Props) {
   const { t } = useTranslation("activity");
   const loosePieces = listLoosePieces(state);
@@ -35,10 +48,26 @@ export function JigsawBoard({ area, illustration, state, dispatch }: Props) {
   const { board } = layout;
   const scale = board.width / ILLUSTRATION_WIDTH;
 
+  // Once the tray is empty, the finished picture moves to the centre of the play area.
+  const isComplete = loosePieces.length === 0;
+  const offsetX = isComplete ? area.width / 2 - getCenter(board).x : 0;
+  const offsetY = isComplete ? area.height / 2 - getCenter(board).y : 0;
+  const duration = useTransitionDuration(useTheme().fadeDurationMs);
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(offsetX, { duration }) },
+      { translateY: withTiming(offsetY, { duration }) },
+    ],
+  }));
+
   return (
-    <>
+    <Container style={offsetStyle} pointerEvents={isComplete ? "none" : "auto"}>
       <BoardCard $frame={expandRectangle(board, padding)} $padding={padding} />
-      <PictureReveal illustration={illustration} frame={board} opacity={GUIDE_OPACITY} />
+      <PictureReveal
+        illustration={illustration}
+        frame={board}
+        opacity={isComplete ? 1 : GUIDE_OPACITY}
+      />
       <JigsawSlots
         frame={board}
         pieces={state.pieces.filter((piece) => loosePieces.includes(piece))}
@@ -70,10 +99,15 @@ export function JigsawBoard({ area, illustration, state, dispatch }: Props) {
               dispatch({ type: "dropPiece", piece, center });
             }}
           >
-            <JigsawPieceArt {...{ piece, illustration, isPlaced, isActive }} />
+            <JigsawPieceArt
+              piece={piece}
+              illustration={illustration}
+              isPlaced={isPlaced}
+              isActive={isActive}
+            />
           </DraggablePiece>
         );
       })}
-    </>
+    </Container>
   );
 }

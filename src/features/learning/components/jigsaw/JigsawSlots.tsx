@@ -22,13 +22,20 @@ export function JigsawSlots({ frame, pieces, hintedPiece, onSelect }: Props) {
     <PositionedView $frame={frame}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${ILLUSTRATION_WIDTH} ${ILLUSTRATION_HEIGHT}`}>
         {pieces.map(({ index, outline }) => (
-          <Path key={index} d={outline} fill="none" stroke={onContainer} strokeOpacity={0.3} />
+          <Path
+            key={index}
+            d={outline}
+            fill={color}
+            fillOpacity={0.08}
+            stroke={onContainer}
+            strokeOpacity={0.3}
+          />
         ))}
         {hintedPiece && (
           <Path
             d={hintedPiece.outline}
             fill={color}
-            fillOpacity={0.16}
+            fillOpacity={0.1}
             stroke={color}
             strokeWidth={3}
             strokeDasharray="7 5"

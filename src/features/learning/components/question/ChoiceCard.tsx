@@ -62,7 +62,7 @@ const CheckMark = styled.View`
 export function ChoiceCard({ choice, status, isListItem, isDraggable, onSelect }: Props) {
   const { t } = useTranslation("activity");
   const { colors, tones } = useTheme();
-  const { isCompact, isPhone, gap } = useActivityLayout();
+  const { isCompact, isPhone, gap, textVariant } = useActivityLayout();
   const duration = useTransitionDuration(RETURN_DURATION_MS);
   const [centerY, setCenterY] = useState(0);
   const offsetX = useSharedValue(0);
@@ -93,7 +93,7 @@ export function ChoiceCard({ choice, status, isListItem, isDraggable, onSelect }
     hinted: t("question.hintedChoiceLabel", { label }),
   };
   const tabletPictureSize = isCompact ? 104 : 152;
-  const phonePictureSize = isListItem ? 52 : 76;
+  const tilePictureSize = isPhone ? 76 : tabletPictureSize;
 
   return (
     <GestureDetector gesture={pan}>
@@ -110,17 +110,8 @@ export function ChoiceCard({ choice, status, isListItem, isDraggable, onSelect }
           $isListItem={isListItem}
           $gap={gap}
         >
-          {picture && (
-            <AnswerPicture
-              picture={picture}
-              size={isPhone ? phonePictureSize : tabletPictureSize}
-            />
-          )}
-          <ColoredText
-            variant={isCompact ? "titleMedium" : "headlineSmall"}
-            $color={colors.onSurface}
-            $isCentered={!isListItem}
-          >
+          {picture && <AnswerPicture picture={picture} size={isListItem ? 56 : tilePictureSize} />}
+          <ColoredText variant={textVariant} $color={colors.onSurface} $isCentered={!isListItem}>
             {label}
           </ColoredText>
           {status === "correct" && (

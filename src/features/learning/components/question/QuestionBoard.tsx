@@ -17,8 +17,8 @@ type Props = {
   onSelect: (choiceIndex: number) => void;
 };
 
-/** The longest label, in characters at 100% text size, that fits a third of a phone's width. */
-const PHONE_COLUMN_MAX_LABEL_LENGTH = 10;
+/** The longest labels, in characters at 100% text size, that suit three tiles in a row. */
+const MAX_TILE_LABEL_LENGTHS = { phone: 10, tablet: 24 };
 
 const Choices = styled.View<{ $isList: boolean; $gap: number }>`
   flex-direction: ${({ $isList }) => ($isList ? "column" : "row")};
@@ -35,11 +35,10 @@ export function QuestionBoard(props: Props) {
   const [contentHeight, setContentHeight] = useState(0);
   // When the content overflows, a vertical drag must scroll it instead of moving a card.
   const isDraggable = contentHeight <= Math.ceil(viewportHeight);
-  const isList =
-    isPhone &&
-    question.choices.some(
-      ({ label, picture }) => !picture || label.length * fontScale > PHONE_COLUMN_MAX_LABEL_LENGTH,
-    );
+  const maxLabelLength = MAX_TILE_LABEL_LENGTHS[isPhone ? "phone" : "tablet"] / fontScale;
+  const isList = question.choices.some(
+    ({ label, picture }) => !picture || label.length > maxLabelLength,
+  );
 
   function getChoiceStatus(index: number): ChoiceStatus {
     const isCorrect = index === question.correctIndex;
@@ -57,8 +56,8 @@ export function QuestionBoard(props: Props) {
       <QuestionCard question={question} caption={caption} isRevealed={isRevealed} />
       <Choices $isList={isList} $gap={gap}>
         {question.choices.map((choice, index) => {
-          // In a list, the explanation takes the space of the other choices.
-          const isHidden = isList && isRevealed && index !== question.correctIndex;
+          // On a phone, the explanation takes the space of the other choices.
+          const isHidden = isPhone && isList && isRevealed && index !== question.correctIndex;
           return isHidden ? null : (
             <ChoiceCard
               key={choice.label}

@@ -35,9 +35,9 @@ const AnswerSlot = styled.View<{ $size: number; $isFilled: boolean }>`
 /** The question and the drop target for its answer. Once revealed, it shows the explanation. */
 export function QuestionCard({ question, caption, isRevealed }: Props) {
   const { colors, tones } = useTheme();
-  const { isCompact, isPhone, gap } = useActivityLayout();
+  const { isCompact, isPhone, gap, textVariant } = useActivityLayout();
   const picture = question.choices[question.correctIndex]?.picture;
-  const slotSize = isPhone ? 56 : 128;
+  const slotSize = gap * (isCompact ? 6.5 : 8);
   const tabletVariant = isCompact ? "headlineSmall" : "headlineLarge";
 
   return (
@@ -52,10 +52,7 @@ export function QuestionCard({ question, caption, isRevealed }: Props) {
           {question.question}
         </ColoredText>
         {isRevealed && (
-          <ColoredText
-            variant={isCompact ? "titleMedium" : "headlineSmall"}
-            $color={tones.break.color}
-          >
+          <ColoredText variant={textVariant} $color={tones.break.color}>
             {question.explanation}
           </ColoredText>
         )}

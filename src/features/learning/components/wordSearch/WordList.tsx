@@ -8,7 +8,7 @@ import { getWordColor } from "./wordColors";
 type Props = { state: WordSearchState; isVertical: boolean; fontSize: number };
 
 const List = styled.View<{ $isVertical: boolean; $gap: number }>`
-  flex: 1;
+  margin: auto 0;
   flex-direction: ${({ $isVertical }) => ($isVertical ? "column" : "row")};
   flex-wrap: ${({ $isVertical }) => ($isVertical ? "nowrap" : "wrap")};
   align-content: center;

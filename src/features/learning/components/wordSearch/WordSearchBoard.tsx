@@ -1,5 +1,6 @@
 import type { Dispatch } from "react";
 
+import { useActivityLayout } from "../../hooks/useActivityLayout";
 import { expandRectangle, type Size } from "../../logic/geometry";
 import type { WordSearchAction, WordSearchState } from "../../logic/wordSearch";
 import { getWordSearchLayout } from "../../logic/wordSearchLayout";
@@ -10,12 +11,19 @@ import { WordList } from "./WordList";
 type Props = { area: Size; state: WordSearchState; dispatch: Dispatch<WordSearchAction> };
 
 export function WordSearchBoard({ area, state, dispatch }: Props) {
-  const { card, padding, wordList, isListVertical, wordFontSize } = getWordSearchLayout(area);
+  const { isPhone, isShort } = useActivityLayout();
+  const fontSize = isPhone ? 15 : 23;
+  const inlinePosition = area.width > area.height * 1.3 ? "beside" : "above";
+  // In a short window the list is in the sidebar.
+  const listPosition = isShort ? "none" : inlinePosition;
+  const { card, padding, wordList } = getWordSearchLayout(area, listPosition, fontSize);
   return (
     <>
-      <PositionedView $frame={wordList}>
-        <WordList state={state} isVertical={isListVertical} fontSize={wordFontSize} />
-      </PositionedView>
+      {wordList && (
+        <PositionedView $frame={wordList}>
+          <WordList state={state} isVertical={listPosition === "beside"} fontSize={fontSize} />
+        </PositionedView>
+      )}
       <BoardCard $frame={card} $padding={padding} />
       <LetterGridView
         frame={expandRectangle(card, -padding / 2)}

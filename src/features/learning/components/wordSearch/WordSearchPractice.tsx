@@ -3,17 +3,20 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
 import type { WordSearchPracticeData } from "../../../../models/lesson";
+import { useActivityLayout } from "../../hooks/useActivityLayout";
 import { createSeed } from "../../logic/random";
 import { createWordSearch, listHiddenWords, reduceWordSearch } from "../../logic/wordSearch";
 import { getMaxGridSize } from "../../logic/wordSearchLayout";
 import { MeasuredArea } from "../MeasuredArea";
 import { PracticeLayout } from "../PracticeLayout";
+import { WordList } from "./WordList";
 import { WordSearchBoard } from "./WordSearchBoard";
 
 type Props = { data: WordSearchPracticeData; age: number; onNext: () => void };
 
 export function WordSearchPractice({ data, age, onNext }: Props) {
   const { t } = useTranslation("activity");
+  const { isPhone } = useActivityLayout();
   const maxGridSize = getMaxGridSize(useWindowDimensions());
   const [state, dispatch] = useReducer(reduceWordSearch, null, () =>
     createWordSearch({ words: data.words, age, maxGridSize, seed: createSeed() }),
@@ -40,6 +43,7 @@ export function WordSearchPractice({ data, age, onNext }: Props) {
       isComplete={!nextWord}
       onHelp={() => dispatch({ type: "requestHelp" })}
       onNext={onNext}
+      sidebarContent={<WordList state={state} isVertical={false} fontSize={isPhone ? 14 : 19} />}
     >
       <MeasuredArea>
         {(area) => <WordSearchBoard area={area} state={state} dispatch={dispatch} />}

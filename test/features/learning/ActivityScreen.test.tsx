@@ -1,0 +1,189 @@
+import { screen } from "@testing-library/react-native";
+import { BackHandler, Dimensions } from "react-native";
+
+import { recentEventsAtom } from "../../../src/core/tablet/EventLog";
+import { ActivityScreen } from "../../../src/features/learning";
+import { ChildNavigator } from "../../../src/navigation/ChildNavigator";
+import { buildMembership, MINUTE_MS } from "../../support/builders";
+import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
+import type { TestDevice } from "../../support/TestDevice";
+import {
+  completeCheckQuestion,
+  completeQuiz,
+  getDisplayedLesson,
+  openActivity,
+  openPractice,
+  pressButton,
+  startBreak,
+} from "./activityHelpers";
+
+const EXPIRED_MEMBERSHIP = buildMembership({ status: "expired", isActive: false });
+const DEFAULT_WINDOW = Dimensions.get("window");
+
+function listLearningEvents(device: TestDevice) {
+  return device.read(recentEventsAtom).learningEvents;
+}
+
+async function openCheckQuestion() {
+  const activity = await openPractice({ practiceType: "quiz" });
+  await completeQuiz(activity.lesson);
+  return activity;
+}
+
+async function openFromBreak(): Promise<TestDevice> {
+  const device = await startBreak({ practiceType: "quiz" });
+  await renderOnDevice(device, <ChildNavigator />);
+  await pressButton("Learn something");
+  return device;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe("finishing", () => {
+  test("saves exactly one learning event and closes", async () => {
+    const { device, lesson, onClose } = await openCheckQuestion();
+
+    await completeCheckQuestion(lesson);
+    await pressButton("Finish");
+
+    expect(listLearningEvents(device)).toMatchObject([{ lessonId: lesson.id, correct: true }]);
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test("a wrong answer gets the explanation and still counts as learning", async () => {
+    const { device, lesson } = await openCheckQuestion();
+
+    await pressButton(lesson.choices[(lesson.correctIndex + 1) % lesson.choices.length]!);
+    expect(screen.getByText(lesson.explanation)).toBeOnTheScreen();
+    await pressButton("Next");
+
+    expect(listLearningEvents(device)).toMatchObject([{ lessonId: lesson.id, correct: false }]);
+  });
+
+  test("a lesson finished offline is uploaded on reconnecting", async () => {
+    const { device, lesson } = await openCheckQuestion();
+    await runAndRender(() => device.setOnline(false));
+    await completeCheckQuestion(lesson);
+
+    await runAndRender(() => device.setOnline(true));
+
+    expect(device.server.listRequests("POST /tablet/report").at(-1)?.body).toMatchObject({
+      learningEvents: [{ lessonId: lesson.id }],
+    });
+  });
+
+  test("is possible after the break's countdown has ended", async () => {
+    const { device, lesson } = await openCheckQuestion();
+
+    await runAndRender(() => device.advance(6 * MINUTE_MS));
+    await completeCheckQuestion(lesson);
+
+    expect(screen.getByLabelText("The break has finished")).toBeOnTheScreen();
+    expect(listLearningEvents(device)).toHaveLength(1);
+  });
+
+  test("is possible after the membership has lapsed", async () => {
+    const { device, lesson } = await openCheckQuestion();
+    device.server.updateConfig({ membership: EXPIRED_MEMBERSHIP });
+
+    await runAndRender(() => device.services.tablet.synchronise());
+    await completeCheckQuestion(lesson);
+
+    expect(screen.getByText(lesson.wrapUp)).toBeOnTheScreen();
+  });
+});
+
+describe("leaving", () => {
+  test("the close button leaves an unfinished lesson without saving it", async () => {
+    const { device, onClose } = await openCheckQuestion();
+
+    await pressButton("Leave the lesson");
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+    expect(listLearningEvents(device)).toEqual([]);
+  });
+
+  test("Android's back button leaves the lesson", async () => {
+    const listeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
+    jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+    await openFromBreak();
+
+    // Android calls the newest listener first and stops at the first that returns true.
+    await runAndRender(() => [...listeners].reverse().some((listener) => listener({} as never)));
+
+    expect(screen.queryByRole("button", { name: "Leave the lesson" })).toBeNull();
+    expect(screen.getByRole("button", { name: "Learn something" })).toBeOnTheScreen();
+  });
+
+  test("bedtime ends a lesson in progress", async () => {
+    const device = await openFromBreak();
+
+    await runAndRender(() => device.services.tablet.runCommand("setBedtime", { bedtimeAt: null }));
+    await runAndRender(() => device.advance(20 * MINUTE_MS));
+
+    expect(screen.queryByRole("button", { name: "Leave the lesson" })).toBeNull();
+  });
+});
+
+describe("starting", () => {
+  test("the next lesson differs from the last one, after a restart too", async () => {
+    jest.spyOn(Math, "random").mockReturnValue(0);
+    const { device, lesson } = await openActivity({ practiceType: "quiz" });
+    await screen.unmount();
+    await device.restart();
+
+    await renderOnDevice(device, <ActivityScreen onClose={jest.fn()} />);
+
+    expect(getDisplayedLesson().id).not.toBe(lesson.id);
+  });
+
+  test.each([
+    ["without a membership", { config: { membership: EXPIRED_MEMBERSHIP } }],
+    ["when learning is off", { schedule: { learningOn: false } }],
+    ["when no lesson suits the age", { age: 3 }],
+  ])("no lesson starts %s", async (_name, options) => {
+    const device = await startBreak({ practiceType: "wordsearch", ...options });
+
+    await renderOnDevice(device, <ActivityScreen onClose={jest.fn()} />);
+
+    expect(screen.getByText(/There is no lesson right now/)).toBeOnTheScreen();
+  });
+
+  test("the break's countdown keeps running", async () => {
+    const { device } = await openActivity({ practiceType: "jigsaw" });
+
+    await runAndRender(() => device.advance(2 * MINUTE_MS));
+
+    expect(screen.getByRole("timer", { name: "3 minutes of break left" })).toBeOnTheScreen();
+  });
+});
+
+describe("voice", () => {
+  afterEach(() => runAndRender(() => Dimensions.set({ window: DEFAULT_WINDOW })));
+
+  test.each([
+    { width: 360, height: 640 },
+    { width: 640, height: 360 },
+    { width: 1180, height: 820 },
+  ])("the tip is shown, spoken and can be replayed at $width x $height", async (size) => {
+    Dimensions.set({ window: { ...size, scale: 1, fontScale: 1 } });
+    const { device, lesson } = await openActivity({ practiceType: "dots" });
+
+    await pressButton("Say it again");
+
+    expect(screen.getByText(lesson.tip)).toBeOnTheScreen();
+    expect(
+      device.dependencies.speech.listTexts().filter((text) => text.includes(lesson.tip)),
+    ).toHaveLength(2);
+  });
+
+  test("nothing is spoken or offered for replay when the voice is off", async () => {
+    const { device } = await openActivity({ practiceType: "quiz", schedule: { voiceOn: false } });
+
+    expect(device.dependencies.speech.listTexts()).toEqual([]);
+    expect(screen.queryByRole("button", { name: "Say it again" })).toBeNull();
+  });
+});
