@@ -102,6 +102,10 @@ module.exports = [
       ],
     },
   },
+  {
+    files: ["src/core/platform/native/nativeClock.ts"],
+    rules: { "no-restricted-properties": "off" },
+  },
   restrictImports("src/**/*.{ts,tsx}", []),
   ...Object.keys(forbiddenLayers).map((layer) =>
     restrictImports(`src/${layer}/**/*.{ts,tsx}`, [
