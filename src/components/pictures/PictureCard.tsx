@@ -20,7 +20,12 @@ type Props = {
 
 type FrameProps = { $size: number; $background: string; $isSelected: boolean };
 
-const LARGE_LABEL_MIN_SIZE = 120;
+function getLabelVariant(size: number) {
+  if (size >= 160) {
+    return "titleLarge";
+  }
+  return size >= 112 ? "titleMedium" : "labelMedium";
+}
 
 const frameLayout = css<FrameProps>`
   min-width: ${({ $size }) => $size}px;
@@ -68,11 +73,7 @@ export function PictureCard({ name, size = 88, isSelected, onPress, stepNumber, 
   const content = (
     <>
       <Picture name={name} size={Math.round(size * 0.7)} />
-      <ColoredText
-        variant={size >= LARGE_LABEL_MIN_SIZE ? "titleLarge" : "labelMedium"}
-        $color={tone.onContainer}
-        $isCentered
-      >
+      <ColoredText variant={getLabelVariant(size)} $color={tone.onContainer} $isCentered>
         {label}
       </ColoredText>
       {(stepNumber !== undefined || isSelected) && (

@@ -8,7 +8,7 @@ import { Cloud, Moon, Sun, Tree } from "./sceneShapes";
 
 type Props = { variant: SceneVariant; hasDecorations: boolean };
 
-const CLOUD_COLOR = "#FAFAFF";
+const CLOUD_COLOR = "rgba(255, 255, 255, 0.55)";
 
 /** Multiples of two irrational numbers spread the stars evenly, and identically every night. */
 const STARS = Array.from({ length: 44 }, (_, index) => ({
@@ -59,7 +59,7 @@ export const Landscape = memo(function Landscape({ variant, hasDecorations }: Pr
               <Cloud left="89%" top="19%" width={unit * 11} color={CLOUD_COLOR} />
             </>
           )}
-          {hasSun && <Sun left="38%" top="57%" width={unit * 30} color="#FFE6B3" />}
+          {hasSun && <Sun left="38%" top="73%" width={unit * 30} color="#FFE6B3" />}
         </>
       )}
       <Hills>
@@ -69,9 +69,9 @@ export const Landscape = memo(function Landscape({ variant, hasDecorations }: Pr
         </Svg>
         {hasDecorations && (
           <>
-            <Tree left="1%" top="-10%" width={unit * 12} color={palette.tree} />
-            <Tree left="8%" top="-7%" width={unit * 8} color={palette.tree} />
-            <Tree left="90%" top="-14%" width={unit * 11} color={palette.tree} />
+            <Tree left="1%" top="22%" width={unit * 12} color={palette.tree} />
+            <Tree left="8%" top="16%" width={unit * 8} color={palette.tree} />
+            <Tree left="90%" top="12%" width={unit * 11} color={palette.tree} />
           </>
         )}
       </Hills>

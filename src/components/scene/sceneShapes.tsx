@@ -5,18 +5,24 @@ import styled from "styled-components/native";
 type Percentage = `${number}%`;
 
 type PositionProps = { left: Percentage; top: Percentage; width: number };
+type SpriteProps = PositionProps & {
+  /** The fraction of the sprite's height that lies above `top`. */
+  anchorY?: number;
+  children: ReactNode;
+};
 type ShapeProps = PositionProps & { color: string };
 
-const Positioned = styled.View<{ $left: Percentage; $top: Percentage }>`
+const Positioned = styled.View<{ $left: Percentage; $top: Percentage; $offsetY: number }>`
   position: absolute;
   left: ${({ $left }) => $left};
   top: ${({ $top }) => $top};
+  margin-top: ${({ $offsetY }) => -$offsetY}px;
 `;
 
 /** Draws `children` in a square view box of 100 units. */
-function Sprite({ left, top, width, children }: PositionProps & { children: ReactNode }) {
+function Sprite({ left, top, width, anchorY = 0, children }: SpriteProps) {
   return (
-    <Positioned $left={left} $top={top} aria-hidden>
+    <Positioned $left={left} $top={top} $offsetY={width * anchorY} aria-hidden>
       <Svg width={width} height={width} viewBox="0 0 100 100">
         {children}
       </Svg>
@@ -37,7 +43,7 @@ export function Cloud({ color, ...position }: ShapeProps) {
 
 export function Sun({ color, ...position }: ShapeProps) {
   return (
-    <Sprite {...position}>
+    <Sprite {...position} anchorY={0.62}>
       <Circle cx={50} cy={50} r={50} fill={color} opacity={0.35} />
       <Circle cx={50} cy={50} r={39} fill={color} />
     </Sprite>
@@ -54,7 +60,7 @@ export function Moon({ color, ...position }: ShapeProps) {
 
 export function Tree({ color, ...position }: ShapeProps) {
   return (
-    <Sprite {...position}>
+    <Sprite {...position} anchorY={0.85}>
       <Ellipse cx={50} cy={38} rx={26} ry={38} fill={color} />
       <Rect x={46} y={60} width={8} height={40} rx={4} fill={color} />
     </Sprite>

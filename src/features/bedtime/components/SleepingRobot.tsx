@@ -25,7 +25,7 @@ export function SleepingRobot({ size }: Props) {
       <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
         <Path d={CLOUD_PATH} fill={CLOUD_COLOR} transform="translate(12 62) scale(0.76)" />
         <Path
-          d="M83 20h5l-5 6h5M90 7h7l-7 8h7"
+          d="M84 9h4l-4 5h4M92 2h6l-6 7h6"
           fill="none"
           stroke={SLEEP_MARK_COLOR}
           strokeWidth={1.5}

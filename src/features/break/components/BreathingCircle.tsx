@@ -1,4 +1,4 @@
-import Animated from "react-native-reanimated";
+import Animated, { type CSSStyle } from "react-native-reanimated";
 import styled, { useTheme } from "styled-components/native";
 
 import { useIsMotionReduced } from "../../../components/hooks/useIsMotionReduced";
@@ -22,13 +22,13 @@ const Circle = styled(Animated.View)<{ $size: number; $color: string }>`
 export function BreathingCircle({ size, isExpanded, durationMs }: Props) {
   const { colors, tones } = useTheme();
   const isMotionReduced = useIsMotionReduced();
-  const breathStyle = {
+  const breathStyle: CSSStyle = {
     opacity: isExpanded ? 0.55 : 0.2,
     transform: [{ scale: isExpanded || isMotionReduced ? 1 : CONTRACTED_SCALE }],
-    transitionProperty: isMotionReduced ? "opacity" : "all",
+    transitionProperty: ["opacity", "transform"],
     transitionDuration: durationMs,
     transitionTimingFunction: "ease-in-out",
-  } as const;
+  };
 
   return (
     <>

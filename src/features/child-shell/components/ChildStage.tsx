@@ -32,19 +32,41 @@ type Props = StageSlots & {
 };
 
 const SIDE_BY_SIDE_MIN_WIDTH = 720;
+const MIN_DISC_SIZE = 180;
+const MAX_ROBOT_SIZE = 330;
 
 const Region = styled.View<{ $isRow?: boolean; $gap?: number }>`
   flex-direction: ${({ $isRow }) => ($isRow ? "row" : "column")};
   gap: ${({ $gap = 8 }) => $gap}px;
 `;
 
-const GrowingRegion = styled(Region)`
+/** One tree serves both orientations, so that a rotation does not repeat speech or the fly-in. */
+const Stage = styled(Region)`
   flex-grow: 1;
+  justify-content: center;
+  min-height: ${MIN_DISC_SIZE}px;
+`;
+
+/** Static, so that the landscape disc is positioned against the whole stage. */
+const Figures = styled.View<{ $maxHeight: number }>`
+  position: static;
+  flex-grow: 1;
+  flex-direction: row;
+  max-height: ${({ $maxHeight }) => $maxHeight}px;
+`;
+
+const RobotArea = styled.View<{ $isLandscape: boolean }>`
+  width: ${({ $isLandscape }) => ($isLandscape ? 50 : 40)}%;
   justify-content: center;
 `;
 
-const PortraitFigures = styled(GrowingRegion)<{ $maxHeight: number }>`
-  max-height: ${({ $maxHeight }) => $maxHeight}px;
+const DiscArea = styled.View<{ $isLandscape: boolean }>`
+  position: ${({ $isLandscape }) => ($isLandscape ? "absolute" : "relative")};
+  top: 0;
+  right: 0;
+  bottom: 0;
+  width: ${({ $isLandscape }) => ($isLandscape ? 48 : 60)}%;
+  justify-content: center;
 `;
 
 /** A share of a row; in a column (`$weight` 0) it keeps its natural height. */
@@ -55,8 +77,9 @@ const Cell = styled(Region)<{ $weight: number }>`
   justify-content: center;
 `;
 
-const MessageArea = styled.View<{ $indent: number }>`
-  margin-left: ${({ $indent }) => $indent}px;
+const MessageArea = styled.View<{ $isLandscape: boolean; $indent: number }>`
+  width: ${({ $isLandscape }) => ($isLandscape ? 52 : 100)}%;
+  padding-left: ${({ $indent }) => $indent}px;
   align-items: flex-start;
 `;
 
@@ -68,41 +91,31 @@ export function ChildStage(props: Props) {
   const gap = isCompact ? 8 : 16;
   const maxDiscSize = Math.min(440, width * 0.55);
 
-  const message = (
-    <MessageArea $indent={isCompact ? 12 : width * 0.09}>
-      <RobotMessage text={props.message} tone={tone} isSilent={props.isMessageSilent} />
-    </MessageArea>
-  );
-  const robot = (
-    <FittedSquare
-      minSize={isCompact ? 96 : 160}
-      maxSize={330}
-      renderContent={(size) => (
-        <ComfortRobot pose={robotPose} size={size * 0.96} hasFlyIn={hasFlyIn} />
-      )}
-    />
-  );
-  const disc = <FittedSquare minSize={180} maxSize={maxDiscSize} renderContent={renderDisc} />;
-
   return (
     <ChildFrame sceneVariant={tone} topBarStart={props.topBarStart} topBarEnd={props.topBarEnd}>
-      {isLandscape ? (
-        <GrowingRegion $isRow $gap={gap}>
-          <Cell $weight={1}>
-            {message}
-            {robot}
-          </Cell>
-          <Cell $weight={1}>{disc}</Cell>
-        </GrowingRegion>
-      ) : (
-        <GrowingRegion $gap={gap}>
-          {message}
-          <PortraitFigures $isRow $maxHeight={maxDiscSize}>
-            <Cell $weight={2}>{robot}</Cell>
-            <Cell $weight={3}>{disc}</Cell>
-          </PortraitFigures>
-        </GrowingRegion>
-      )}
+      <Stage>
+        <MessageArea $isLandscape={isLandscape} $indent={isCompact ? 12 : width * 0.08}>
+          <RobotMessage text={props.message} tone={tone} isSilent={props.isMessageSilent} />
+        </MessageArea>
+        <Figures $maxHeight={isLandscape ? MAX_ROBOT_SIZE : maxDiscSize}>
+          <RobotArea $isLandscape={isLandscape}>
+            <FittedSquare
+              minSize={isCompact ? 96 : 160}
+              maxSize={MAX_ROBOT_SIZE}
+              renderContent={(size) => (
+                <ComfortRobot pose={robotPose} size={size * 0.96} hasFlyIn={hasFlyIn} />
+              )}
+            />
+          </RobotArea>
+          <DiscArea $isLandscape={isLandscape}>
+            <FittedSquare
+              minSize={MIN_DISC_SIZE}
+              maxSize={maxDiscSize}
+              renderContent={renderDisc}
+            />
+          </DiscArea>
+        </Figures>
+      </Stage>
       {isSideBySide && secondaryRow}
       <Region $isRow={isSideBySide} $gap={gap}>
         <Cell $weight={isSideBySide ? 1 : 0}>

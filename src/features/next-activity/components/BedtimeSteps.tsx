@@ -11,8 +11,8 @@ type Props = { isNight?: boolean };
 export function BedtimeSteps({ isNight = false }: Props) {
   const { t } = useTranslation("child");
   const { bedtimeSteps } = useTabletSettings().schedule;
-  const { isCompact } = useChildLayout();
-  const regularSize = isNight ? 132 : 96;
+  const { width, isCompact } = useChildLayout();
+  const cardSize = Math.max(72, Math.min(isNight ? 132 : 84, Math.floor(width / 5)));
 
   if (bedtimeSteps.length === 0) {
     return null;
@@ -23,7 +23,7 @@ export function BedtimeSteps({ isNight = false }: Props) {
         <PictureCard
           key={step}
           name={step}
-          size={isCompact ? 72 : regularSize}
+          size={cardSize}
           stepNumber={index + 1}
           isNight={isNight}
         />

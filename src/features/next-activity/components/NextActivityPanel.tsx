@@ -23,7 +23,7 @@ export function NextActivityPanel() {
   const { t } = useTranslation("child");
   const { isCompact } = useChildLayout();
   const { cards, chosenCard, summary, chooseCard } = useNextActivity();
-  const cardSize = isCompact ? 72 : 96;
+  const cardSize = isCompact ? 72 : 84;
   const labelVariant = isCompact ? "titleMedium" : "headlineSmall";
 
   if (cards.length === 0) {

@@ -15,8 +15,8 @@ const Board = styled(ChildCard)`
   flex-wrap: wrap;
   align-items: center;
   justify-content: center;
-  gap: 8px 24px;
-  padding: 12px;
+  gap: 8px 16px;
+  padding: 12px 4px;
 `;
 
 export function PictureBoard({ title, children }: Props) {
