@@ -1,5 +1,5 @@
 export { AllowedAppButtons } from "./components/AllowedAppButtons";
-export { ChildFrame } from "./components/ChildFrame";
+export { ChildFrame, getSceneDetail } from "./components/ChildFrame";
 export { ChildStage, type StageSlots } from "./components/ChildStage";
 export { ComfortRobot } from "./components/ComfortRobot";
 export { FittedSquare } from "./components/FittedSquare";

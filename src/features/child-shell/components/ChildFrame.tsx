@@ -39,7 +39,7 @@ const TopBarEnd = styled(Row)`
   justify-content: flex-end;
 `;
 
-function getSceneDetail({ isScenePlain, isQuietLook }: ComfortSettings): SceneDetail {
+export function getSceneDetail({ isScenePlain, isQuietLook }: ComfortSettings): SceneDetail {
   if (isScenePlain) {
     return "plain";
   }

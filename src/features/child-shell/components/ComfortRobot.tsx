@@ -1,16 +1,20 @@
 import { useAtomValue } from "jotai";
 import type { ComponentProps } from "react";
 
-import { comfortSettingsAtom } from "../../../atoms/tabletAtoms";
+import { type ComfortSettings, comfortSettingsAtom } from "../../../atoms/tabletAtoms";
 import { Robot } from "../../../components/robot/Robot";
 
-type Props = Omit<ComponentProps<typeof Robot>, "isStill">;
+type Props = Omit<ComponentProps<typeof Robot>, "isStill"> & {
+  /** Overrides the tablet's saved settings, for a preview. */
+  settings?: ComfortSettings;
+};
 
 const QUIET_SIZE_RATIO = 0.75;
 
 /** The robot with the child's comfort settings applied. In the quiet look it does not gesture. */
-export function ComfortRobot({ pose, size, hasFlyIn, isNight }: Props) {
-  const { isRobotStill, isQuietLook } = useAtomValue(comfortSettingsAtom);
+export function ComfortRobot({ pose, size, hasFlyIn, isNight, settings }: Props) {
+  const savedSettings = useAtomValue(comfortSettingsAtom);
+  const { isRobotStill, isQuietLook } = settings ?? savedSettings;
 
   return (
     <Robot

@@ -1,11 +1,10 @@
 import { useState } from "react";
 
+import { WARNING_DURATION_MS } from "../../../core/tablet/ChildPrompts";
 import { WarningBanner } from "../../child-home";
 import { useTimeout } from "../../child-shell";
 
 type Props = { remainingMinutes: number };
-
-const WARNING_DURATION_MS = 8000;
 
 /** The real warning banner, for as long as a real one stays. */
 export function PracticeBanner({ remainingMinutes }: Props) {
