@@ -1,0 +1,53 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  advanceMinutes,
+  pressButton,
+  runCommand,
+  startChildScreens,
+} from "../child-shell/childScreens";
+
+function startWithCards() {
+  return startChildScreens({ schedule: { nextActivityCards: ["snack", "blocks"] } });
+}
+
+it("shows and speaks the card from Child Home when the break opens", async () => {
+  const device = await startWithCards();
+  await pressButton("Blocks");
+
+  await advanceMinutes(device, 30);
+
+  expect(screen.getByRole("button", { name: /First break, then blocks/ })).toBeOnTheScreen();
+  expect(device.dependencies.speech.listTexts().at(-1)).toMatch(/First break, then blocks/);
+});
+
+it("lets the child choose again during the break", async () => {
+  const device = await startWithCards();
+  await advanceMinutes(device, 30);
+  await pressButton("Blocks");
+
+  await pressButton(/Choose again/);
+  await pressButton("Snack");
+
+  expect(screen.getByRole("button", { name: /First break, then snack/ })).toBeOnTheScreen();
+});
+
+it("offers the cards again in the next interval", async () => {
+  const device = await startWithCards();
+  await pressButton("Blocks");
+  await advanceMinutes(device, 35);
+  await runCommand(device, "resume");
+
+  await pressButton("Back to the game");
+
+  expect(screen.getByRole("heading", { name: "What comes next?" })).toBeOnTheScreen();
+});
+
+it("shows the bedtime steps from the first bedtime warning", async () => {
+  const schedule = { bedtimeSteps: ["bath" as const] };
+  const device = await startChildScreens({ startTime: "19:40:00", schedule });
+
+  await advanceMinutes(device, 5);
+
+  expect(screen.getByRole("img", { name: "1. Bath" })).toBeOnTheScreen();
+});
