@@ -26,6 +26,24 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /api/v1/auth/confirmation-codes:
+    post:
+      operationId: requestConfirmationCode
+      description: E-mail the caller the code that deleting data and removing a member
+        require.
+      tags:
+      - privacy
+      security:
+      - bearer: []
+      responses:
+        '202':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /api/v1/auth/token:
     delete:
       operationId: signOut
@@ -237,6 +255,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /api/v1/children/{childId}/delete:
+    post:
+      operationId: deleteChild
+      description: Delete a child with its schedule, tablet and history. Owner only.
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - privacy
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Confirmation'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /api/v1/children/{childId}/pin:
     put:
       operationId: setPin
@@ -416,6 +464,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /api/v1/exports/{exportId}/link:
+    post:
+      operationId: createExportLink
+      description: Return a download URL that is valid for 5 minutes while the caller
+        is a member.
+      parameters:
+      - in: path
+        name: exportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - privacy
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportLink'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /api/v1/households:
     post:
       operationId: createHousehold
@@ -511,6 +588,180 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /api/v1/households/{householdId}/delete:
+    post:
+      operationId: deleteHousehold
+      description: Delete a household with all of its data. Owner only.
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - privacy
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Confirmation'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /api/v1/households/{householdId}/exports:
+    get:
+      operationId: listExports
+      description: List a household's unexpired exports, newest first.
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - privacy
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Export'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createExport
+      description: Start an export of the household's data, or return the one that
+        is being built.
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - privacy
+      security:
+      - bearer: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /api/v1/households/{householdId}/family:
+    get:
+      operationId: getFamily
+      description: List a household's members and, for its owner, its invites.
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - family
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Family'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /api/v1/households/{householdId}/invites:
+    post:
+      operationId: createInvite
+      description: E-mail an invite. Owner only; needs an active membership.
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - family
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewInvite'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /api/v1/households/{householdId}/leave:
+    post:
+      operationId: leaveHousehold
+      description: Leave a household. Co-parents only.
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - family
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /api/v1/households/{householdId}/overview:
     get:
       operationId: getOverview
@@ -541,6 +792,145 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /api/v1/households/{householdId}/purchases:
+    post:
+      operationId: registerPurchase
+      description: Verify a purchase with its store and return the membership. Owner
+        only; idempotent.
+      parameters:
+      - in: path
+        name: householdId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPurchase'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /api/v1/invites/{inviteId}:
+    delete:
+      operationId: revokeInvite
+      description: Revoke an invite that was not accepted. Owner only.
+      parameters:
+      - in: path
+        name: inviteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - family
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /api/v1/invites/{inviteId}/resend:
+    post:
+      operationId: resendInvite
+      description: E-mail an invite again with a new token and expiry. Owner only.
+      parameters:
+      - in: path
+        name: inviteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - family
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /api/v1/invites/accept:
+    post:
+      operationId: acceptInvite
+      description: Join a household. The caller's address must be the invited one.
+      tags:
+      - family
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteToken'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Household'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /api/v1/invites/preview:
+    post:
+      operationId: previewInvite
+      description: Describe a pending invite without accepting it.
+      tags:
+      - family
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteToken'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /api/v1/me:
     get:
       operationId: getAccount
@@ -556,6 +946,59 @@ paths:
               schema:
                 $ref: '#/components/schemas/Account'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /api/v1/me/delete:
+    post:
+      operationId: deleteAccount
+      description: Delete the caller's account and the households that they own.
+      tags:
+      - privacy
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Confirmation'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /api/v1/members/{memberId}/remove:
+    post:
+      operationId: removeMember
+      description: Remove a co-parent and close their sockets. Owner only.
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - family
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Confirmation'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1209,6 +1652,16 @@ components:
       - restoreBreaks
       - answerTimeRequest
       type: string
+    Confirmation:
+      type: object
+      description: The base of every request and response body. Services do the writing,
+        not serializers.
+      properties:
+        confirmationCode:
+          type: string
+          maxLength: 64
+      required:
+      - confirmationCode
     Dashboard:
       type: object
       description: The base of every request and response body. Services do the writing,
@@ -1280,7 +1733,80 @@ components:
       - tabletNotPaired
       - commandLimitReached
       - membershipRequired
+      - storeNotConfigured
+      - storeUnavailable
+      - purchaseInvalid
+      - purchaseBelongsToOtherHousehold
+      - ownerOnly
+      - ownerCannotLeave
+      - householdFull
+      - alreadyMember
+      - alreadyInvited
+      - inviteInvalid
+      - inviteExpired
+      - inviteRevoked
+      - inviteUsed
+      - inviteEmailMismatch
+      - exportNotReady
       type: string
+    Export:
+      type: object
+      description: The base of every request and response body. Services do the writing,
+        not serializers.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ExportStatus'
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - expiresAt
+      - id
+      - status
+    ExportLink:
+      type: object
+      description: The base of every request and response body. Services do the writing,
+        not serializers.
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
+    ExportStatus:
+      enum:
+      - pending
+      - ready
+      - failed
+      type: string
+    Family:
+      type: object
+      description: The base of every request and response body. Services do the writing,
+        not serializers.
+      properties:
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        invites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+          description: Without revoked ones; empty for a co-parent.
+        maxMemberCount:
+          type: integer
+      required:
+      - invites
+      - maxMemberCount
+      - members
     Household:
       type: object
       description: A household as one of its members sees it.
@@ -1312,6 +1838,63 @@ components:
       - name
       - ownerId
       - role
+    Invite:
+      type: object
+      description: The base of every request and response body. Services do the writing,
+        not serializers.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: idn-email
+          maxLength: 254
+        status:
+          $ref: '#/components/schemas/InviteStatus'
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - email
+      - expiresAt
+      - id
+      - status
+    InvitePreview:
+      type: object
+      description: The base of every request and response body. Services do the writing,
+        not serializers.
+      properties:
+        householdName:
+          type: string
+        inviterEmail:
+          type: string
+          format: idn-email
+          maxLength: 254
+        maskedEmail:
+          type: string
+      required:
+      - householdName
+      - inviterEmail
+      - maskedEmail
+    InviteStatus:
+      enum:
+      - pending
+      - accepted
+      - revoked
+      - failed
+      - expired
+      type: string
+    InviteToken:
+      type: object
+      description: The base of every request and response body. Services do the writing,
+        not serializers.
+      properties:
+        token:
+          type: string
+          maxLength: 256
+      required:
+      - token
     LearningEvent:
       type: object
       description: The base of every request and response body. Services do the writing,
@@ -1333,6 +1916,32 @@ components:
       - correct
       - id
       - lessonId
+    Member:
+      type: object
+      description: The base of every request and response body. Services do the writing,
+        not serializers.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: idn-email
+          maxLength: 254
+        role:
+          $ref: '#/components/schemas/Role'
+        joinedAt:
+          type: string
+          format: date-time
+      required:
+      - email
+      - id
+      - joinedAt
+      - role
+      - userId
     Membership:
       type: object
       description: The base of every request and response body. Services do the writing,
@@ -1423,6 +2032,31 @@ components:
       required:
       - id
       - name
+    NewInvite:
+      type: object
+      description: The base of every request and response body. Services do the writing,
+        not serializers.
+      properties:
+        email:
+          type: string
+          format: idn-email
+          maxLength: 254
+      required:
+      - email
+    NewPurchase:
+      type: object
+      description: The base of every request and response body. Services do the writing,
+        not serializers.
+      properties:
+        store:
+          $ref: '#/components/schemas/Store'
+        proof:
+          type: string
+          description: Apple's signed transaction (JWS) or Google's purchase token.
+          maxLength: 16384
+      required:
+      - proof
+      - store
     NextActivityCard:
       enum:
       - snack
@@ -1737,6 +2371,11 @@ components:
     SingleMode:
       enum:
       - single
+      type: string
+    Store:
+      enum:
+      - apple
+      - google
       type: string
     Tablet:
       type: object

@@ -47,6 +47,27 @@ class ErrorCode(StrEnum):
     COMMAND_LIMIT_REACHED = "commandLimitReached", 409, "The tablet has too many pending commands."
 
     MEMBERSHIP_REQUIRED = "membershipRequired", 403, "The household has no active membership."
+    STORE_NOT_CONFIGURED = "storeNotConfigured", 501, "The server has no credentials for the store."
+    STORE_UNAVAILABLE = "storeUnavailable", 503, "The store's API request failed; retry later."
+    PURCHASE_INVALID = "purchaseInvalid", 400, "The store did not verify the proof."
+    PURCHASE_BELONGS_TO_OTHER_HOUSEHOLD = (
+        "purchaseBelongsToOtherHousehold",
+        409,
+        "The purchase is bound to another household.",
+    )
+
+    OWNER_ONLY = "ownerOnly", 403, "Only the household's owner can call this endpoint."
+    OWNER_CANNOT_LEAVE = "ownerCannotLeave", 409, "The owner cannot leave or be removed."
+    HOUSEHOLD_FULL = "householdFull", 409, "The household has reached its member limit."
+    ALREADY_MEMBER = "alreadyMember", 409, "The address belongs to a member of the household."
+    ALREADY_INVITED = "alreadyInvited", 409, "The address has a pending invite."
+    INVITE_INVALID = "inviteInvalid", 400, "The invite token is unknown or was rotated."
+    INVITE_EXPIRED = "inviteExpired", 400, "The invite has expired."
+    INVITE_REVOKED = "inviteRevoked", 400, "The invite was revoked."
+    INVITE_USED = "inviteUsed", 400, "The invite was already accepted."
+    INVITE_EMAIL_MISMATCH = "inviteEmailMismatch", 403, "The invite is for another address."
+
+    EXPORT_NOT_READY = "exportNotReady", 409, "The export is pending or has failed."
 
 
 class ApiError(APIException):

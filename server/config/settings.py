@@ -17,6 +17,8 @@ if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
 # Device tokens never expire, so a rotated key stays listed here while its tablets are in use.
 SECRET_KEY_FALLBACKS = env.list("SECRET_KEY_FALLBACKS", default=[])
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+# The origin that links in e-mails and export downloads start with.
+PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
 
 INSTALLED_APPS = [
     "django.contrib.postgres",
@@ -32,6 +34,9 @@ INSTALLED_APPS = [
     "activity",
     "dashboard",
     "realtime",
+    "family",
+    "purchases",
+    "privacy",
 ]
 
 MIDDLEWARE = [
@@ -51,6 +56,10 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 # Dotted paths of the implementations that another settings module can replace.
 CLOCK = "django.utils.timezone.now"
 INITIAL_MEMBERSHIP_FACTORY = "memberships.services.create_empty_membership"
+PURCHASE_VERIFIERS = {
+    "apple": "purchases.apple.AppleVerifier",
+    "google": "purchases.google.GoogleVerifier",
+}
 
 # PostgreSQL
 
@@ -90,6 +99,13 @@ RATE_LIMITS = {
         "pairing_per_address": "60/hour",
         "pairing_claim_per_address": "60/hour",
         "pairing_claim_per_user": "20/hour,60/day",
+        "confirmation_per_address": "60/hour",
+        "invite_per_address": "60/hour",
+        "invite_per_user": "20/hour,40/day",
+        "invite_per_email": "5/hour,10/day",
+        "invite_token_per_address": "120/hour",
+        "purchase_per_user": "60/hour",
+        "export_per_household": "5/hour,10/day",
     }.items()
 }
 
@@ -107,7 +123,11 @@ CELERY_BEAT_SCHEDULE = {
     for task, interval in {
         "accounts.tasks.delete_expired_credentials": timedelta(hours=1),
         "commands.tasks.expire_commands": timedelta(minutes=1),
+        "family.tasks.delete_expired_invites": timedelta(hours=1),
         "memberships.tasks.expire_memberships": timedelta(minutes=1),
+        "privacy.tasks.delete_expired_exports": timedelta(hours=1),
+        "privacy.tasks.delete_expired_history": timedelta(hours=6),
+        "purchases.tasks.queue_purchase_checks": timedelta(minutes=1),
         "tablets.tasks.delete_expired_pairings": timedelta(hours=1),
     }.items()
 }
@@ -124,6 +144,48 @@ EMAIL_USE_TLS = email_config.get("EMAIL_USE_TLS", False)
 EMAIL_USE_SSL = email_config.get("EMAIL_USE_SSL", False)
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+
+# Web pages
+
+OPERATOR_NAME = env.str("OPERATOR_NAME")
+OPERATOR_EMAIL = env.str("OPERATOR_EMAIL")
+APP_STORE_URL = env.str("APP_STORE_URL", default="")
+GOOGLE_PLAY_URL = env.str("GOOGLE_PLAY_URL", default="")
+
+CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
+CSRF_COOKIE_SECURE = PUBLIC_URL.startswith("https:")
+CSRF_COOKIE_AGE = None
+CSRF_FAILURE_VIEW = "privacy.deletion_page.handle_csrf_failure"
+
+# Stores. A store without credentials answers `storeNotConfigured`.
+
+APPLE_APP_ID = env.int("APPLE_APP_ID", default=None)
+if APPLE_APP_ID:
+    APPLE_ISSUER_ID = env.str("APPLE_ISSUER_ID")
+    APPLE_KEY_ID = env.str("APPLE_KEY_ID")
+    APPLE_PRIVATE_KEY_FILE = env.str("APPLE_PRIVATE_KEY_FILE")
+    APPLE_ROOT_CERTIFICATE_FILES = env.list("APPLE_ROOT_CERTIFICATE_FILES")
+
+GOOGLE_SERVICE_ACCOUNT_FILE = env.str("GOOGLE_SERVICE_ACCOUNT_FILE", default="")
+GOOGLE_PLAY_API_URL = "https://androidpublisher.googleapis.com/"
+
+# Export files. The API and the worker must see the same storage; it is never served directly.
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR.parent / "build" / "media"))
+FILE_UPLOAD_PERMISSIONS = 0o600
+if s3_bucket_name := env.str("S3_BUCKET_NAME", default=""):
+    STORAGES = {
+        "default": {
+            "BACKEND": "storages.backends.s3.S3Storage",
+            "OPTIONS": {
+                "bucket_name": s3_bucket_name,
+                "endpoint_url": env.str("S3_ENDPOINT_URL"),
+                "access_key": env.str("S3_ACCESS_KEY_ID"),
+                "secret_key": env.str("S3_SECRET_ACCESS_KEY"),
+                "region_name": env.str("S3_REGION_NAME", default="us-east-1"),
+            },
+        }
+    }
 
 # API
 
@@ -159,6 +221,8 @@ SPECTACULAR_SETTINGS = {
         "CommandTarget": "commands.serializers.COMMAND_TARGETS",
         "CommandType": "commands.models.CommandType",
         "ErrorCode": "common.openapi.ERROR_CODES",
+        "ExportStatus": "privacy.models.ExportStatus",
+        "InviteStatus": "family.models.InviteStatus",
         "MembershipPlan": "memberships.models.Plan",
         "MembershipStatus": "memberships.models.MembershipStatus",
         "NextActivityCard": "schedules.models.NextActivityCard",
@@ -168,6 +232,7 @@ SPECTACULAR_SETTINGS = {
         "Role": "households.models.Role",
         "SessionState": "activity.models.SessionState",
         "SingleMode": "tablets.serializers.SELECTABLE_MODES",
+        "Store": "purchases.models.Store",
         "TabletMode": "tablets.models.TabletMode",
         "TimeRequestStatus": "activity.serializers.TIME_REQUEST_STATUSES",
         "WarningKind": "activity.serializers.WARNING_KINDS",

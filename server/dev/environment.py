@@ -10,6 +10,9 @@ DEFAULTS = {
     "DATABASE_URL": "postgres://localhost/lullwing",
     "DEFAULT_FROM_EMAIL": "Lullwing <hello@lullwing.example>",
     "EMAIL_URL": "smtp://localhost:1025",
+    "OPERATOR_EMAIL": "privacy@lullwing.example",
+    "OPERATOR_NAME": "Example Operator",
+    "PUBLIC_URL": "http://localhost:8000",
     "REDIS_URL": "redis://localhost:6379/0",
     "SECRET_KEY": "insecure-key-for-development-and-tests-only",
 }

@@ -5,6 +5,7 @@ from common.clock import get_current_time
 from households.models import Household
 from memberships.models import MembershipStatus, Plan
 from memberships.services import create_empty_membership, update_membership
+from purchases.models import Purchase
 
 PLAN_DURATIONS = {
     Plan.TRIAL: timedelta(days=7),
@@ -21,6 +22,7 @@ def create_trial_membership(household: Household) -> None:
 
 def set_membership(*, household_id: UUID, plan: str, status: str = MembershipStatus.ACTIVE) -> None:
     """Set a membership without a purchase. An expired one ends now."""
+    Purchase.objects.filter(household_id=household_id).delete()
     is_active = status == MembershipStatus.ACTIVE and plan != Plan.NONE
     expires_at = get_current_time() + (PLAN_DURATIONS[Plan(plan)] if is_active else timedelta())
     update_membership(

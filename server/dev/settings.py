@@ -12,6 +12,7 @@ ROOT_URLCONF = "dev.urls"
 
 CLOCK = "dev.clock.get_offset_time"
 INITIAL_MEMBERSHIP_FACTORY = "dev.memberships.create_trial_membership"
+PURCHASE_VERIFIERS = dict.fromkeys(["apple", "google"], "dev.purchases.FakeVerifier")
 
 # Every development client has the same address.
 RATE_LIMITS = {

@@ -1,0 +1,30 @@
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from celery import shared_task
+
+from common.clock import get_current_time
+from family.delivery import deliver_invite, record_delivery_failure
+from family.models import Invite
+
+# An expired invite stays listed for a while, so that the owner can resend it.
+EXPIRED_INVITE_RETENTION = timedelta(days=30)
+
+
+def handle_final_failure(
+    task: object, error: Exception, task_id: str, args: Any, kwargs: Any, error_info: object
+) -> None:
+    record_delivery_failure(**kwargs)
+
+
+@shared_task(
+    autoretry_for=(OSError,), retry_backoff=5, max_retries=4, on_failure=handle_final_failure
+)
+def send_invite_email(*, invite_id: UUID, revision: int) -> None:
+    deliver_invite(invite_id=invite_id, revision=revision)
+
+
+@shared_task
+def delete_expired_invites() -> None:
+    Invite.objects.filter(expires_at__lt=get_current_time() - EXPIRED_INVITE_RETENTION).delete()
