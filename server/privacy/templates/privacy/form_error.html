@@ -1,0 +1,1 @@
+{% if error %}<p class="error" id="error" role="alert">{{ error }}</p>{% endif %}
