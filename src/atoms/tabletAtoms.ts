@@ -1,6 +1,7 @@
 import { atom, useAtomValue } from "jotai";
 
 import { signedInParentAtom } from "../core/account/ParentAccount";
+import type { ChildSchedule } from "../core/api/types";
 import type { Session } from "../core/session";
 import { sessionAtom } from "../core/tablet/SessionStore";
 import { type TabletSettings, tabletSettingsAtom } from "../core/tablet/SettingsStore";
@@ -27,16 +28,30 @@ export function isQuietLookDefault(age: number): boolean {
   return age >= QUIET_LOOK_MIN_AGE;
 }
 
+const DEFAULT_COMFORT_SETTINGS: ComfortSettings = {
+  isRobotStill: false,
+  isScenePlain: false,
+  areDigitsHidden: false,
+  isQuietLook: false,
+};
+
+export function getComfortSettings(
+  schedule: Pick<ChildSchedule, "stillRobotOn" | "plainSceneOn" | "digitsHidden" | "quietLookOn">,
+  age: number,
+): ComfortSettings {
+  return {
+    isRobotStill: schedule.stillRobotOn,
+    isScenePlain: schedule.plainSceneOn,
+    areDigitsHidden: schedule.digitsHidden,
+    isQuietLook: schedule.quietLookOn ?? isQuietLookDefault(age),
+  };
+}
+
 export const comfortSettingsAtom = atom((get): ComfortSettings => {
   const settings = get(tabletSettingsAtom);
-  return {
-    isRobotStill: settings?.schedule.stillRobotOn ?? false,
-    isScenePlain: settings?.schedule.plainSceneOn ?? false,
-    areDigitsHidden: settings?.schedule.digitsHidden ?? false,
-    isQuietLook:
-      settings !== null &&
-      (settings.schedule.quietLookOn ?? isQuietLookDefault(settings.child.age)),
-  };
+  return settings
+    ? getComfortSettings(settings.schedule, settings.child.age)
+    : DEFAULT_COMFORT_SETTINGS;
 });
 
 /** For screens that exist only while the device's role is `childTablet`. */
