@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Profiler } from "react";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
@@ -37,9 +38,15 @@ export function getDisplayedLesson(): LessonContent {
 export async function openActivity<Type extends PracticeType>(options: PracticeOptions<Type>) {
   const device = await startBreak(options);
   const onClose = jest.fn();
-  await renderOnDevice(device, <ActivityScreen onClose={onClose} />);
+  const onRender = jest.fn();
+  await renderOnDevice(
+    device,
+    <Profiler id="activity" onRender={onRender}>
+      <ActivityScreen onClose={onClose} />
+    </Profiler>,
+  );
   const lesson = getDisplayedLesson() as LessonContent & { practiceType: Type };
-  return { device, onClose, lesson };
+  return { device, onClose, onRender, lesson };
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

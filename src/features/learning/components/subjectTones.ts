@@ -2,11 +2,11 @@ import type { ToneName } from "../../../components/toneTypes";
 import type { LessonSubject } from "../../../models/lesson";
 
 export const SUBJECT_TONES: Record<LessonSubject, ToneName> = {
-  animals: "warning",
+  animals: "break",
   space: "play",
   nature: "break",
-  body: "warning",
-  feelings: "play",
-  numbers: "break",
+  body: "play",
+  feelings: "warning",
+  numbers: "warning",
   everyday: "play",
 };

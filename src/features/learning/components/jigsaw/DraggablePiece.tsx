@@ -112,14 +112,14 @@ export function DraggablePiece(props: Props) {
   }));
 
   return (
-    <GestureDetector gesture={pan}>
-      <Container
-        $size={size}
-        $zIndex={isActive ? 2 : 1}
-        style={poseStyle}
-        pointerEvents={isPlaced ? "none" : "auto"}
-        aria-hidden={isPlaced}
-      >
+    <Container
+      $size={size}
+      $zIndex={isActive ? 2 : 1}
+      style={poseStyle}
+      pointerEvents={isPlaced ? "none" : "auto"}
+      aria-hidden={isPlaced}
+    >
+      <GestureDetector gesture={pan}>
         <Handle
           role="button"
           aria-label={props.accessibilityLabel}
@@ -128,7 +128,7 @@ export function DraggablePiece(props: Props) {
         >
           {props.children}
         </Handle>
-      </Container>
-    </GestureDetector>
+      </GestureDetector>
+    </Container>
   );
 }

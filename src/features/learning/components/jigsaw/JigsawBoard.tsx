@@ -33,7 +33,7 @@ type Props = {
   dispatch: Dispatch<JigsawAction>;
 };
 
-const GUIDE_OPACITY = 0.22;
+const GUIDE_OPACITY = 0.3;
 
 const Container = styled(Animated.View)`
   flex: 1;
@@ -83,7 +83,8 @@ export function JigsawBoard({ area, illustration, state, dispatch }: Props) {
         const position = { row: piece.row + 1, column: piece.column + 1 };
         return (
           <DraggablePiece
-            key={piece.index}
+            // A resize remounts the piece, so that it does not animate from its old position.
+            key={`${piece.index} ${area.width} ${area.height}`}
             size={scaleRectangle(piece.bounds, scale)}
             restPose={getPiecePose(piece, board, layout.traySlots[stackIndex])}
             isPlaced={isPlaced}

@@ -26,7 +26,7 @@ export function JigsawSlots({ frame, pieces, hintedPiece, onSelect }: Props) {
             key={index}
             d={outline}
             fill={color}
-            fillOpacity={0.08}
+            fillOpacity={0.05}
             stroke={onContainer}
             strokeOpacity={0.3}
           />

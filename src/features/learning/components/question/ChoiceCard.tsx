@@ -40,9 +40,9 @@ const Surface = styled(PressableSurface)<{
   flex-direction: ${({ $isListItem }) => ($isListItem ? "row" : "column")};
   align-items: center;
   justify-content: ${({ $isListItem }) => ($isListItem ? "flex-start" : "center")};
-  min-height: ${({ theme }) => theme.touchTarget.child}px;
+  min-height: ${({ theme, $gap }) => Math.max(theme.touchTarget.child, $gap * 5.5)}px;
   gap: ${({ $gap }) => $gap}px;
-  padding: ${({ $gap, $isListItem }) => ($isListItem ? "4px 16px" : `${$gap}px ${$gap / 2}px`)};
+  padding: ${({ $gap, $isListItem }) => ($isListItem ? `${$gap / 2}px ${$gap * 2}px` : `${$gap}px ${$gap / 2}px`)};
   border-radius: ${({ $gap }) => 16 + $gap}px;
   border-width: 4px;
   border-style: ${({ $status }) => ($status === "hinted" ? "dashed" : "solid")};
@@ -96,12 +96,12 @@ export function ChoiceCard({ choice, status, isListItem, isDraggable, onSelect }
   const tilePictureSize = isPhone ? 76 : tabletPictureSize;
 
   return (
-    <GestureDetector gesture={pan}>
-      <Container
-        $isListItem={isListItem}
-        style={dragStyle}
-        onLayout={({ nativeEvent: { layout } }) => setCenterY(layout.y + layout.height / 2)}
-      >
+    <Container
+      $isListItem={isListItem}
+      style={dragStyle}
+      onLayout={({ nativeEvent: { layout } }) => setCenterY(layout.y + layout.height / 2)}
+    >
+      <GestureDetector gesture={pan}>
         <Surface
           aria-label={statusLabels[status] ?? label}
           disabled={!isEnabled}
@@ -120,7 +120,7 @@ export function ChoiceCard({ choice, status, isListItem, isDraggable, onSelect }
             </CheckMark>
           )}
         </Surface>
-      </Container>
-    </GestureDetector>
+      </GestureDetector>
+    </Container>
   );
 }
