@@ -1,4 +1,4 @@
-import { tz } from "@date-fns/tz";
+import { tz, tzOffset } from "@date-fns/tz";
 import { millisecondsInMinute, minutesInHour } from "date-fns/constants";
 import { format } from "date-fns/format";
 
@@ -25,4 +25,14 @@ export function formatDuration(durationMs: number): string {
 /** "New York" for "America/New_York". */
 export function formatTimeZone(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}
+
+/** Compares offsets, so that two names for the same local time do not count as different. */
+export function isSameLocalTime(timeZone: string, otherTimeZone: string, atMs: number): boolean {
+  return tzOffset(timeZone, new Date(atMs)) === tzOffset(otherTimeZone, new Date(atMs));
+}
+
+/** Rounds up, as the child's countdown does. */
+export function formatRemainingTime(remainingMs: number): string {
+  return formatDuration(Math.ceil(remainingMs / millisecondsInMinute) * millisecondsInMinute);
 }

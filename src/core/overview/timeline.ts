@@ -1,5 +1,6 @@
 import type { ApiSchemas } from "../api/types";
 import { type ActivityEntry, reduceSession, type Session } from "../session";
+import type { OverviewEntry } from "./types";
 
 export type SegmentKind = "play" | "break" | "bedtime" | "asleep";
 
@@ -22,14 +23,14 @@ export type TimelineSource = {
   nowMs: number;
 };
 
-export type AttributedEntry = ActivityEntry & { id: string; sender: ApiSchemas["User"] | null };
-
 /** The entries of an activity response, including the one before its range. */
-export function parseEntries(activity: ApiSchemas["Activity"]): AttributedEntry[] {
+export function parseEntries(activity: ApiSchemas["Activity"]): OverviewEntry[] {
   const { previousEntry, entries } = activity;
-  return [...(previousEntry ? [previousEntry] : []), ...entries].map((entry) => ({
+  return [...(previousEntry ? [previousEntry] : []), ...entries].map(({ sender, ...entry }) => ({
     ...entry,
     at: Date.parse(entry.at),
+    // The server knows the sender of every command but those given on the tablet itself.
+    actor: sender ?? (entry.details.commandId ? "tablet" : null),
   }));
 }
 

@@ -1,3 +1,4 @@
+export { FamilyStep } from "./components/steps/FamilyStep";
 export { AccountSetupScreen } from "./screens/AccountSetupScreen";
 export { AddChildScreen } from "./screens/AddChildScreen";
 export { ChildChoiceScreen } from "./screens/ChildChoiceScreen";

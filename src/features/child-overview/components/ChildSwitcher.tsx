@@ -1,0 +1,137 @@
+import { millisecondsInSecond } from "date-fns/constants";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { Text } from "react-native-paper";
+import styled from "styled-components/native";
+
+import { useAccountQuery } from "../../../atoms/queries/account";
+import { type FetchedChildSummary, useChildSummaries } from "../../../atoms/queries/dashboard";
+import { useNow } from "../../../atoms/useNow";
+import { useSelectedChild } from "../../../atoms/useSelectedChild";
+import { MutedText } from "../../../components/ColoredText";
+import { IconBadge } from "../../../components/IconBadge";
+import { PressableSurface } from "../../../components/PressableSurface";
+import { Row } from "../../../components/Stack";
+import type { ApiSchemas } from "../../../core/api/types";
+import { getChildStatus, getTabletContact } from "../../../core/overview/childStatus";
+import { formatRemainingTime } from "../../../core/overview/formatTime";
+import { parseReportedSession } from "../../../core/overview/reportedSession";
+import { STATUS_APPEARANCES } from "../statusAppearances";
+
+type OptionProps = {
+  child: ApiSchemas["Child"];
+  householdName: string | null;
+  summary: FetchedChildSummary | undefined;
+};
+
+const REFRESH_INTERVAL_MS = 5 * millisecondsInSecond;
+const NO_SESSION_APPEARANCE = { icon: "tablet", tone: "neutral" } as const;
+
+const Strip = styled(ScrollView)`
+  flex-grow: 0;
+  margin: 0 -16px;
+`;
+
+const Options = styled(Row)`
+  align-items: stretch;
+  padding: 0 16px;
+`;
+
+const Option = styled(PressableSurface)<{ $isSelected: boolean }>`
+  min-height: 60px;
+  padding: 8px 14px 8px 10px;
+  flex-direction: row;
+  align-items: center;
+  gap: ${({ theme }) => theme.spacing.sm}px;
+  border-radius: ${({ theme }) => theme.shape.medium}px;
+  border-width: 2px;
+  border-color: ${({ theme, $isSelected }) =>
+    $isSelected ? theme.colors.primary : theme.colors.outlineVariant};
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+const Labels = styled.View`
+  max-width: 200px;
+`;
+
+function ChildOption({ child, householdName, summary }: OptionProps) {
+  const { t } = useTranslation("dashboard");
+  const { child: selectedChild, selectChild } = useSelectedChild();
+  const nowMs = useNow(REFRESH_INTERVAL_MS);
+  const session = parseReportedSession(summary?.session ?? null);
+  const contact = summary && getTabletContact(summary.child.tablet, summary.fetchedAtMs);
+  const status = session && contact && getChildStatus(session, contact, nowMs);
+  const isSelected = child.id === selectedChild?.id;
+
+  function describeStatus(): string {
+    if (!status) {
+      return t(child.tablet ? "switcher.notReported" : "switcher.noTablet");
+    }
+    if (status.session.timeRequest?.status === "pending") {
+      return t("switcher.timeRequest");
+    }
+    const state = t(`status.${status.kind}`);
+    if (contact === "away") {
+      return t("switcher.expected", { state });
+    }
+    return status.countdown && contact === "online"
+      ? t("switcher.countdown", { state, time: formatRemainingTime(status.countdown.remainingMs) })
+      : state;
+  }
+
+  return (
+    <Option
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => selectChild(child.id)}
+      $isSelected={isSelected}
+    >
+      <IconBadge
+        {...(status ? STATUS_APPEARANCES[status.kind] : NO_SESSION_APPEARANCE)}
+        size={36}
+      />
+      <Labels>
+        <Text variant="titleSmall" numberOfLines={1}>
+          {child.nickname}
+        </Text>
+        <MutedText variant="labelMedium">{describeStatus()}</MutedText>
+        {householdName !== null && (
+          <MutedText variant="bodySmall" numberOfLines={1}>
+            {householdName}
+          </MutedText>
+        )}
+      </Labels>
+    </Option>
+  );
+}
+
+function ChildOptions({ households }: { households: ApiSchemas["Household"][] }) {
+  const { t } = useTranslation("dashboard");
+  const summaries = useChildSummaries(households.map(({ id }) => id));
+
+  return (
+    <Strip horizontal showsHorizontalScrollIndicator={false}>
+      <Options role="radiogroup" aria-label={t("switcher.label")} $gap="sm">
+        {households.flatMap(({ name, children }) =>
+          children.map((child) => (
+            <ChildOption
+              key={child.id}
+              child={child}
+              householdName={households.length > 1 ? name : null}
+              summary={summaries.find((summary) => summary.child.id === child.id)}
+            />
+          )),
+        )}
+      </Options>
+    </Strip>
+  );
+}
+
+/** Every child's state at a glance. Renders nothing on a tablet or with one child. */
+export function ChildSwitcher() {
+  const { isLocal } = useSelectedChild();
+  const households = useAccountQuery().data?.households ?? [];
+  const childCount = households.flatMap(({ children }) => children).length;
+
+  return !isLocal && childCount > 1 && <ChildOptions households={households} />;
+}

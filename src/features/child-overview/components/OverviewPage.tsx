@@ -1,0 +1,129 @@
+import { useAtomValue } from "jotai";
+import { type ReactNode, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { type FetchedDashboard, useDashboardQuery } from "../../../atoms/queries/dashboard";
+import { useServices } from "../../../atoms/serviceAtoms";
+import { useSelectedChild } from "../../../atoms/useSelectedChild";
+import type { AppBarAction } from "../../../components/AppBar";
+import { Button } from "../../../components/Button";
+import { Notice } from "../../../components/Notice";
+import { Page } from "../../../components/Page";
+import { EmptyState, ErrorState, LoadingState } from "../../../components/StatusViews";
+import { getErrorMessage } from "../../../core/api/getErrorMessage";
+import { buildLocalOverview, buildRemoteOverview } from "../../../core/overview/buildOverview";
+import { formatTimeZone, isSameLocalTime } from "../../../core/overview/formatTime";
+import type { ChildOverview } from "../../../core/overview/types";
+import { recentEventsAtom } from "../../../core/tablet/EventLog";
+import { sessionRecordAtom } from "../../../core/tablet/SessionStore";
+import { tabletSettingsAtom } from "../../../core/tablet/SettingsStore";
+import { useTimeFormatter } from "../hooks/useTimeFormatter";
+import type { ActiveOverview } from "../types";
+import { ChildSwitcher } from "./ChildSwitcher";
+
+export type OverviewPageSlots = { primary: ReactNode; secondary: ReactNode };
+
+type Props = {
+  childId: string;
+  title: string;
+  actions: AppBarAction[];
+  onPairTablet: () => void;
+  renderContent: (overview: ActiveOverview) => OverviewPageSlots;
+  /** Follows the explanation when there is no session to show. */
+  emptyStateFooter?: ReactNode;
+};
+
+type FrameProps = Props & {
+  overview: ChildOverview | undefined;
+  /** Describes the state of loading. */
+  children?: ReactNode;
+};
+
+/** Loads the child's overview from the right source, and shows every state that has no session. */
+export function OverviewPage(props: Props) {
+  return useSelectedChild().isLocal ? <LocalPage {...props} /> : <RemotePage {...props} />;
+}
+
+function LocalPage(props: Props) {
+  const settings = useAtomValue(tabletSettingsAtom);
+  const record = useAtomValue(sessionRecordAtom);
+  const events = useAtomValue(recentEventsAtom);
+
+  return (
+    settings &&
+    record && <PageFrame {...props} overview={buildLocalOverview(settings, record, events)} />
+  );
+}
+
+function RemotePage(props: Props) {
+  const { data, error, refetch, isPending } = useDashboardQuery(props.childId);
+  const overview = useMemo(() => data && buildRemoteOverview(data, data.fetchedAtMs), [data]);
+
+  return (
+    <PageFrame {...props} overview={overview}>
+      {isPending && <LoadingState />}
+      {error && data && <StaleDataNotice dashboard={data} onRetry={refetch} />}
+      {error && !data && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
+    </PageFrame>
+  );
+}
+
+function PageFrame(props: FrameProps) {
+  const { title, actions, overview, renderContent, emptyStateFooter, children } = props;
+  const slots = overview?.session && renderContent({ ...overview, session: overview.session });
+
+  return (
+    <Page title={title} actions={actions} secondaryColumn={slots?.secondary}>
+      <ChildSwitcher />
+      {children}
+      {slots && <TimeZoneLabel timeZone={overview.schedule.timeZone} />}
+      {slots?.primary}
+      {overview && !slots && (
+        <>
+          <NoSessionState overview={overview} onPairTablet={props.onPairTablet} />
+          {emptyStateFooter}
+        </>
+      )}
+    </Page>
+  );
+}
+
+function StaleDataNotice(props: { dashboard: FetchedDashboard; onRetry: () => void }) {
+  const { t } = useTranslation(["dashboard", "common"]);
+  const { formatPastTime } = useTimeFormatter(props.dashboard.schedule.timeZone);
+
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-off-outline"
+      title={t("stale.title")}
+      message={t("stale.message", { time: formatPastTime(props.dashboard.fetchedAtMs) })}
+      action={{ label: t("common:actions.retry"), onPress: props.onRetry }}
+    />
+  );
+}
+
+function TimeZoneLabel({ timeZone }: { timeZone: string }) {
+  const { t } = useTranslation("dashboard");
+  const { clock, dependencies } = useServices();
+
+  return (
+    !isSameLocalTime(timeZone, dependencies.clock.getTimeZone(), clock.getNowMs()) && (
+      <Notice icon="earth" message={t("timeZone.label", { zone: formatTimeZone(timeZone) })} />
+    )
+  );
+}
+
+function NoSessionState(props: { overview: ChildOverview; onPairTablet: () => void }) {
+  const { t } = useTranslation("dashboard");
+  const { child, remoteTablet } = props.overview;
+  const name = child.nickname;
+
+  return remoteTablet ? (
+    <EmptyState title={t("noSession.title")} message={t("noSession.message", { name })} />
+  ) : (
+    <EmptyState title={t("noTablet.title", { name })} message={t("noTablet.message")}>
+      <Button icon="tablet" label={t("pairTablet")} onPress={props.onPairTablet} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,117 @@
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import styled, { useTheme } from "styled-components/native";
+
+import { Card } from "../../../components/Card";
+import { ColoredText } from "../../../components/ColoredText";
+import { CountdownDisc } from "../../../components/countdown/CountdownDisc";
+import { Icon } from "../../../components/Icon";
+import { Row } from "../../../components/Stack";
+import type { ChildStatus } from "../../../core/overview/childStatus";
+import {
+  type ActiveOverview,
+  IconLabel,
+  STATUS_APPEARANCES,
+  useChildStatus,
+  useTimeFormatter,
+} from "../../child-overview";
+import { ConnectionLabel, QuickActions, useRemoteLock } from "../../remote";
+import { listStatusDetails } from "../logic/describeStatus";
+
+type Props = { overview: ActiveOverview };
+
+const DISC_SIZE = 112;
+const MIN_SUMMARY_WIDTH = 150;
+
+const Emblem = styled.View`
+  width: ${DISC_SIZE}px;
+  height: ${DISC_SIZE}px;
+  border-radius: ${DISC_SIZE / 2}px;
+  align-items: center;
+  justify-content: center;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+/** Wraps below the disc when large text leaves it too little width. */
+const Summary = styled.View<{ $fontScale: number }>`
+  flex-grow: 1;
+  flex-shrink: 1;
+  flex-basis: ${({ $fontScale }) => MIN_SUMMARY_WIDTH * $fontScale}px;
+  gap: 2px;
+`;
+
+function StatusDisc({ status }: { status: ChildStatus }) {
+  const { t } = useTranslation("dashboard");
+  const { tones } = useTheme();
+  const { icon, tone } = STATUS_APPEARANCES[status.kind];
+  const { countdown, kind } = status;
+
+  return countdown && kind !== "asleep" ? (
+    <CountdownDisc
+      {...countdown}
+      size={DISC_SIZE}
+      tone={tone}
+      caption={t(`countdown.${countdown.target}`)}
+    />
+  ) : (
+    <Emblem>
+      <Icon name={icon} size={DISC_SIZE / 2} color={tones[tone].color} />
+    </Emblem>
+  );
+}
+
+export function StatusCard({ overview }: Props) {
+  const { t } = useTranslation("dashboard");
+  const { fontScale } = useWindowDimensions();
+  const { formatTime, formatPastTime } = useTimeFormatter(overview.schedule.timeZone);
+  const status = useChildStatus(overview);
+  const isControllable = useRemoteLock(overview) === null;
+  const { tone } = STATUS_APPEARANCES[status.kind];
+  const color = useTheme().tones[tone].onContainer;
+  const { contact, remoteTablet } = overview;
+  const details = listStatusDetails(t, status, formatTime);
+  const state = t(`status.${status.phase}`);
+
+  return (
+    <Card tone={tone}>
+      <Row $gap="lg" $isWrapping>
+        <StatusDisc status={status} />
+        <Summary $fontScale={fontScale}>
+          {contact === "away" && (
+            <ColoredText variant="labelMedium" $color={color}>
+              {t("details.expected")}
+            </ColoredText>
+          )}
+          <ColoredText role="heading" variant="headlineSmall" $color={color}>
+            {t(`status.${status.kind}`)}
+          </ColoredText>
+          {(contact === "offline" ? [t("details.expectedState", { state })] : details).map(
+            (line) => (
+              <ColoredText key={line} variant="bodyLarge" $color={color}>
+                {line}
+              </ColoredText>
+            ),
+          )}
+          {remoteTablet && contact !== "online" && (
+            <IconLabel
+              icon="history"
+              color={color}
+              label={t("lastSeen", { time: formatPastTime(Date.parse(remoteTablet.lastSeenAt)) })}
+            />
+          )}
+          <ConnectionLabel
+            overview={overview}
+            color={color}
+            fallbackLabel={remoteTablet && contact === "online" ? t("tabletOnline") : null}
+          />
+        </Summary>
+      </Row>
+      {isControllable && <QuickActions overview={overview} status={status} />}
+      {isControllable && contact !== "online" && (
+        <ColoredText variant="bodyMedium" $color={color}>
+          {t(`delay.${contact}`, { ns: "remote" })}
+        </ColoredText>
+      )}
+    </Card>
+  );
+}

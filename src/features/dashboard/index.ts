@@ -1,0 +1,2 @@
+export { DashboardScreen } from "./screens/DashboardScreen";
+export { NoChildScreen } from "./screens/NoChildScreen";

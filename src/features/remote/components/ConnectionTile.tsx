@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import { useConnectionCheck } from "../../../atoms/queries/connectionCheck";
+import { useAnnouncement } from "../../../components/hooks/useAnnouncement";
+import type { ChildOverview } from "../../../core/overview/types";
+import { useConnectionText } from "../hooks/useConnectionText";
+import { ControlTile } from "./ControlTile";
+
+type Props = { overview: ChildOverview };
+
+export function ConnectionTile({ overview }: Props) {
+  const { t } = useTranslation("remote");
+  const { check, startCheck } = useConnectionCheck(overview);
+  const resultText = useConnectionText(check, overview.schedule.timeZone);
+  const isFailed = check?.result === "notReachable" || check?.result === "serverNotReachable";
+  useAnnouncement(resultText ?? undefined);
+
+  return (
+    <ControlTile
+      icon={isFailed ? "access-point-off" : "access-point"}
+      tone={isFailed ? "warning" : "neutral"}
+      title={t("commands.ping")}
+      description={resultText ?? t("connection.hint")}
+      isBusy={check?.result === "pending"}
+      onPress={startCheck}
+    />
+  );
+}

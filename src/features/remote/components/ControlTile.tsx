@@ -1,0 +1,61 @@
+import { useWindowDimensions } from "react-native";
+import styled, { useTheme } from "styled-components/native";
+
+import { ColoredText } from "../../../components/ColoredText";
+import { Icon, type IconName } from "../../../components/Icon";
+import { PressableSurface } from "../../../components/PressableSurface";
+import { Row } from "../../../components/Stack";
+import type { ToneName } from "../../../components/toneTypes";
+
+type Props = {
+  icon: IconName;
+  tone: ToneName;
+  title: string;
+  description: string;
+  /** Disables the tile and replaces `description`. */
+  disabledText?: string | null;
+  isBusy?: boolean;
+  onPress: () => void;
+};
+
+const SINGLE_COLUMN_FONT_SCALE = 1.5;
+
+export const TileGrid = styled(Row)`
+  flex-wrap: wrap;
+  align-items: stretch;
+`;
+
+const Tile = styled(PressableSurface)<{ $background: string; $isFullWidth: boolean }>`
+  flex-grow: 1;
+  flex-basis: ${({ $isFullWidth }) => ($isFullWidth ? "100%" : "40%")};
+  min-height: 108px;
+  padding: 14px 12px 14px 16px;
+  gap: 2px;
+  border-radius: ${({ theme }) => theme.shape.card}px;
+  background-color: ${({ $background }) => $background};
+`;
+
+export function ControlTile(props: Props) {
+  const { icon, tone, title, description, disabledText, isBusy = false, onPress } = props;
+  const { colors, tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const color = disabledText ? colors.onSurfaceVariant : tones[tone].onContainer;
+
+  return (
+    <Tile
+      aria-busy={isBusy}
+      disabled={Boolean(disabledText) || isBusy}
+      onPress={() => onPress()}
+      $background={disabledText ? colors.surfaceDisabled : tones[tone].container}
+      $isFullWidth={fontScale >= SINGLE_COLUMN_FONT_SCALE}
+    >
+      <Icon name={icon} size={28} color={disabledText ? colors.outline : color} />
+      <ColoredText variant="titleMedium" $color={color}>
+        {title}
+      </ColoredText>
+      <ColoredText variant="bodyMedium" $color={color}>
+        {disabledText ?? description}
+      </ColoredText>
+    </Tile>
+  );
+}

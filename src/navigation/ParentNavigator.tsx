@@ -1,0 +1,87 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { useLiveUpdates } from "../atoms/queries/liveUpdates";
+import { useSelectedChild } from "../atoms/useSelectedChild";
+import { AddChildScreen, EditChildScreen, FamilyStep } from "../features/onboarding";
+import { DevicesScreen, PairingCodeScreen, PairTabletScreen } from "../features/pairing";
+import { PinSettingsScreen } from "../features/pin";
+import { ProtectionScreen } from "../features/protection";
+import type { ParentStackRoutes } from "./parentRoutes";
+import { ParentTabs } from "./ParentTabs";
+
+const Stack = createNativeStackNavigator<ParentStackRoutes>();
+
+/** A screen about the selected child or household closes when that child or household is gone. */
+export function ParentNavigator() {
+  const { child, household, isLocal, selectChild } = useSelectedChild();
+  useLiveUpdates();
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={ParentTabs} />
+      {household && (
+        <Stack.Group navigationKey={household.id}>
+          <Stack.Screen name="AddChild">
+            {({ navigation }) => (
+              <AddChildScreen
+                householdId={household.id}
+                onBack={navigation.goBack}
+                onDone={({ id }) => {
+                  selectChild(id);
+                  navigation.popTo("Tabs", { screen: "Today" });
+                }}
+              />
+            )}
+          </Stack.Screen>
+        </Stack.Group>
+      )}
+      {child ? (
+        <Stack.Group navigationKey={child.id}>
+          <Stack.Screen name="EditChild">
+            {({ navigation }) => <EditChildScreen childId={child.id} onBack={navigation.goBack} />}
+          </Stack.Screen>
+          <Stack.Screen name="PinSettings">
+            {({ navigation }) => (
+              <PinSettingsScreen childId={child.id} onBack={navigation.goBack} />
+            )}
+          </Stack.Screen>
+          <Stack.Screen name="Devices">
+            {({ navigation }) => (
+              <DevicesScreen
+                childId={child.id}
+                onBack={navigation.goBack}
+                onShowCode={() => navigation.navigate("PairingCode")}
+                onEnterCode={() => navigation.navigate("PairTablet")}
+              />
+            )}
+          </Stack.Screen>
+          <Stack.Screen name="PairTablet">
+            {({ navigation }) => (
+              <PairTabletScreen
+                childId={child.id}
+                onBack={navigation.goBack}
+                onDone={navigation.goBack}
+              />
+            )}
+          </Stack.Screen>
+        </Stack.Group>
+      ) : (
+        <Stack.Screen name="FirstChild">
+          {() => <FamilyStep hasHousehold={household !== null} />}
+        </Stack.Screen>
+      )}
+      {isLocal && (
+        <Stack.Group>
+          <Stack.Screen name="PairingCode">
+            {({ navigation }) => (
+              <PairingCodeScreen onBack={navigation.goBack} onPaired={navigation.goBack} />
+            )}
+          </Stack.Screen>
+          <Stack.Screen name="Protection">
+            {({ navigation }) => <ProtectionScreen onBack={navigation.goBack} />}
+          </Stack.Screen>
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

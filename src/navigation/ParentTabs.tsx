@@ -1,0 +1,69 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { useTranslation } from "react-i18next";
+
+import { useSelectedChild } from "../atoms/useSelectedChild";
+import type { AppBarAction } from "../components/AppBar";
+import { DashboardScreen, NoChildScreen } from "../features/dashboard";
+import { RemoteScreen } from "../features/remote";
+import type { ParentStackRoutes, ParentTabRoutes } from "./parentRoutes";
+import { ParentTabBar } from "./ParentTabBar";
+
+type Props = NativeStackScreenProps<ParentStackRoutes, "Tabs">;
+
+const Tabs = createBottomTabNavigator<ParentTabRoutes>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <ParentTabBar {...props} />;
+}
+
+export function ParentTabs({ navigation }: Props) {
+  const { t } = useTranslation();
+  const { child, household } = useSelectedChild();
+  const actions: AppBarAction[] = [
+    {
+      icon: "cog-outline",
+      label: t("actions.settings"),
+      onPress: () => navigation.navigate("Settings"),
+    },
+  ];
+  const onAddChild = () => navigation.navigate(household ? "AddChild" : "FirstChild");
+  const onPairTablet = () => navigation.navigate("PairTablet");
+  const onOpenMembership = () => navigation.navigate("Membership");
+
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tabs.Screen name="Today">
+        {({ navigation: tabs }) =>
+          child ? (
+            <DashboardScreen
+              child={child}
+              actions={actions}
+              onAddChild={onAddChild}
+              onPairTablet={onPairTablet}
+              onOpenMembership={onOpenMembership}
+              onOpenProtection={() => navigation.navigate("Protection")}
+              onOpenWeek={() => navigation.navigate("Week")}
+              onOpenRemote={() => tabs.navigate("Remote")}
+              onInvite={() => tabs.navigate("Family")}
+            />
+          ) : (
+            <NoChildScreen actions={actions} onAddChild={onAddChild} />
+          )
+        }
+      </Tabs.Screen>
+      {child && (
+        <Tabs.Screen name="Remote">
+          {() => (
+            <RemoteScreen
+              childId={child.id}
+              actions={actions}
+              onPairTablet={onPairTablet}
+              onOpenMembership={onOpenMembership}
+            />
+          )}
+        </Tabs.Screen>
+      )}
+    </Tabs.Navigator>
+  );
+}
