@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../../atoms/serviceAtoms";
 import { Notice } from "../../../components/Notice";
+import { formatTimeZone } from "../../../core/overview/formatTime";
 
 type Props = { timeZone: string };
 
@@ -9,10 +10,11 @@ type Props = { timeZone: string };
 export function TimeZoneNotice({ timeZone }: Props) {
   const { t } = useTranslation("schedule");
   const { clock } = useServices().dependencies;
-  const city = timeZone.replace(/^.*\//, "").replaceAll("_", " ");
 
   if (timeZone === clock.getTimeZone()) {
     return null;
   }
-  return <Notice icon="earth" message={t("bedtime.timeZone", { city })} />;
+  return (
+    <Notice icon="earth" message={t("bedtime.timeZone", { city: formatTimeZone(timeZone) })} />
+  );
 }

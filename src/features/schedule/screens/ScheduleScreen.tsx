@@ -1,0 +1,79 @@
+import { useTranslation } from "react-i18next";
+
+import { useSchedule } from "../../../atoms/queries/schedule";
+import { useSelectedChild } from "../../../atoms/useSelectedChild";
+import type { AppBarAction } from "../../../components/AppBar";
+import { Notice } from "../../../components/Notice";
+import { Page } from "../../../components/Page";
+import { QueryStatus } from "../../../components/QueryStatus";
+import { useShowSnackbar } from "../../../components/SnackbarHost";
+import type { ApiSchemas } from "../../../core/api/types";
+import { ReadOnlySchedule } from "../components/ReadOnlySchedule";
+import { ScheduleEditor } from "../components/ScheduleEditor";
+import { TabletSyncNotices } from "../components/TabletSyncNotices";
+
+type Props = {
+  /** The selected child. */
+  child: ApiSchemas["ChildProfile"];
+  actions: AppBarAction[];
+  onSaved: () => void;
+  onOpenMembership: () => void;
+};
+
+export function ScheduleScreen({ child, actions, onSaved, onOpenMembership }: Props) {
+  const { t } = useTranslation(["schedule", "common"]);
+  const showSnackbar = useShowSnackbar();
+  const { household, isLocal, role } = useSelectedChild();
+  const { schedule, query } = useSchedule(child.id);
+  const isMembershipActive = household?.membership.isActive === true;
+  const title = t("title", { name: child.nickname });
+
+  function handleSaved() {
+    showSnackbar(t("save.saved", { name: child.nickname }));
+    onSaved();
+  }
+
+  if (!schedule) {
+    return (
+      <Page title={title} actions={actions}>
+        <QueryStatus query={query} />
+      </Page>
+    );
+  }
+
+  const staleNotice = query.isError && (
+    <Notice
+      tone="warning"
+      icon="cloud-off-outline"
+      message={t("status.stale")}
+      action={{
+        label: t("common:actions.retry"),
+        onPress: query.refetch,
+        isLoading: query.isFetching,
+      }}
+    />
+  );
+  const notices = isLocal ? <TabletSyncNotices /> : staleNotice;
+
+  if (role === "coparent" && !isMembershipActive && !isLocal) {
+    return (
+      <Page title={title} actions={actions}>
+        {notices}
+        <ReadOnlySchedule schedule={schedule} nickname={child.nickname} />
+      </Page>
+    );
+  }
+  return (
+    <ScheduleEditor
+      key={child.id}
+      child={child}
+      savedSchedule={schedule}
+      title={title}
+      actions={actions}
+      notices={notices}
+      isLearningLocked={!isMembershipActive}
+      onOpenMembership={role === "owner" ? onOpenMembership : undefined}
+      onSaved={handleSaved}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+
+import { Card } from "../../../components/Card";
+import { MutedText } from "../../../components/ColoredText";
+import { IconBadge } from "../../../components/IconBadge";
+import { Fill, Row } from "../../../components/Stack";
+import { formatClockTime, formatDuration } from "../../../core/overview/formatTime";
+import { LearningTopicList } from "../../learning";
+import type { DaySummary } from "../logic/weekSummary";
+import { formatDate, type WeekTextOptions } from "../logic/weekText";
+import { METRIC_STYLES, type MetricName } from "./metrics";
+
+type Props = { day: DaySummary; textOptions: WeekTextOptions };
+
+export function DayDetails({ day, textOptions }: Props) {
+  const { t } = useTranslation("week");
+  const { timeZone, uses24HourClock, playContext } = textOptions;
+  const bedtimeText =
+    day.bedtimeAtMs === null
+      ? t(day.isNightOver ? "noBedtime" : "noBedtimeYet")
+      : formatClockTime(day.bedtimeAtMs, timeZone, uses24HourClock);
+
+  function renderMetric(metric: MetricName, label: string, value: string | number) {
+    return (
+      <Row accessible role="group" aria-label={t("share.total", { label, value })}>
+        <IconBadge {...METRIC_STYLES[metric]} size={36} />
+        <Fill>
+          <Text variant="titleSmall">{label}</Text>
+        </Fill>
+        <MutedText variant="titleSmall">{value}</MutedText>
+      </Row>
+    );
+  }
+
+  return (
+    <Card title={formatDate(day.startMs, timeZone, "full")}>
+      {renderMetric(
+        "playTime",
+        t("playTime", { context: playContext }),
+        formatDuration(day.playMs),
+      )}
+      {renderMetric("breaks", t("breaks"), day.breakCount)}
+      {renderMetric("bedtime", t("bedtime"), bedtimeText)}
+      {renderMetric("topics", t("topics"), day.topicCount)}
+      {day.topicCount > 0 && <LearningTopicList learningEvents={day.learningEvents} />}
+    </Card>
+  );
+}
