@@ -9,11 +9,12 @@ import { parentGateAtom, type ParentGateState } from "../core/pin/ParentGate";
 import { WarningOverlay } from "../features/child-home";
 import { PinGate } from "../features/pin";
 import { ChildNavigator } from "./ChildNavigator";
+import { ParentNavigator } from "./ParentNavigator";
 import { SetupNavigator } from "./SetupNavigator";
 
 const AREA_COMPONENTS = {
   setup: SetupNavigator,
-  parent: () => null,
+  parent: ParentNavigator,
   pinEntry: PinGate,
   child: ChildNavigator,
 };
