@@ -16,6 +16,7 @@ function getServerEnvironment({ databaseUrl, redisUrl, ports }: ServiceSettings)
     DATABASE_URL: databaseUrl,
     REDIS_URL: redisUrl,
     EMAIL_URL: `smtp://${HOST}:${ports.smtp}`,
+    PUBLIC_URL: getLocalUrl(ports.api),
     PYTHONUNBUFFERED: "1",
   };
 }
