@@ -6,6 +6,7 @@ import { AddChildScreen, EditChildScreen, FamilyStep } from "../features/onboard
 import { DevicesScreen, PairingCodeScreen, PairTabletScreen } from "../features/pairing";
 import { PinSettingsScreen } from "../features/pin";
 import { ProtectionScreen } from "../features/protection";
+import { WeekScreen } from "../features/week";
 import type { ParentStackRoutes } from "./parentRoutes";
 import { ParentTabs } from "./ParentTabs";
 
@@ -37,6 +38,9 @@ export function ParentNavigator() {
       )}
       {child ? (
         <Stack.Group navigationKey={child.id}>
+          <Stack.Screen name="Week">
+            {({ navigation }) => <WeekScreen child={child} onBack={navigation.goBack} />}
+          </Stack.Screen>
           <Stack.Screen name="EditChild">
             {({ navigation }) => <EditChildScreen childId={child.id} onBack={navigation.goBack} />}
           </Stack.Screen>

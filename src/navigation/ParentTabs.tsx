@@ -6,6 +6,7 @@ import { useSelectedChild } from "../atoms/useSelectedChild";
 import type { AppBarAction } from "../components/AppBar";
 import { DashboardScreen, NoChildScreen } from "../features/dashboard";
 import { RemoteScreen } from "../features/remote";
+import { ScheduleScreen, useHasScheduleDraft } from "../features/schedule";
 import type { ParentStackRoutes, ParentTabRoutes } from "./parentRoutes";
 import { ParentTabBar } from "./ParentTabBar";
 
@@ -20,6 +21,7 @@ function renderTabBar(props: BottomTabBarProps) {
 export function ParentTabs({ navigation }: Props) {
   const { t } = useTranslation();
   const { child, household } = useSelectedChild();
+  const hasScheduleDraft = useHasScheduleDraft(child?.id ?? "");
   const actions: AppBarAction[] = [
     {
       icon: "cog-outline",
@@ -59,6 +61,22 @@ export function ParentTabs({ navigation }: Props) {
               childId={child.id}
               actions={actions}
               onPairTablet={onPairTablet}
+              onOpenMembership={onOpenMembership}
+            />
+          )}
+        </Tabs.Screen>
+      )}
+      {child && (
+        <Tabs.Screen
+          name="Schedule"
+          options={{ popToTopOnBlur: true, tabBarBadge: hasScheduleDraft ? "" : undefined }}
+        >
+          {({ navigation: tabs }) => (
+            <ScheduleScreen
+              key={child.id}
+              child={child}
+              actions={actions}
+              onSaved={() => tabs.navigate("Today")}
               onOpenMembership={onOpenMembership}
             />
           )}
