@@ -1,35 +1,22 @@
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
-import styled, { useTheme } from "styled-components/native";
 
-import { ColoredText } from "../../../components/ColoredText";
+import { ChoiceChip } from "../../../components/ChoiceChip";
 import { FieldMessage } from "../../../components/forms/FieldMessage";
 import { TextField } from "../../../components/forms/TextField";
 import { useFormField } from "../../../components/forms/useFormField";
-import { PressableSurface } from "../../../components/PressableSurface";
-import { Column, Row } from "../../../components/Stack";
+import { Column, Fill, Row } from "../../../components/Stack";
 import { MAX_CHILD_AGE, MIN_CHILD_AGE } from "../hooks/useChildForm";
 
 const AGES = Array.from(
   { length: MAX_CHILD_AGE - MIN_CHILD_AGE + 1 },
   (_, index) => MIN_CHILD_AGE + index,
 );
-
-/** The basis gives two rows of five at any width. */
-const AgeOption = styled(PressableSurface)<{ $isSelected: boolean }>`
-  flex: 1 0 17%;
-  min-height: ${({ theme }) => theme.touchTarget.parent}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${({ theme }) => theme.shape.medium}px;
-  background-color: ${({ theme, $isSelected }) =>
-    $isSelected ? theme.colors.primary : theme.colors.surfaceVariant};
-`;
+const AGE_ROWS = [AGES.slice(0, AGES.length / 2), AGES.slice(AGES.length / 2)];
 
 /** The fields of `useChildForm`. */
 export function ChildFields() {
   const { t } = useTranslation("setup");
-  const { colors } = useTheme();
   const { value, error, setValue } = useFormField<number>("age");
 
   return (
@@ -46,25 +33,23 @@ export function ChildFields() {
         <Text variant="titleSmall" aria-hidden>
           {t("child.ageLabel")}
         </Text>
-        <Row role="radiogroup" aria-label={t("child.ageLabel")} $gap="sm" $isWrapping>
-          {AGES.map((age) => (
-            <AgeOption
-              key={age}
-              role="radio"
-              aria-label={t("child.ageOption", { age })}
-              aria-checked={age === value}
-              $isSelected={age === value}
-              onPress={() => setValue(age)}
-            >
-              <ColoredText
-                variant="titleMedium"
-                $color={age === value ? colors.onPrimary : colors.onSurface}
-              >
-                {age}
-              </ColoredText>
-            </AgeOption>
+        <Column role="radiogroup" aria-label={t("child.ageLabel")} $gap="sm">
+          {AGE_ROWS.map((ages) => (
+            <Row key={ages[0]} $gap="sm">
+              {ages.map((age) => (
+                <Fill key={age}>
+                  <ChoiceChip
+                    role="radio"
+                    label={String(age)}
+                    accessibilityLabel={t("child.ageOption", { age })}
+                    isSelected={age === value}
+                    onPress={() => setValue(age)}
+                  />
+                </Fill>
+              ))}
+            </Row>
           ))}
-        </Row>
+        </Column>
         <FieldMessage error={error} hint={t("child.ageHint")} />
       </Column>
     </>
