@@ -3,7 +3,7 @@ import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
 import { ErrorNotice } from "../../../components/ErrorNotice";
-import { useSubmitWhen } from "../../../components/forms/useSubmitWhen";
+import { useAutoSubmit } from "../../../components/forms/useAutoSubmit";
 import { useAnnouncement } from "../../../components/hooks/useAnnouncement";
 import { createDigitCodeSchema } from "../../../core/forms/fieldSchemas";
 import { useSchemaForm } from "../../../core/forms/useSchemaForm";
@@ -34,7 +34,7 @@ export function NewPinForm({ title, message, onSubmit }: Props) {
   });
   const { pin, confirmation } = form.values;
   const isConfirming = pin !== "" && confirmation === "";
-  useSubmitWhen(confirmation !== "", form.submitForm);
+  useAutoSubmit(confirmation, PIN_LENGTH, form.submitForm);
   useAnnouncement(isConfirming ? t("newPin.confirmTitle") : undefined);
 
   function handleComplete(digits: string) {

@@ -6,7 +6,7 @@ import { useRequestCodeMutation, useVerifyCodeMutation } from "../../../atoms/qu
 import { Button } from "../../../components/Button";
 import { ErrorNotice } from "../../../components/ErrorNotice";
 import { CodeField } from "../../../components/forms/CodeField";
-import { useSubmitWhen } from "../../../components/forms/useSubmitWhen";
+import { useAutoSubmit } from "../../../components/forms/useAutoSubmit";
 import { Notice } from "../../../components/Notice";
 import { Column } from "../../../components/Stack";
 import type { ParentCredentials } from "../../../core/account/ParentAccount";
@@ -31,7 +31,7 @@ export function SignInCodeForm({ email, onSignedIn, onChangeEmail }: Props) {
     initialValues: { code: "" },
     onSubmit: ({ code }) => verification.mutate({ email, code }),
   });
-  useSubmitWhen(form.values.code.length === CODE_LENGTH, form.submitForm);
+  useAutoSubmit(form.values.code, CODE_LENGTH, form.submitForm);
 
   function requestNewCode() {
     form.resetForm();
