@@ -49,7 +49,9 @@ test("pairing starts on the tablet, which then holds no parent token", async ({
 
   await expectHeading(tablet, "Let Pim step in");
   expect(
-    await tablet.device.evaluate(({ dependencies }) => dependencies.tokenStorage.getToken("parent")),
+    await tablet.device.evaluate(({ dependencies }) =>
+      dependencies.tokenStorage.getToken("parent"),
+    ),
   ).toBeNull();
 });
 

@@ -60,7 +60,11 @@ test("a forgotten PIN is reset during a lockout with an e-mailed code", async ({
   expect((await inbox.readMail(email, /PIN/)).text).toContain("Mia");
 });
 
-test("someone outside the household cannot reset the PIN", async ({ tablet, inbox, seedSingle }) => {
+test("someone outside the household cannot reset the PIN", async ({
+  tablet,
+  inbox,
+  seedSingle,
+}) => {
   await seedSingle();
   await pressButton(tablet, "Grown-ups");
   await pressButton(tablet, "Forgot the PIN?");

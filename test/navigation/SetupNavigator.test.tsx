@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { buildTablet } from "../support/tabletBuilder";
 
 import { deviceRoleAtom } from "../../src/atoms/tabletAtoms";
 import type { ApiSchemas } from "../../src/core/api/types";
@@ -8,7 +9,6 @@ import { SetupNavigator } from "../../src/navigation/SetupNavigator";
 import {
   buildChild,
   buildHousehold,
-  buildTablet,
   CHILD_ID,
   HOUSEHOLD_ID,
   PARENT,
@@ -16,13 +16,7 @@ import {
 } from "../support/builders";
 import { claimPairingCode, stubPairingCodes } from "../support/pairingStub";
 import { renderOnDevice } from "../support/renderOnDevice";
-import {
-  fillField,
-  flushUpdates,
-  pressControl,
-  signIn,
-  stubSignIn,
-} from "../support/setupActions";
+import { fillField, flushUpdates, pressControl, signIn, stubSignIn } from "../support/setupActions";
 import { StubError } from "../support/StubServer";
 import { startChildTablet, startNewDevice, type TestDevice } from "../support/TestDevice";
 

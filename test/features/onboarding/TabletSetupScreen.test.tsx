@@ -8,12 +8,7 @@ import { tabletSettingsAtom } from "../../../src/core/tablet/SettingsStore";
 import { SetupNavigator } from "../../../src/navigation/SetupNavigator";
 import { CHILD_ID, PARENT, TEST_PIN } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
-import {
-  enterNewPin,
-  fillField,
-  pressControl,
-  stubHardwareBack,
-} from "../../support/setupActions";
+import { enterNewPin, fillField, pressControl, stubHardwareBack } from "../../support/setupActions";
 import { startNewDevice, type TestDevice } from "../../support/TestDevice";
 
 const ALLOW_LABEL = "Allow: Breaks over other apps";
@@ -50,7 +45,7 @@ async function denyAuthorisation(device: TestDevice): Promise<void> {
 
 test("starts the first interval with the saved schedule", async () => {
   const device = await reachAppsStep();
-  await pressControl("No, continue");
+  await pressControl(/No, continue/);
   await fillField("Play for", "20");
   await pressControl("Save schedule");
 
@@ -62,7 +57,7 @@ test("starts the first interval with the saved schedule", async () => {
 
 test("returns from the practice run without starting a session", async () => {
   const device = await reachAppsStep();
-  await pressControl("No, continue");
+  await pressControl(/No, continue/);
   await pressControl("Save schedule");
   await pressControl("Try it together");
 
@@ -75,7 +70,7 @@ test("returns from the practice run without starting a session", async () => {
 test("stores the communication app as always allowed", async () => {
   const device = await reachAppsStep();
 
-  await pressControl("Yes, keep it available");
+  await pressControl(/Yes, keep it available/);
   await pressControl("Choose apps");
 
   expect(device.dependencies.screenTime.allowedApps).toMatchObject([{ name: "Talker" }]);

@@ -76,7 +76,9 @@ describe("EditChildScreen", () => {
 
     await pressControl("Save");
 
-    expect(server.listRequests(UPDATE_ROUTE)).toMatchObject([{ body: { nickname: "Mia", age: 7 } }]);
+    expect(server.listRequests(UPDATE_ROUTE)).toMatchObject([
+      { body: { nickname: "Mia", age: 7 } },
+    ]);
   });
 
   test("explains an age that no allowed activity type suits", async () => {

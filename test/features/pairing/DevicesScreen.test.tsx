@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { buildTablet } from "../../support/tabletBuilder";
 
 import { deviceRoleAtom } from "../../../src/atoms/tabletAtoms";
 import type { ApiSchemas } from "../../../src/core/api/types";
 import { sessionAtom } from "../../../src/core/tablet/SessionStore";
 import { tabletSettingsAtom } from "../../../src/core/tablet/SettingsStore";
 import { DevicesScreen } from "../../../src/features/pairing";
-import { buildChild, buildHousehold, buildTablet, CHILD_ID, PARENT } from "../../support/builders";
+import { buildChild, buildHousehold, CHILD_ID, PARENT } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
 import { flushUpdates, pressControl } from "../../support/setupActions";
 import { startChildTablet, startParentPhone, type TestDevice } from "../../support/TestDevice";

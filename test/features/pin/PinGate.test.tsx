@@ -107,7 +107,7 @@ describe("lockout", () => {
     const device = await openGate();
     await enterWrongPins(5);
 
-    device.clock.shiftWallTime(HOUR_MS);
+    device.clock.shiftWallClock(HOUR_MS);
     await runAndRender(() => device.advance(MINUTE_MS));
 
     expect(screen.getByRole("timer")).toHaveTextContent("4:00");

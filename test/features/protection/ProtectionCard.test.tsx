@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { buildTablet } from "../../support/tabletBuilder";
 
 import type { ApiSchemas } from "../../../src/core/api/types";
 import { ProtectionCard } from "../../../src/features/protection";
-import { buildTablet } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
 import { flushUpdates, pressControl } from "../../support/setupActions";
 import { startChildTablet, startParentPhone } from "../../support/TestDevice";

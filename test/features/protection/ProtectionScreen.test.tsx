@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { ScreenTimePermission } from "../../../src/core/platform/screenTime";
 import { ProtectionScreen } from "../../../src/features/protection";
 import { renderOnDevice } from "../../support/renderOnDevice";
-import { pressControl } from "../../support/setupActions";
+import { flushUpdates, pressControl } from "../../support/setupActions";
 import { startChildTablet, type TestDevice } from "../../support/TestDevice";
 
 async function renderProtection(
@@ -15,6 +15,7 @@ async function renderProtection(
     device.dependencies.screenTime.setPermission(permission, "denied");
   }
   await renderOnDevice(device, <ProtectionScreen onBack={jest.fn()} />);
+  await flushUpdates();
   return device;
 }
 

@@ -1,5 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import styled from "styled-components/native";
 
 import { useServices } from "../../../atoms/serviceAtoms";
 import { Button } from "../../../components/Button";
@@ -11,6 +12,10 @@ import { logError } from "../../../core/async/logError";
 import { tabletNoticesAtom } from "../../../core/tablet/notices";
 
 type Props = { onSignIn: () => void; onPair: () => void };
+
+const Disclaimer = styled(MutedText)`
+  padding: 4px 40px;
+`;
 
 export function OnboardingScreen({ onSignIn, onPair }: Props) {
   const { t } = useTranslation(["setup", "common"]);
@@ -30,9 +35,9 @@ export function OnboardingScreen({ onSignIn, onPair }: Props) {
         <>
           <Button icon="email-outline" label={t("welcome.signIn")} onPress={onSignIn} />
           <Button variant="secondary" icon="tablet" label={t("welcome.pair")} onPress={onPair} />
-          <MutedText variant="bodySmall" $isCentered>
+          <Disclaimer variant="bodySmall" $isCentered>
             {t("welcome.disclaimer")}
-          </MutedText>
+          </Disclaimer>
         </>
       }
     >

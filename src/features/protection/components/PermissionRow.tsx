@@ -61,7 +61,7 @@ export function PermissionRow({ permission, status, onAnswered }: Props) {
         </Fill>
         {status === "denied" ? (
           <Button
-            variant="secondary"
+            variant={permission === "authorisation" ? "primary" : "secondary"}
             label={t("allow")}
             accessibilityLabel={t("allowLabel", { title })}
             isLoading={request.isPending}

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { useTabletSettings } from "../../../../atoms/tabletAtoms";
 import { Button } from "../../../../components/Button";
 import { Hero } from "../../../../components/Hero";
+import { ListGroup } from "../../../../components/ListGroup";
+import { ListRow } from "../../../../components/ListRow";
 import { AllowedAppsCard } from "../../../protection";
-import { WeatherPermissionCard } from "../../../weather";
 import type { StepProps } from "../../hooks/useTabletSteps";
 import { SetupPage } from "../SetupPage";
 
@@ -18,21 +19,27 @@ export function AppsStep({ onNext, ...pageProps }: StepProps) {
     <SetupPage
       {...pageProps}
       hero={<Hero pose="idle" title={t("apps.title", { nickname })} message={t("apps.message")} />}
-      footer={
-        <Button label={t(usesApp ? "common:actions.continue" : "apps.no")} onPress={onNext} />
-      }
+      footer={usesApp && <Button label={t("common:actions.continue")} onPress={onNext} />}
     >
       {usesApp ? (
         <AllowedAppsCard />
       ) : (
-        <Button
-          variant="secondary"
-          icon="message-text-outline"
-          label={t("apps.yes")}
-          onPress={() => setUsesApp(true)}
-        />
+        <ListGroup>
+          <ListRow
+            icon="message-text-outline"
+            tone="break"
+            title={t("apps.yes")}
+            description={t("apps.yesDescription")}
+            onPress={() => setUsesApp(true)}
+          />
+          <ListRow
+            icon="arrow-right"
+            title={t("apps.no")}
+            description={t("apps.noDescription")}
+            onPress={onNext}
+          />
+        </ListGroup>
       )}
-      <WeatherPermissionCard />
     </SetupPage>
   );
 }

@@ -11,6 +11,7 @@ import { useHardwareBack } from "../../../../components/hooks/useHardwareBack";
 import { ListGroup } from "../../../../components/ListGroup";
 import { ListRow } from "../../../../components/ListRow";
 import { PracticeRunScreen } from "../../../practice-run";
+import { WeatherPermissionCard } from "../../../weather";
 import type { StepProps } from "../../hooks/useTabletSteps";
 import { SetupPage } from "../SetupPage";
 
@@ -66,6 +67,7 @@ export function ReadyStep({ stepNumber, onBack }: StepProps) {
           description={t("ready.breakDescription")}
         />
       </ListGroup>
+      <WeatherPermissionCard />
     </SetupPage>
   );
 }
