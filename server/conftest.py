@@ -2,6 +2,7 @@
 
 import socket
 from collections.abc import Iterator
+from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -31,6 +32,12 @@ def isolate_redis_keys(settings: Settings) -> Iterator[None]:
     yield
     for key in client.scan_iter(key_pattern):
         client.delete(key)
+
+
+@pytest.fixture(autouse=True)
+def isolate_file_storage(settings: Settings, tmp_path: Path) -> None:
+    settings.STORAGES = {"default": {"BACKEND": "django.core.files.storage.FileSystemStorage"}}
+    settings.MEDIA_ROOT = tmp_path / "media"
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from celery import shared_task
+from celery import Task, shared_task
 
 from common.clock import get_current_time
 from family.delivery import deliver_invite, record_delivery_failure
@@ -12,15 +12,13 @@ from family.models import Invite
 EXPIRED_INVITE_RETENTION = timedelta(days=30)
 
 
-def handle_final_failure(
-    task: object, error: Exception, task_id: str, args: Any, kwargs: Any, error_info: object
-) -> None:
-    record_delivery_failure(**kwargs)
+class InviteEmailTask(Task):  # type: ignore[type-arg]
+    def on_failure(self, exc: Exception, task_id: str, args: Any, kwargs: Any, einfo: Any) -> None:
+        """Runs after the last retry."""
+        record_delivery_failure(**kwargs)
 
 
-@shared_task(
-    autoretry_for=(OSError,), retry_backoff=5, max_retries=4, on_failure=handle_final_failure
-)
+@shared_task(base=InviteEmailTask, autoretry_for=(OSError,), retry_backoff=5, max_retries=4)
 def send_invite_email(*, invite_id: UUID, revision: int) -> None:
     deliver_invite(invite_id=invite_id, revision=revision)
 

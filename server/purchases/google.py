@@ -74,9 +74,9 @@ class GoogleVerifier:
             with self.service:
                 return request.execute()
         except HttpError as error:
+            logger.error("Google Play API returned HTTP %s", error.status_code)
             if error.status_code in INVALID_TOKEN_STATUSES:
                 raise ApiError(ErrorCode.PURCHASE_INVALID) from None
-            logger.error("Google Play API returned HTTP %s", error.status_code)
         except (GoogleAuthError, HttpLib2Error, HTTPException, OSError) as error:
             logger.error("Google Play API request failed with %s", type(error).__name__)
         raise ApiError(ErrorCode.STORE_UNAVAILABLE)
