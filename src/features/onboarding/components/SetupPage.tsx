@@ -6,7 +6,7 @@ import { Page } from "../../../components/Page";
 import { Row } from "../../../components/Stack";
 import { SETUP_STEP_COUNT } from "../logic/setupSteps";
 
-type Props = ComponentProps<typeof Page> & { stepNumber: number };
+type Props = ComponentProps<typeof Page> & { stepNumber?: number };
 
 const ProgressTrack = styled(Row)`
   justify-content: center;
@@ -30,19 +30,21 @@ export function SetupPage({ stepNumber, footer, ...pageProps }: Props) {
       {...pageProps}
       footer={
         <>
-          <ProgressTrack
-            accessible
-            role="progressbar"
-            aria-label={t("progress")}
-            aria-valuemin={0}
-            aria-valuemax={SETUP_STEP_COUNT}
-            aria-valuenow={stepNumber}
-            $gap="xs"
-          >
-            {Array.from({ length: SETUP_STEP_COUNT }, (_, index) => (
-              <ProgressSegment key={index} $isReached={index < stepNumber} />
-            ))}
-          </ProgressTrack>
+          {stepNumber !== undefined && (
+            <ProgressTrack
+              accessible
+              role="progressbar"
+              aria-label={t("progress")}
+              aria-valuemin={0}
+              aria-valuemax={SETUP_STEP_COUNT}
+              aria-valuenow={stepNumber}
+              $gap="xs"
+            >
+              {Array.from({ length: SETUP_STEP_COUNT }, (_, index) => (
+                <ProgressSegment key={index} $isReached={index < stepNumber} />
+              ))}
+            </ProgressTrack>
+          )}
           {footer}
         </>
       }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, useWindowDimensions } from "react-native";
 import styled, { useTheme } from "styled-components/native";
 
 import { Card } from "../../../components/Card";
@@ -10,6 +10,8 @@ import { Row } from "../../../components/Stack";
 import { useParentGateHold } from "../hooks/useParentGateHold";
 
 type Props = { code: string; remainingMs: number; isServerUnreachable: boolean };
+
+const LARGE_CODE_MIN_WINDOW_WIDTH = 600;
 
 const CenteredRow = styled(Row)`
   justify-content: center;
@@ -32,6 +34,7 @@ const RemainingTime = styled(ColoredText)`
 export function PairingCodeCard({ code, remainingMs, isServerUnreachable }: Props) {
   const { t } = useTranslation("pairing");
   const { colors } = useTheme();
+  const isWide = useWindowDimensions().width >= LARGE_CODE_MIN_WINDOW_WIDTH;
   const characters = [...code];
   useParentGateHold();
 
@@ -47,7 +50,7 @@ export function PairingCodeCard({ code, remainingMs, isServerUnreachable }: Prop
           {characters.map((character, index) => (
             <CharacterTile key={index}>
               <ColoredText
-                variant="displaySmall"
+                variant={isWide ? "displayLarge" : "headlineMedium"}
                 allowFontScaling={false}
                 $color={colors.onSurface}
               >

@@ -12,9 +12,13 @@ import { ChildFields } from "../ChildFields";
 import { SetupPage } from "../SetupPage";
 import { SignOutButton } from "../SignOutButton";
 
-type Props = { hasHousehold: boolean };
+type Props = {
+  hasHousehold: boolean;
+  /** Passed outside setup, where the page shows neither progress nor sign-out. */
+  onBack?: () => void;
+};
 
-export function FamilyStep({ hasHousehold }: Props) {
+export function FamilyStep({ hasHousehold, onBack }: Props) {
   const { t } = useTranslation(["setup", "common"]);
   const creation = useCreateFamily();
   const form = useChildForm(
@@ -25,7 +29,8 @@ export function FamilyStep({ hasHousehold }: Props) {
   return (
     <FormikProvider value={form}>
       <SetupPage
-        stepNumber={1}
+        stepNumber={onBack ? undefined : 1}
+        onBack={onBack}
         hero={<Hero title={t("family.title")} />}
         footer={
           <>
@@ -45,7 +50,7 @@ export function FamilyStep({ hasHousehold }: Props) {
             <MutedText variant="bodySmall">{t("family.inviteHint")}</MutedText>
           </>
         )}
-        <SignOutButton />
+        {!onBack && <SignOutButton />}
       </SetupPage>
     </FormikProvider>
   );
