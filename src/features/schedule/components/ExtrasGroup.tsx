@@ -1,7 +1,7 @@
 import { useFormikContext } from "formik";
 import { useTranslation } from "react-i18next";
 
-import { getComfortSettings } from "../../../atoms/comfortSettings";
+import { getComfortSettings } from "../../../atoms/tabletAtoms";
 import { SwitchField } from "../../../components/forms/SwitchField";
 import { ListGroup } from "../../../components/ListGroup";
 import { ListRow } from "../../../components/ListRow";

@@ -2,7 +2,7 @@ import { useFormikContext } from "formik";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getComfortSettings } from "../../../atoms/comfortSettings";
+import { getComfortSettings } from "../../../atoms/tabletAtoms";
 import { Button } from "../../../components/Button";
 import { SwitchField } from "../../../components/forms/SwitchField";
 import { ListGroup } from "../../../components/ListGroup";
