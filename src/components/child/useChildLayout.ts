@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 
 const COMPACT_MAX_WIDTH = 700;
-const COMPACT_MAX_HEIGHT = 560;
+const COMPACT_MAX_HEIGHT = 700;
 
 /** `isCompact`: a phone or a small tablet, where child screens use smaller text and margins. */
 export function useChildLayout() {

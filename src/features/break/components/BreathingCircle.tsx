@@ -6,6 +6,7 @@ import { Icon } from "../../../components/Icon";
 
 type Props = { size: number; isExpanded: boolean; durationMs: number };
 
+const BREATH_COLOR = "#8FDCD0";
 const CONTRACTED_SCALE = 0.45;
 
 const Circle = styled(Animated.View)<{ $size: number; $color: string }>`
@@ -23,7 +24,7 @@ export function BreathingCircle({ size, isExpanded, durationMs }: Props) {
   const { colors, tones } = useTheme();
   const isMotionReduced = useIsMotionReduced();
   const breathStyle: CSSStyle = {
-    opacity: isExpanded ? 0.55 : 0.2,
+    opacity: isExpanded ? 1 : 0.4,
     transform: [{ scale: isExpanded || isMotionReduced ? 1 : CONTRACTED_SCALE }],
     transitionProperty: ["opacity", "transform"],
     transitionDuration: durationMs,
@@ -33,7 +34,7 @@ export function BreathingCircle({ size, isExpanded, durationMs }: Props) {
   return (
     <>
       <Circle $size={size} $color={colors.surface} />
-      <Circle $size={size * 0.92} $color={tones.break.fill} style={breathStyle} />
+      <Circle $size={size * 0.92} $color={BREATH_COLOR} style={breathStyle} />
       <Circle $size={size * 0.32} $color={tones.break.color}>
         <Icon
           name={isExpanded ? "flower" : "weather-windy"}

@@ -94,7 +94,10 @@ export function ChildStage(props: Props) {
   return (
     <ChildFrame sceneVariant={tone} topBarStart={props.topBarStart} topBarEnd={props.topBarEnd}>
       <Stage>
-        <MessageArea $isLandscape={isLandscape} $indent={isCompact ? 12 : width * 0.08}>
+        <MessageArea
+          $isLandscape={isLandscape}
+          $indent={isCompact && !isLandscape ? 12 : width * 0.08}
+        >
           <RobotMessage text={props.message} tone={tone} isSilent={props.isMessageSilent} />
         </MessageArea>
         <Figures $maxHeight={isLandscape ? MAX_ROBOT_SIZE : maxDiscSize}>

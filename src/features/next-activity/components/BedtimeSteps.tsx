@@ -11,8 +11,8 @@ type Props = { isNight?: boolean };
 export function BedtimeSteps({ isNight = false }: Props) {
   const { t } = useTranslation("child");
   const { bedtimeSteps } = useTabletSettings().schedule;
-  const { width, isCompact } = useChildLayout();
-  const cardSize = Math.max(72, Math.min(isNight ? 132 : 84, Math.floor(width / 5)));
+  const { width, height, isCompact } = useChildLayout();
+  const cardSize = Math.max(72, Math.min(isNight ? 132 : 84, width / 5, height / 6));
 
   if (bedtimeSteps.length === 0) {
     return null;
