@@ -47,7 +47,9 @@ class AppleVerifier:
             transaction, environment = self.decode_proof(proof)
             if not transaction.originalTransactionId:
                 raise ApiError(ErrorCode.PURCHASE_INVALID)
-            return self.fetch_subscription(transaction.originalTransactionId, environment)
+            return self.fetch_subscription(
+                transaction.originalTransactionId, environment, transaction.purchaseDate or 0
+            )
 
     def refresh_purchase(self, purchase: Purchase) -> Subscription:
         environment = Environment.SANDBOX if purchase.is_sandbox else Environment.PRODUCTION
@@ -71,10 +73,15 @@ class AppleVerifier:
         decoder = self.create_decoder(Environment.SANDBOX)
         return decoder.verify_and_decode_signed_transaction(proof), Environment.SANDBOX
 
-    def fetch_subscription(self, store_id: str, environment: Environment) -> Subscription:
+    def fetch_subscription(
+        self, store_id: str, environment: Environment, min_purchase_ms: int = 0
+    ) -> Subscription:
         item = self.fetch_last_transaction(store_id, environment)
         decoder = self.create_decoder(environment)
         transaction = decoder.verify_and_decode_signed_transaction(item.signedTransactionInfo or "")
+        if (transaction.purchaseDate or 0) < min_purchase_ms:
+            # The API does not list the client's transaction yet; the app sends it again later.
+            raise ApiError(ErrorCode.STORE_UNAVAILABLE)
         renewal = decoder.verify_and_decode_renewal_info(item.signedRenewalInfo or "")
         is_in_grace_period = item.status == Status.BILLING_GRACE_PERIOD
         expiry_ms = transaction.revocationDate or (

@@ -10,6 +10,7 @@ from cryptography import x509
 from cryptography.hazmat.primitives import hashes, serialization
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
 from cryptography.x509 import ocsp
+from cryptography.x509.oid import AuthorityInformationAccessOID
 
 from common.clock import get_current_time
 
@@ -45,7 +46,7 @@ class CertificateChain:
             not_valid_after=get_current_time().replace(tzinfo=None) + timedelta(days=1000),
         )
         responder = x509.AccessDescription(
-            x509.AuthorityInformationAccessOID.OCSP, x509.UniformResourceIdentifier(self.ocsp_url)
+            AuthorityInformationAccessOID.OCSP, x509.UniformResourceIdentifier(self.ocsp_url)
         )
         for extension, is_critical in (
             (x509.BasicConstraints(is_ca, None), True),

@@ -177,3 +177,12 @@ def test_reports_a_refused_connection_as_unavailable(
     monkeypatch.setattr(AppStoreServerAPIClient, "_get_full_url", lambda *_: url)
 
     assert get_error(post_proof(household, "apple", app_store.set_subscription())) == UNAVAILABLE
+
+
+def test_a_transaction_that_the_api_does_not_list_yet_is_retryable(
+    app_store: FakeAppStore, household: Household
+) -> None:
+    proof = app_store.set_subscription(purchaseDate=get_epoch_ms(day_offset=0))
+    app_store.set_subscription(Status.EXPIRED, purchaseDate=get_epoch_ms(day_offset=-100))
+
+    assert get_error(post_proof(household, "apple", proof)) == UNAVAILABLE
