@@ -58,3 +58,11 @@ def test_explains_a_closed_invite_without_naming_the_household(
     assert response.status_code == 410
     assert expected_text in response.text
     assert "Okafors" not in response.text
+
+
+def test_the_token_of_a_failed_request_is_not_logged(
+    client: Client, token: str, caplog: pytest.LogCaptureFixture
+) -> None:
+    client.get(f"/invite/{token}.")
+
+    assert caplog.messages == ["Gone: /invite/[redacted]"]
