@@ -4,6 +4,7 @@ import { createHttpCommandQueue } from "../../src/core/sync/commandQueue";
 import { type PushSocket, SocketPushChannel } from "../../src/core/sync/SocketPushChannel";
 import { FakeScreenTime } from "../../test/fakes/FakeScreenTime";
 import { FakeSpeech } from "../../test/fakes/FakeSpeech";
+import { FakeBilling } from "./FakeBilling";
 import { FakeLocationSource } from "./FakeLocationSource";
 import { FakePushChannel } from "./FakePushChannel";
 import { FakeWeatherSource } from "./FakeWeatherSource";
@@ -72,6 +73,7 @@ export function createDevDependencies<DeviceClock extends Clock, Storage extends
       connectivity.isConnected ? transport(request) : Promise.reject(new Error("Network is off")),
     pushChannel,
     createCommandQueue: createHttpCommandQueue,
+    billing: new FakeBilling(),
     weatherSource: new FakeWeatherSource(),
     locationSource: new FakeLocationSource(),
   } satisfies AppDependencies;

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { Platform } from "react-native";
+import * as iap from "react-native-iap";
 import { getTemperatureUnit, getTimeZone, uses24HourClock } from "react-native-localize";
 
 import { createDeviceLocation } from "../core/platform/native/deviceLocation";
@@ -10,6 +11,7 @@ import { createNativeScreenTime } from "../core/platform/native/nativeScreenTime
 import NativeClock from "../core/platform/native/specs/NativeClock";
 import NativeScreenTime from "../core/platform/native/specs/NativeScreenTime";
 import NativeSpeech from "../core/platform/native/specs/NativeSpeech";
+import { StoreBilling } from "../core/platform/native/StoreBilling";
 import {
   appLifecycle,
   systemDeepLinks,
@@ -34,9 +36,10 @@ export function createNativeDependencies(settings: BuildSettings): AppDependenci
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const clock = createNativeClock(NativeClock, getTimeZone);
   const transport = createXhrTransport(() => new XMLHttpRequest());
+  const platform = Platform.OS === "ios" ? "ios" : "android";
   return {
     apiBaseUrl,
-    platform: Platform.OS === "ios" ? "ios" : "android",
+    platform,
     temperatureUnit: getTemperatureUnit(),
     uses24HourClock: uses24HourClock(),
     clock,
@@ -59,6 +62,7 @@ export function createNativeDependencies(settings: BuildSettings): AppDependenci
       openSocket: (url) => new WebSocket(url),
     }),
     createCommandQueue: createHttpCommandQueue,
+    billing: new StoreBilling(iap, platform),
     weatherSource: settings.WEATHER_API_URL
       ? createHttpWeatherSource(settings.WEATHER_API_URL, transport)
       : null,

@@ -1,6 +1,7 @@
 import type { PermissionStatus } from "../../../src/core/platform/screenTime";
 import type { AdjustableClock } from "../../fakes/AdjustableClock";
 import type { createDevDependencies } from "../../fakes/createDevDependencies";
+import type { BillingOutcome } from "../../fakes/FakeBilling";
 import type { LocationPermission } from "../../fakes/FakeLocationSource";
 import type { PushDelivery } from "../../fakes/FakePushChannel";
 import type { WeatherOutcome } from "../../fakes/FakeWeatherSource";
@@ -24,6 +25,7 @@ export type DeviceSettings = {
   promptAnswer: "granted" | "denied";
   locationPermission: LocationPermission;
   weatherOutcome: WeatherOutcome;
+  billingOutcome: BillingOutcome;
   timeZone: string;
   /** How far the user has moved the device's own date and time. */
   wallOffsetMs: number;
@@ -43,6 +45,7 @@ export function readSettings(dependencies: DeviceDependencies, isAppOpen: boolea
     promptAnswer: screenTime.promptAnswer,
     locationPermission: locationSource.permission,
     weatherOutcome: weatherSource.outcome,
+    billingOutcome: dependencies.billing.outcome,
     timeZone: clock.timeZone,
     wallOffsetMs: clock.wallOffsetMs,
   };
@@ -53,6 +56,7 @@ export function applySettings(dependencies: DeviceDependencies, settings: Device
   const { clock, connectivity, lifecycle, locationSource, screenTime } = dependencies;
   dependencies.pushChannel.delivery = settings.pushDelivery;
   dependencies.weatherSource.outcome = settings.weatherOutcome;
+  dependencies.billing.setOutcome(settings.billingOutcome);
   screenTime.promptAnswer = settings.promptAnswer;
   locationSource.promptResult = settings.promptAnswer;
   locationSource.permission = settings.locationPermission;

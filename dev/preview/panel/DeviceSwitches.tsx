@@ -1,3 +1,4 @@
+import { BILLING_OUTCOMES } from "../../fakes/FakeBilling";
 import type { DeviceName } from "../device/browserStorage";
 import type { DeviceSettings } from "../device/deviceSettings";
 
@@ -10,6 +11,7 @@ const COMMON_SWITCHES: Switch[] = [
   { key: "isScreenOn", label: "Screen", values: [true, false] },
   { key: "isAppOpen", label: "App in front", values: [true, false] },
   { key: "pushDelivery", label: "Push", values: ["instant", "delayed", "never"] },
+  { key: "billingOutcome", label: "Store", values: [...BILLING_OUTCOMES] },
 ];
 const SWITCHES: Record<DeviceName, Switch[]> = {
   phone: COMMON_SWITCHES,

@@ -199,6 +199,7 @@ dl {
   padding: 4px;
 }
 .segments {
+  flex-wrap: wrap;
   display: flex;
   gap: 2px;
   margin-top: 2px;

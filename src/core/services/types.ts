@@ -1,6 +1,7 @@
 import type { createStore } from "jotai";
 
 import type { ApiConnection } from "../api/client";
+import type { Billing } from "../billing/types";
 import type { ScreenTime } from "../platform/screenTime";
 import type {
   AppLifecycle,
@@ -39,6 +40,7 @@ export type AppDependencies = {
   transport: HttpTransport;
   pushChannel: PushChannel;
   createCommandQueue: CommandQueueFactory;
+  billing: Billing;
   /** Null when the build has no weather service. */
   weatherSource: WeatherSource | null;
   locationSource: LocationSource;
