@@ -6,6 +6,8 @@ import {
   expectHeading,
   finishTabletSetup,
   grantAuthorisation,
+  openParentArea,
+  openSetting,
   pressButton,
   readPairingCode,
   signInFromOnboarding,
@@ -93,4 +95,46 @@ test.describe("with a signed-in phone and a tablet that shows its code", () => {
 
     expect(await (await modeChange).json()).toMatchObject({ mode: "single" });
   });
+});
+
+test("a running tablet is paired and switched back without losing its countdown", async ({
+  tablet,
+  phone,
+  seedSingle,
+  advanceClock,
+}) => {
+  await phone.device.seedPhone(await seedSingle());
+  await advanceClock(10);
+  await openParentArea(tablet);
+  await openSetting(tablet, "Devices");
+  await pressButton(tablet, "Pair with my phone");
+  await openSetting(phone, "Devices");
+  await pressButton(phone, "Pair this tablet, or another");
+
+  await enterPairingCode(phone, await readPairingCode(tablet));
+  await pressButton(tablet, "Use this tablet only");
+  await pressButton(tablet, /^Switch$/);
+
+  await expect(tablet.getByText("This tablet only", { exact: true })).toBeVisible();
+  await tablet.device.restart();
+  await expect(tablet.getByRole("timer", { name: /^(19|20) minutes until/ })).toBeVisible();
+});
+
+test("removing the tablet from the phone ends its lock", async ({
+  tablet,
+  phone,
+  seedPaired,
+  advanceToNext,
+}) => {
+  await seedPaired();
+  await advanceToNext("lock");
+  await openSetting(phone, "Devices");
+
+  await pressButton(phone, "Remove the tablet");
+  await pressButton(phone, /^Remove$/);
+
+  await expect(tablet.getByText("This tablet was removed")).toBeVisible();
+  expect(
+    await tablet.device.evaluate(({ dependencies }) => dependencies.screenTime.plan),
+  ).toBeNull();
 });

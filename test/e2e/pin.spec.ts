@@ -6,6 +6,7 @@ import {
   enterNewPin,
   enterPin,
   expectHeading,
+  openSetting,
   pressButton,
   signIn,
 } from "./support/setupActions";
@@ -72,4 +73,17 @@ test("someone outside the household cannot reset the PIN", async ({
   await signIn(tablet, inbox, createUniqueEmail());
 
   await expectHeading(tablet, "Only a parent can reset the PIN");
+});
+
+test("a PIN changed on the phone opens the tablet", async ({ tablet, phone, seedPaired }) => {
+  await seedPaired();
+  await openSetting(phone, "Parent PIN");
+  const download = tablet.waitForResponse("**/api/v1/tablet/config");
+
+  await enterNewPin(phone, "9753");
+  await download;
+
+  await pressButton(tablet, "Grown-ups");
+  await enterPin(tablet, "9753");
+  await expectHeading(tablet, "Mia’s day");
 });

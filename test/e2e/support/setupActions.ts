@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { expect, type Page } from "@playwright/test";
 
+import { DEMO_PIN } from "./fixtures";
 import type { Inbox } from "./Inbox";
 
 export function createUniqueEmail(): string {
@@ -83,4 +84,16 @@ export async function readPairingCode(page: Page): Promise<string> {
 export async function enterPairingCode(page: Page, code: string): Promise<void> {
   await page.getByRole("textbox", { name: "6-character code" }).fill(code);
   await pressButton(page, /^Pair .+’s tablet$/);
+}
+
+/** Leads from Child Home to the dashboard. */
+export async function openParentArea(tablet: Page): Promise<void> {
+  await pressButton(tablet, "Grown-ups");
+  await enterPin(tablet, DEMO_PIN);
+}
+
+/** Leads from the dashboard to the screen of one row in Settings. */
+export async function openSetting(page: Page, rowTitle: string): Promise<void> {
+  await pressButton(page, /^Settings$/);
+  await pressButton(page, new RegExp(`^${rowTitle}`));
 }

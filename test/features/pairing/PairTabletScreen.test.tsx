@@ -1,7 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
 import { PairTabletScreen } from "../../../src/features/pairing";
-import { buildChild, buildHousehold, CHILD_ID, PARENT } from "../../support/builders";
+import {
+  buildChild,
+  buildHousehold,
+  buildMembership,
+  CHILD_ID,
+  PARENT,
+} from "../../support/builders";
 import { renderOnDevice } from "../../support/renderOnDevice";
 import { fillField, pressControl } from "../../support/setupActions";
 import { StubError } from "../../support/StubServer";
@@ -10,12 +16,12 @@ import { startParentPhone, type TestDevice } from "../../support/TestDevice";
 const CLAIM_ROUTE = "POST /pairings/claim";
 const SIBLING = buildChild({ id: "sibling-id", nickname: "Leo" });
 
-async function renderEntry(): Promise<TestDevice> {
+async function renderEntry(membership = buildMembership()): Promise<TestDevice> {
   const device = await startParentPhone();
   const children = [buildChild(), SIBLING];
   device.server.handle("GET /me", () => ({
     ...PARENT,
-    households: [buildHousehold({ children })],
+    households: [buildHousehold({ children, membership })],
   }));
   device.server.handle(CLAIM_ROUTE, ({ body }) => children.find(({ id }) => id === body.childId));
   await renderOnDevice(device, <PairTabletScreen onBack={jest.fn()} onDone={jest.fn()} />);
@@ -99,4 +105,11 @@ test("keeps the existing tablet when the replacement is cancelled", async () => 
 
   expect(device.server.listRequests(CLAIM_ROUTE)).toHaveLength(1);
   expect(screen.queryByText("Replace Mia’s tablet?")).toBeNull();
+});
+
+test("shows the trial offer instead of the code field without a membership", async () => {
+  await renderEntry(buildMembership({ plan: "none", isActive: false }));
+
+  expect(await screen.findByRole("button", { name: "Start free trial" })).toBeOnTheScreen();
+  expect(screen.queryByLabelText("6-character code")).toBeNull();
 });

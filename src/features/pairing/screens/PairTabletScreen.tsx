@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChildrenBoundary } from "../../../components/ChildrenBoundary";
+import { MembershipGate } from "../../membership";
 import { PairingClaimPage } from "../components/PairingClaimPage";
 
 type Props = {
@@ -24,12 +25,18 @@ export function PairTabletScreen({ childId, ...callbacks }: Props) {
       title={t("entry.title")}
       onBack={callbacks.onBack}
       renderScreen={(child, allChildren) => (
-        <PairingClaimPage
-          child={child}
-          allChildren={allChildren}
-          onSelectChild={setSelectedChildId}
-          {...callbacks}
-        />
+        <MembershipGate
+          householdId={child.householdId}
+          onBack={callbacks.onBack}
+          onSkip={callbacks.onSkip}
+        >
+          <PairingClaimPage
+            child={child}
+            allChildren={allChildren}
+            onSelectChild={setSelectedChildId}
+            {...callbacks}
+          />
+        </MembershipGate>
       )}
     />
   );
