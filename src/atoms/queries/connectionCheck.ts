@@ -18,6 +18,8 @@ const checksByChildIdAtom = atom<Record<string, ConnectionCheck>>({});
 /** A phone pings the tablet; the tablet itself checks its connection to the server. */
 export function useConnectionCheck({ child, lastConnectionCheck }: ChildOverview): {
   check: ConnectionCheck | null;
+  /** True while a check that this device started has no result. */
+  isRunning: boolean;
   startCheck: () => void;
 } {
   const services = useServices();
@@ -63,5 +65,9 @@ export function useConnectionCheck({ child, lastConnectionCheck }: ChildOverview
     saveCheck({ ...check, result });
   }
 
-  return { check: selectLatestCheck(ownCheck, lastConnectionCheck), startCheck: runCheck };
+  return {
+    check: selectLatestCheck(ownCheck, lastConnectionCheck),
+    isRunning: ownCheck?.result === "pending",
+    startCheck: runCheck,
+  };
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useTheme } from "styled-components/native";
 
 import { useCommandSender } from "../../../atoms/queries/commands";
+import { MutedText } from "../../../components/ColoredText";
 import { Column } from "../../../components/Stack";
 import type { ChildOverview, OverviewCommand } from "../../../core/overview/types";
 import { EventRow, IconLabel, useTimeFormatter } from "../../child-overview";
@@ -18,6 +19,9 @@ export function CommandList({ overview, commands }: Props) {
   const { formatTime } = useTimeFormatter(overview.schedule.timeZone);
   const sendingCommands = useCommandSender(overview).unsentCommands.filter(({ error }) => !error);
 
+  if (sendingCommands.length === 0 && commands.length === 0) {
+    return <MutedText variant="bodyMedium">{t("recent.empty")}</MutedText>;
+  }
   return (
     <Column role="list" aria-label={t("recent.listLabel")}>
       {sendingCommands.map((command) => (

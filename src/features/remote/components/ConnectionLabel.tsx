@@ -21,7 +21,7 @@ const RESULT_ICONS: Record<ConnectionCheck["result"], IconName> = {
 /** The result of the last connection check. */
 export function ConnectionLabel({ overview, color, fallbackLabel }: Props) {
   const { check } = useConnectionCheck(overview);
-  const label = useConnectionText(check, overview.schedule.timeZone) ?? fallbackLabel;
+  const label = useConnectionText(check, overview) ?? fallbackLabel;
   const icon = RESULT_ICONS[check?.result ?? "connected"];
 
   return label !== null && <IconLabel icon={icon} color={color} label={label} />;

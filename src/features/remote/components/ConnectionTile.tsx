@@ -10,8 +10,8 @@ type Props = { overview: ChildOverview };
 
 export function ConnectionTile({ overview }: Props) {
   const { t } = useTranslation("remote");
-  const { check, startCheck } = useConnectionCheck(overview);
-  const resultText = useConnectionText(check, overview.schedule.timeZone);
+  const { check, isRunning, startCheck } = useConnectionCheck(overview);
+  const resultText = useConnectionText(check, overview);
   const isFailed = check?.result === "notReachable" || check?.result === "serverNotReachable";
   useAnnouncement(resultText ?? undefined);
 
@@ -21,7 +21,7 @@ export function ConnectionTile({ overview }: Props) {
       tone={isFailed ? "warning" : "neutral"}
       title={t("commands.ping")}
       description={resultText ?? t("connection.hint")}
-      isBusy={check?.result === "pending"}
+      isBusy={isRunning}
       onPress={startCheck}
     />
   );

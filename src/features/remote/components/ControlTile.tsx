@@ -25,14 +25,16 @@ export const TileGrid = styled(Row)`
   align-items: stretch;
 `;
 
-const Tile = styled(PressableSurface)<{ $background: string; $isFullWidth: boolean }>`
+const Tile = styled(PressableSurface)<{ $fill: string | null; $isFullWidth: boolean }>`
   flex-grow: 1;
   flex-basis: ${({ $isFullWidth }) => ($isFullWidth ? "100%" : "40%")};
   min-height: 108px;
-  padding: 14px 12px 14px 16px;
+  padding: 13px 10px 13px 15px;
   gap: 2px;
   border-radius: ${({ theme }) => theme.shape.card}px;
-  background-color: ${({ $background }) => $background};
+  border-width: 1px;
+  border-color: ${({ theme, $fill }) => $fill ?? theme.colors.outlineVariant};
+  background-color: ${({ $fill }) => $fill ?? "transparent"};
 `;
 
 export function ControlTile(props: Props) {
@@ -46,7 +48,7 @@ export function ControlTile(props: Props) {
       aria-busy={isBusy}
       disabled={Boolean(disabledText) || isBusy}
       onPress={() => onPress()}
-      $background={disabledText ? colors.surfaceDisabled : tones[tone].container}
+      $fill={disabledText ? null : tones[tone].container}
       $isFullWidth={fontScale >= SINGLE_COLUMN_FONT_SCALE}
     >
       <Icon name={icon} size={28} color={disabledText ? colors.outline : color} />

@@ -1,14 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { Card } from "../../../components/Card";
-import { MutedText } from "../../../components/ColoredText";
 import { isCommandUnfinished } from "../../../core/overview/controls";
 import type { ChildOverview } from "../../../core/overview/types";
 import { CommandList } from "./CommandList";
 
 type Props = { overview: ChildOverview };
 
-const RECENT_COMMAND_COUNT = 8;
+const RECENT_COMMAND_COUNT = 5;
 
 export function RecentCommandsCard({ overview }: Props) {
   const { t } = useTranslation("remote");
@@ -18,7 +17,6 @@ export function RecentCommandsCard({ overview }: Props) {
 
   return (
     <Card title={t("recent.title")}>
-      {commands.length === 0 && <MutedText variant="bodyMedium">{t("recent.empty")}</MutedText>}
       <CommandList overview={overview} commands={commands} />
     </Card>
   );

@@ -1,11 +1,19 @@
 import { useTranslation } from "react-i18next";
 
-import type { ConnectionCheck } from "../../../core/overview/types";
+import type { ChildOverview, ConnectionCheck } from "../../../core/overview/types";
 import { useTimeFormatter } from "../../child-overview";
 
-export function useConnectionText(check: ConnectionCheck | null, timeZone: string): string | null {
+export function useConnectionText(
+  check: ConnectionCheck | null,
+  { schedule, contact }: ChildOverview,
+): string | null {
   const { t } = useTranslation("remote");
-  const { formatPastTime } = useTimeFormatter(timeZone);
-
-  return check && t(`connection.${check.result}`, { time: formatPastTime(check.startedAtMs) });
+  const { formatPastTime } = useTimeFormatter(schedule.timeZone);
+  if (!check) {
+    return null;
+  }
+  const isOutdated = check.result === "connected" && contact !== "online";
+  return t(`connection.${isOutdated ? "wasConnected" : check.result}`, {
+    time: formatPastTime(check.startedAtMs),
+  });
 }

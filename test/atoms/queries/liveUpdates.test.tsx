@@ -1,0 +1,77 @@
+import { screen } from "@testing-library/react-native";
+
+import { type FetchedDashboard, getPollIntervalMs } from "../../../src/atoms/queries/dashboard";
+import { DEBOUNCE_MS } from "../../../src/atoms/queries/liveUpdates";
+import {
+  DASHBOARD_ROUTE,
+  flushQueries,
+  publishChange,
+  startPhoneScreens,
+  startTabletScreens,
+} from "../../features/child-overview/parentScreens";
+import { HOUSEHOLD_ID } from "../../support/builders";
+import { runAndRender } from "../../support/renderOnDevice";
+
+it("registers the parent's token only while the phone is in the foreground", async () => {
+  const { pushChannel, lifecycle } = (await startPhoneScreens()).dependencies;
+  expect(pushChannel.token).toBe("parent-token");
+
+  await runAndRender(() => lifecycle.setInForeground(false));
+
+  expect(pushChannel.token).toBeNull();
+});
+
+it("leaves the tablet's own registration alone", async () => {
+  const device = await startTabletScreens();
+
+  await screen.unmount();
+
+  expect(device.dependencies.pushChannel.token).toBe("device-token");
+});
+
+it("refetches the dashboard for each change, and the account once for a burst", async () => {
+  const device = await startPhoneScreens();
+  device.server.requests.length = 0;
+
+  await publishChange(device);
+  await publishChange(device);
+  await runAndRender(() => device.advance(DEBOUNCE_MS));
+
+  expect(device.server.requests.map(({ route }) => route)).toEqual([
+    DASHBOARD_ROUTE,
+    DASHBOARD_ROUTE,
+    "GET /me",
+  ]);
+});
+
+it("does not refetch the dashboard when another child changes", async () => {
+  const device = await startPhoneScreens();
+  const message = { type: "changed", householdId: HOUSEHOLD_ID, childId: "sibling" } as const;
+  device.server.requests.length = 0;
+
+  await runAndRender(() => device.dependencies.pushChannel.publish(message));
+  await runAndRender(() => device.advance(DEBOUNCE_MS));
+
+  expect(device.server.listRequests(DASHBOARD_ROUTE)).toEqual([]);
+});
+
+it("refetches after the socket reconnects", async () => {
+  const device = await startPhoneScreens();
+  device.server.requests.length = 0;
+
+  await runAndRender(() => device.dependencies.pushChannel.publish({ type: "ready" }));
+  await flushQueries();
+
+  expect(device.server.listRequests(DASHBOARD_ROUTE)).toHaveLength(1);
+});
+
+it.each([
+  { status: "sent", ageMs: 14_000, expectedMs: 1000 },
+  { status: "sent", ageMs: 16_000, expectedMs: 15_000 },
+  { status: "applied", ageMs: 0, expectedMs: 15_000 },
+])("polls every $expectedMs ms with a command $status $ageMs ms ago", (example) => {
+  const command = { status: example.status, createdAt: new Date(0).toISOString() };
+  const dashboard = { commands: [command] } as FetchedDashboard;
+
+  expect(getPollIntervalMs(dashboard, example.ageMs)).toBe(example.expectedMs);
+});

@@ -1,0 +1,61 @@
+import { screen } from "@testing-library/react-native";
+
+import { reduceSession, type Session } from "../../../src/core/session";
+import { buildChild, buildHousehold, HOUSEHOLD_ID, parseTestTime } from "../../support/builders";
+import type { TestDevice } from "../../support/TestDevice";
+import {
+  buildSession,
+  buildSessionReport,
+  buildTablet,
+  preparePhone,
+  pressControl,
+  renderParentScreens,
+  startPhoneScreens,
+} from "./parentScreens";
+
+const OTHER_CHILD = buildChild({ id: "leo", householdId: "other", nickname: "Leo" });
+const OTHER_HOUSEHOLD = buildHousehold({ id: "other", name: "The Lees", children: [OTHER_CHILD] });
+
+async function startWithTwoHouseholds(session: Session = buildSession()): Promise<TestDevice> {
+  const device = await preparePhone({ households: [buildHousehold(), OTHER_HOUSEHOLD] });
+  device.server.handle(`GET /households/${HOUSEHOLD_ID}/overview`, () => [
+    { child: buildChild({ tablet: buildTablet() }), session: buildSessionReport(session) },
+  ]);
+  device.server.handle("GET /households/other/overview", () => [
+    { child: OTHER_CHILD, session: null },
+  ]);
+  return renderParentScreens(device);
+}
+
+it("is absent with one child", async () => {
+  await startPhoneScreens();
+
+  expect(screen.queryByRole("radio")).toBeNull();
+});
+
+it("shows each child's state and household", async () => {
+  await startWithTwoHouseholds();
+
+  expect(screen.getByRole("radio", { name: /Mia.*Playing, 18 min.*The Parks/ })).toBeChecked();
+  expect(screen.getByRole("radio", { name: /Leo.*No tablet yet.*The Lees/ })).not.toBeChecked();
+});
+
+it("points out a child who is asking for more time", async () => {
+  const request = { type: "timeRequested", requestId: "request" } as const;
+  const { session } = reduceSession(buildSession(), request, parseTestTime("15:59:00"));
+
+  await startWithTwoHouseholds(session);
+
+  expect(screen.getByRole("radio", { name: /Mia.*Asks for more time/ })).toBeOnTheScreen();
+});
+
+it("remembers the selected child after a restart", async () => {
+  const device = await startWithTwoHouseholds();
+  await pressControl("radio", /Leo/);
+
+  await screen.unmount();
+  await device.restart();
+  await renderParentScreens(device);
+
+  expect(screen.getByRole("heading", { name: "Leo’s day" })).toBeOnTheScreen();
+});
