@@ -71,7 +71,7 @@ export function ParentNavigator() {
         </Stack.Group>
       ) : (
         <Stack.Screen name="FirstChild">
-          {() => <FamilyStep hasHousehold={household !== null} />}
+          {({ navigation }) => <FamilyStep hasHousehold={false} onBack={navigation.goBack} />}
         </Stack.Screen>
       )}
       {isLocal && (
