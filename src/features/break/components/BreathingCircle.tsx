@@ -1,3 +1,4 @@
+import type { ViewStyle } from "react-native";
 import Animated, { type CSSStyle } from "react-native-reanimated";
 import styled, { useTheme } from "styled-components/native";
 
@@ -23,7 +24,7 @@ const Circle = styled(Animated.View)<{ $size: number; $color: string }>`
 export function BreathingCircle({ size, isExpanded, durationMs }: Props) {
   const { colors, tones } = useTheme();
   const isMotionReduced = useIsMotionReduced();
-  const breathStyle: CSSStyle = {
+  const breathStyle: CSSStyle<ViewStyle> = {
     opacity: isExpanded ? 1 : 0.4,
     transform: [{ scale: isExpanded || isMotionReduced ? 1 : CONTRACTED_SCALE }],
     transitionProperty: ["opacity", "transform"],
