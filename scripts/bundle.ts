@@ -7,7 +7,8 @@ import { findDevelopmentSources } from "./findDevelopmentSources";
 import { runScript } from "./runScript";
 import { ROOT_DIRECTORY } from "./services/settings";
 
-const PLATFORMS = ["android", "ios"];
+/** The default release flags of React Native's Gradle plugin and Xcode script. */
+const HERMESC_FLAGS = { android: ["-O", "-output-source-map"], ios: ["-O"] };
 const HERMESC_PATH = path.join(
   path.dirname(require.resolve("hermes-compiler/package.json")),
   "hermesc",
@@ -25,7 +26,7 @@ async function runCommand(command: string, args: string[]): Promise<void> {
   }
 }
 
-async function buildBundle(platform: string): Promise<void> {
+async function buildBundle(platform: string, hermescFlags: string[]): Promise<void> {
   const outputDirectory = path.join(ROOT_DIRECTORY, "build", platform);
   const bundlePath = path.join(outputDirectory, "index.bundle");
   const sourceMapPath = `${bundlePath}.map`;
@@ -51,13 +52,16 @@ async function buildBundle(platform: string): Promise<void> {
     throw new Error(`The ${platform} release bundle contains ${developmentSources.join(", ")}`);
   }
 
-  await runCommand(HERMESC_PATH, ["-O", "-w", "-emit-binary", "-out", bytecodePath, bundlePath]);
+  await runCommand(HERMESC_PATH, [...hermescFlags, "-w", "-emit-binary", "-out", bytecodePath, bundlePath]);
   const sizeMb = (await stat(bytecodePath)).size / 1e6;
   console.log(`${platform}: ${sources.length} modules, ${sizeMb.toFixed(1)} MB of Hermes bytecode`);
 }
 
 runScript(async () => {
-  for (const platform of PLATFORMS) {
-    await buildBundle(platform);
+  const selectedPlatforms = process.argv.slice(2);
+  for (const [platform, hermescFlags] of Object.entries(HERMESC_FLAGS)) {
+    if (selectedPlatforms.length === 0 || selectedPlatforms.includes(platform)) {
+      await buildBundle(platform, hermescFlags);
+    }
   }
 });

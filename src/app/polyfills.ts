@@ -1,7 +1,7 @@
 // crypto-es and uuid need `crypto.getRandomValues`; crypto-es would silently use `Math.random`.
 import "react-native-get-random-values";
 // Hermes lacks the time-zone data that @date-fns/tz needs and the plural rules that i18next needs.
-import "@formatjs/intl-getcanonicallocales/polyfill.js";
+// It has `Intl.getCanonicalLocales` on both platforms, so that polyfill is left out.
 import "@formatjs/intl-locale/polyfill.js";
 import "@formatjs/intl-pluralrules/polyfill.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";

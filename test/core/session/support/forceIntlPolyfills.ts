@@ -1,5 +1,4 @@
 // A Jest setup file that replaces Node's Intl with the polyfills that the app loads on Hermes.
-import "@formatjs/intl-getcanonicallocales/polyfill-force.js";
 import "@formatjs/intl-locale/polyfill-force.js";
 import "@formatjs/intl-pluralrules/polyfill-force.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";
