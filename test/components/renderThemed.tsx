@@ -1,12 +1,12 @@
 import { act, render } from "@testing-library/react-native";
-import type { ReactNode } from "react";
+import type { ReactElement } from "react";
 import { I18nextProvider } from "react-i18next";
 import { Dimensions } from "react-native";
 
 import { AppThemeProvider } from "../../src/app/theme/AppThemeProvider";
 import { i18n } from "../../src/core/i18n";
 
-export function renderThemed(element: ReactNode, { isDark = false } = {}) {
+export function renderThemed(element: ReactElement, { isDark = false } = {}) {
   return render(element, {
     wrapper: ({ children }) => (
       <I18nextProvider i18n={i18n}>
