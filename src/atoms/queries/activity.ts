@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { millisecondsInDay } from "date-fns/constants";
 import { useAtomValue } from "jotai";
 
@@ -17,8 +17,20 @@ export function useActivityQuery(
   toMs: number,
 ): UseQueryResult<FetchedActivity> {
   const { account, clock, tablet } = useServices();
+  const queryClient = useQueryClient();
   const api = useAtomValue(tabletSettingsAtom)?.child.id === childId ? tablet.api : account.api;
   const query = { from: new Date(fromMs).toISOString(), to: new Date(toMs).toISOString() };
+
+  /** The ranges move every day, so the persisted cache would otherwise grow without limit. */
+  function removeOldRanges(nowMs: number): void {
+    queryClient.removeQueries({
+      queryKey: ["child", childId, "activity"],
+      type: "inactive",
+      predicate: ({ state }) =>
+        nowMs - ((state.data as FetchedActivity | undefined)?.fetchedAtMs ?? nowMs) >
+        millisecondsInDay,
+    });
+  }
 
   return useQuery({
     queryKey: ["child", childId, "activity", query],
@@ -26,9 +38,9 @@ export function useActivityQuery(
       const activity = await getResponseData(
         api.GET("/api/v1/children/{childId}/activity", { params: { path: { childId }, query } }),
       );
-      return { ...activity, fetchedAtMs: clock.getNowMs() };
+      const fetchedAtMs = clock.getNowMs();
+      removeOldRanges(fetchedAtMs);
+      return { ...activity, fetchedAtMs };
     },
-    // The range moves every day, so without a limit the persisted cache would grow for ever.
-    gcTime: millisecondsInDay,
   });
 }

@@ -111,11 +111,12 @@ export function TimeField({ name, uses24HourClock, hint }: Props) {
         />
       </Controls>
       {!uses24HourClock && (
-        <Row role="radiogroup" aria-label={t("period")} $gap="sm">
+        <Row role="radiogroup" aria-label={t("period")} $gap="sm" $isWrapping>
           {(["am", "pm"] as const).map((period) => (
             <ChoiceChip
               key={period}
               role="radio"
+              columnCount={2}
               label={t(period)}
               isSelected={parts.period === period}
               onPress={() => changeParts({ ...parts, period })}

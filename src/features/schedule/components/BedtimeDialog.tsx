@@ -62,12 +62,14 @@ export function BedtimeDialog({ weekday, bedtime, suggestedTime, onConfirm, onCa
         <Row role="radiogroup" aria-label={t("bedtime.title")} $gap="sm" $isWrapping>
           <ChoiceChip
             role="radio"
+            columnCount={2}
             label={t("bedtime.atTime")}
             isSelected={hasBedtime}
             onPress={() => form.setFieldValue("hasBedtime", true)}
           />
           <ChoiceChip
             role="radio"
+            columnCount={2}
             label={t("bedtime.none")}
             isSelected={!hasBedtime}
             onPress={removeBedtime}
@@ -88,6 +90,7 @@ export function BedtimeDialog({ weekday, bedtime, suggestedTime, onConfirm, onCa
             <ChoiceChip
               key={day}
               role="checkbox"
+              columnCount={4}
               label={t(`shortWeekdays.${day}`)}
               accessibilityLabel={t(`weekdays.${day}`)}
               isSelected={weekdays.includes(day)}
@@ -96,7 +99,9 @@ export function BedtimeDialog({ weekday, bedtime, suggestedTime, onConfirm, onCa
           ))}
           <ChoiceChip
             role="checkbox"
-            label={t("bedtime.everyDay")}
+            columnCount={4}
+            label={t("bedtime.allDays")}
+            accessibilityLabel={t("bedtime.allDaysLabel")}
             isSelected={isEveryDay}
             onPress={() => form.setFieldValue("weekdays", isEveryDay ? [weekday] : [...WEEKDAYS])}
           />

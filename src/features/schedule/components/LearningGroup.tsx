@@ -26,12 +26,6 @@ const Details = styled(Column)`
   padding: 0 16px 16px;
 `;
 
-const ChipCell = styled.View`
-  flex-grow: 1;
-  min-width: 45%;
-  max-width: 100%;
-`;
-
 export function LearningGroup({ age, isLearningLocked, onOpenMembership }: Props) {
   const { t } = useTranslation("schedule");
   const { values, errors, setFieldValue } = useFormikContext<ChildSchedule>();
@@ -53,15 +47,15 @@ export function LearningGroup({ age, isLearningLocked, onOpenMembership }: Props
           <Details $gap="sm">
             <Row role="group" aria-label={t("fields.activityTypes")} $gap="sm" $isWrapping>
               {PRACTICE_TYPES.map((type) => (
-                <ChipCell key={type}>
-                  <ChoiceChip
-                    role="checkbox"
-                    icon={TYPE_ICONS[type]}
-                    label={t(`learning.types.${type}`)}
-                    isSelected={activityTypes.includes(type)}
-                    onPress={() => toggleType(type)}
-                  />
-                </ChipCell>
+                <ChoiceChip
+                  key={type}
+                  columnCount={2}
+                  role="checkbox"
+                  icon={TYPE_ICONS[type]}
+                  label={t(`learning.types.${type}`)}
+                  isSelected={activityTypes.includes(type)}
+                  onPress={() => toggleType(type)}
+                />
               ))}
             </Row>
             <FieldMessage

@@ -41,7 +41,7 @@ export function RhythmBar({ rhythm }: Props) {
           </>
         )}
       </Track>
-      <MutedText variant="bodyMedium">
+      <MutedText variant="bodySmall">
         {isValid
           ? t("rhythm.summary", {
               headsUpAt,

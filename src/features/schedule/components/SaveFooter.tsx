@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
 import { ConfirmDialog } from "../../../components/ConfirmDialog";
-import { Notice } from "../../../components/Notice";
+import { FieldMessage } from "../../../components/forms/FieldMessage";
 import { Fill, Row } from "../../../components/Stack";
 import type { ScheduleEditorState } from "../hooks/useScheduleEditor";
 import { SaveErrorMessage } from "./SaveErrorMessage";
@@ -23,14 +23,7 @@ export function SaveFooter({ editor, nickname }: Props) {
 
   return (
     <>
-      {hasConflict && (
-        <Notice
-          tone="error"
-          title={t("status.conflictTitle")}
-          message={t("status.conflict")}
-          action={{ label: t("status.restoreChanges"), onPress: editor.restoreRejectedChanges }}
-        />
-      )}
+      <FieldMessage error={hasConflict ? t("status.conflictSummary") : undefined} />
       <SaveErrorMessage />
       <Row $gap="sm">
         {hasChanges && (

@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { FormikProvider } from "formik";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
 import type { AppBarAction } from "../../../components/AppBar";
+import { Notice } from "../../../components/Notice";
 import { Page } from "../../../components/Page";
 import type { ApiSchemas, ChildSchedule } from "../../../core/api/types";
 import { useScheduleEditor } from "../hooks/useScheduleEditor";
@@ -42,6 +44,7 @@ export function ScheduleEditor({
   onOpenMembership,
   onSaved,
 }: Props) {
+  const { t } = useTranslation("schedule");
   const editor = useScheduleEditor({ childId, age, savedSchedule, onSaved });
   const footer = <SaveFooter editor={editor} nickname={nickname} />;
 
@@ -70,6 +73,17 @@ export function ScheduleEditor({
                 </>
               }
             >
+              {editor.hasConflict && (
+                <Notice
+                  tone="warning"
+                  title={t("status.conflictTitle")}
+                  message={t("status.conflict")}
+                  action={{
+                    label: t("status.restoreChanges"),
+                    onPress: editor.restoreRejectedChanges,
+                  }}
+                />
+              )}
               {notices}
               <RhythmCard savedRhythm={editor.baseSchedule} />
               <BedtimeCard savedSchedule={editor.baseSchedule} />
