@@ -1,0 +1,244 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { ApiError } from "../../../src/core/api/ApiError";
+import type { ChildSchedule } from "../../../src/core/api/types";
+import { ScheduleForm } from "../../../src/features/schedule";
+import { buildBedtimes, buildChildSchedule } from "../../support/builders";
+import { renderOnDevice } from "../../support/renderOnDevice";
+import { startNewDevice } from "../../support/TestDevice";
+import { enterText, pressControl } from "./formActions";
+
+type Options = { schedule?: Partial<ChildSchedule>; age?: number; uses24HourClock?: boolean };
+
+async function renderForm({ schedule, age = 6, uses24HourClock = false }: Options = {}) {
+  const device = await startNewDevice();
+  Object.assign(device.dependencies, { uses24HourClock });
+  const onSubmit = jest.fn();
+  await renderOnDevice(
+    device,
+    <ScheduleForm
+      initialSchedule={buildChildSchedule(schedule)}
+      age={age}
+      submitLabel="Start"
+      onSubmit={onSubmit}
+    />,
+  );
+  return onSubmit;
+}
+
+describe("the break rhythm", () => {
+  it("describes the values as they change", async () => {
+    await renderForm();
+
+    await pressControl("button", "Increase Play for");
+
+    expect(
+      screen.getByText("Heads-up at 30 min, last warning at 34, break at 35."),
+    ).toBeOnTheScreen();
+  });
+
+  it("accepts Arabic-Indic digits", async () => {
+    const onSubmit = await renderForm();
+
+    await enterText("Play for", " ٤٥ ");
+    await pressControl("button", "Start");
+
+    expect(onSubmit).toHaveBeenCalledWith(buildChildSchedule({ playMinutes: 45 }));
+  });
+
+  it.each([
+    ["Heads-up", "1", "Choose between 2 and 15 minutes."],
+    ["Play for", "121", "Choose between 10 and 120 minutes."],
+    ["Play for", "4", "Choose between 10 and 120 minutes."],
+    ["Break for", "", "Choose between 3 and 30 minutes."],
+    ["Break for", "4.5", "Choose between 3 and 30 minutes."],
+  ])("rejects %s of %j and names only that field", async (label, text, message) => {
+    const onSubmit = await renderForm();
+
+    await enterText(label, text);
+    await pressControl("button", "Start");
+
+    expect(screen.getByRole("alert", { name: message })).toBeOnTheScreen();
+    expect(screen.getByText(`Nothing was saved. Please check “${label}”.`)).toBeOnTheScreen();
+    expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  it("rejects a heads-up as long as the play time", async () => {
+    const onSubmit = await renderForm({ schedule: { headsUpMinutes: 10 } });
+
+    await enterText("Play for", "10");
+    await pressControl("button", "Start");
+
+    expect(screen.getByText("The heads-up must be shorter than the play time.")).toBeOnTheScreen();
+    expect(onSubmit).not.toHaveBeenCalled();
+  });
+});
+
+describe("bedtime", () => {
+  it("applies a typed time to the chosen days", async () => {
+    const onSubmit = await renderForm();
+
+    await pressControl("button", "Friday bedtime, 8:00 PM");
+    await enterText("Hour", "9");
+    await enterText("Minute", "10");
+    await pressControl("checkbox", "Saturday");
+    await pressControl("button", "Set");
+    await pressControl("button", "Start");
+
+    const bedtimes = { ...buildBedtimes("20:00"), friday: "21:10", saturday: "21:10" };
+    expect(onSubmit).toHaveBeenCalledWith(buildChildSchedule({ bedtimes }));
+  });
+
+  it("steps every day's time on a 24-hour clock", async () => {
+    await renderForm({ uses24HourClock: true });
+
+    await pressControl("button", "Monday bedtime, 20:00");
+    await pressControl("button", "Earlier");
+    await pressControl("checkbox", "All days");
+    await pressControl("button", "Set");
+
+    expect(screen.getAllByRole("button", { name: /bedtime, 19:45$/ })).toHaveLength(7);
+  });
+
+  it("removes a day's bedtime even while the typed time is invalid", async () => {
+    await renderForm();
+
+    await pressControl("button", /^Sunday bedtime/);
+    await enterText("Hour", "99");
+    await pressControl("radio", "No bedtime");
+    await pressControl("button", "Set");
+
+    expect(screen.getByRole("button", { name: "Sunday, no bedtime" })).toBeOnTheScreen();
+  });
+
+  it("offers the usual time for a day without a bedtime", async () => {
+    await renderForm({ schedule: { bedtimes: { ...buildBedtimes("19:30"), monday: null } } });
+
+    await pressControl("button", "Monday, no bedtime");
+    await pressControl("radio", "At a time");
+    await pressControl("button", "Later");
+    await pressControl("button", "Set");
+
+    expect(screen.getByRole("button", { name: "Monday bedtime, 7:45 PM" })).toBeOnTheScreen();
+  });
+
+  it("rejects an impossible time", async () => {
+    await renderForm();
+
+    await pressControl("button", /^Monday bedtime/);
+    await enterText("Minute", "75");
+    await pressControl("button", "Set");
+
+    expect(screen.getByText("Enter an hour and minutes, like 7:30.")).toBeOnTheScreen();
+  });
+
+  it("rewrites a 24-hour entry for a 12-hour clock on blur", async () => {
+    await renderForm();
+
+    await pressControl("button", /^Monday bedtime/);
+    await enterText("Hour", "21");
+    await fireEvent(screen.getByLabelText("Hour"), "blur");
+
+    expect(screen.getByLabelText("Hour")).toHaveDisplayValue("9");
+  });
+
+  it("requires a day", async () => {
+    await renderForm();
+
+    await pressControl("button", /^Monday bedtime/);
+    await pressControl("checkbox", "Monday");
+    await pressControl("button", "Set");
+
+    expect(screen.getByText("Choose at least one day.")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["8", /in the morning/],
+    ["12", /after midnight/],
+  ])("points out a bedtime of %s AM", async (hour, message) => {
+    await renderForm();
+
+    await pressControl("button", /^Monday bedtime/);
+    await enterText("Hour", hour);
+    await pressControl("radio", "AM");
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it("changes nothing on cancel", async () => {
+    await renderForm();
+
+    await pressControl("button", /^Monday bedtime/);
+    await enterText("Hour", "9");
+    await pressControl("button", "Cancel");
+
+    expect(screen.getByRole("button", { name: "Monday bedtime, 8:00 PM" })).toBeOnTheScreen();
+  });
+
+  it("labels a time zone other than the device's", async () => {
+    await renderForm({ schedule: { timeZone: "America/New_York" } });
+
+    expect(screen.getByText(/Times are in New York time/)).toBeOnTheScreen();
+  });
+});
+
+describe("learning", () => {
+  it("rejects activity types that do not suit the age", async () => {
+    const onSubmit = await renderForm({
+      age: 4,
+      schedule: { activityTypes: ["wordsearch", "quiz"] },
+    });
+
+    await pressControl("checkbox", "Quiz");
+    await pressControl("button", "Start");
+
+    expect(screen.getByText(/None of the chosen activities suits age 4/)).toBeOnTheScreen();
+    expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  it("requires an activity type", async () => {
+    await renderForm({ schedule: { activityTypes: ["quiz"] } });
+
+    await pressControl("checkbox", "Quiz");
+
+    expect(screen.getByText(/Choose at least one activity/)).toBeOnTheScreen();
+  });
+
+  it("needs no activity type while learning is off", async () => {
+    const onSubmit = await renderForm({ schedule: { activityTypes: [] } });
+
+    await pressControl("switch", "Learning during breaks");
+    await pressControl("button", "Start");
+
+    expect(onSubmit).toHaveBeenCalledWith(
+      buildChildSchedule({ activityTypes: [], learningOn: false }),
+    );
+  });
+});
+
+describe("a rejected submission", () => {
+  it("shows the server's field error beside its field", async () => {
+    const onSubmit = await renderForm();
+    onSubmit.mockRejectedValue(
+      new ApiError("validationFailed", "invalid", 400, { headsUpMinutes: "notShorterThanPlay" }),
+    );
+
+    await pressControl("button", "Start");
+
+    expect(screen.getByLabelText("Heads-up")).toHaveProp(
+      "accessibilityHint",
+      "The heads-up must be shorter than the play time.",
+    );
+  });
+
+  it("shows any other error and keeps the values", async () => {
+    const onSubmit = await renderForm();
+    onSubmit.mockRejectedValue(new ApiError("networkError", "offline"));
+
+    await enterText("Play for", "45");
+    await pressControl("button", "Start");
+
+    expect(screen.getByRole("alert", { name: /cannot reach the server/ })).toBeOnTheScreen();
+    expect(screen.getByLabelText("Play for")).toHaveDisplayValue("45");
+  });
+});
