@@ -3,7 +3,7 @@ import { type TurboModule, TurboModuleRegistry } from "react-native";
 export interface Spec extends TurboModule {
   /** Milliseconds since boot, including sleep. */
   getMonotonicMs(): number;
-  /** Identifies the current boot. Empty on iPadOS, which has no boot counter. */
+  /** Identifies the current boot. */
   getBootId(): string;
 }
 
