@@ -11,12 +11,17 @@ import type {
 } from "../../src/core/platform/types";
 
 export class FakeLifecycle implements AppLifecycle {
+  hasWindowFocus = true;
   private isVisible = true;
   private readonly changes = new Emitter<boolean>();
 
   setInForeground(isInForeground: boolean): void {
     this.isVisible = isInForeground;
     this.changes.emit(isInForeground);
+  }
+
+  isFocused(): boolean {
+    return this.isVisible && this.hasWindowFocus;
   }
 
   isInForeground(): boolean {

@@ -13,7 +13,7 @@ import NativeScreenTime from "../core/platform/native/specs/NativeScreenTime";
 import NativeSpeech from "../core/platform/native/specs/NativeSpeech";
 import { StoreBilling } from "../core/platform/native/StoreBilling";
 import {
-  appLifecycle,
+  createAppLifecycle,
   systemDeepLinks,
   systemScreenReader,
   systemShareSheet,
@@ -46,7 +46,7 @@ export function createNativeDependencies(settings: BuildSettings): AppDependenci
     screenTime: createNativeScreenTime(NativeScreenTime),
     speech: NativeSpeech,
     screenReader: systemScreenReader,
-    lifecycle: appLifecycle,
+    lifecycle: createAppLifecycle(),
     connectivity: {
       onChange: (listener) =>
         NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),

@@ -1,6 +1,7 @@
 import { AppRegistry } from "react-native";
 
 import { name as appName } from "../../app.json";
+import { logError } from "../core/async/logError";
 import { getServices } from "../core/services/createServices";
 import type { AppDependencies } from "../core/services/types";
 import { App } from "./App";
@@ -20,5 +21,9 @@ export function registerApp(dependencies: AppDependencies): void {
   }
 
   AppRegistry.registerComponent(appName, () => RootComponent);
-  AppRegistry.registerHeadlessTask(BACKGROUND_TASK_NAME, () => runBackgroundTask);
+  // React Native does not finish a rejected task, which would hold the wake lock until its timeout.
+  AppRegistry.registerHeadlessTask(
+    BACKGROUND_TASK_NAME,
+    () => () => runBackgroundTask().catch(logError),
+  );
 }

@@ -37,4 +37,15 @@ describe("Android's background task", () => {
 
     expect(device.read(sessionAtom)?.state).toBe("onBreak");
   });
+
+  it("finishes when its work fails, so that the wake lock is released", async () => {
+    const device = await startChildTablet();
+    const error = new Error("getStatus failed");
+    jest.spyOn(device.dependencies.screenTime, "getStatus").mockRejectedValueOnce(error);
+    const consoleError = jest.spyOn(console, "error").mockImplementation();
+
+    await runBackgroundTask(device);
+
+    expect(consoleError).toHaveBeenCalledWith(error);
+  });
 });

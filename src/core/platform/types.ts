@@ -46,6 +46,8 @@ export interface Connectivity {
 
 export interface AppLifecycle {
   isInForeground(): boolean;
+  /** Also false on Android while another window has the focus, as in split screen. */
+  isFocused(): boolean;
   onChange(listener: (isInForeground: boolean) => void): Unsubscribe;
 }
 

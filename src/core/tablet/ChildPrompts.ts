@@ -7,7 +7,7 @@ import type { SessionRecord } from "./sessionRecord";
 
 export const WARNING_DURATION_MS = 8000;
 
-/** The banner on screen. Native code shows it instead while another app is in front. */
+/** The banner on screen. Native code shows it instead while another app has the focus. */
 export const activeWarningAtom = atom<Warning | null>(null);
 
 /** True from the resume that ends a break until the child leaves the Break screen. */
@@ -51,7 +51,7 @@ export class ChildPrompts {
   private showWarning(warning: Warning): void {
     const { dependencies, store, clock } = this.context;
     const isRecent = Math.abs(clock.getNowMs() - warning.at) < WARNING_DURATION_MS;
-    if (isRecent && dependencies.lifecycle.isInForeground()) {
+    if (isRecent && dependencies.lifecycle.isFocused()) {
       store.set(activeWarningAtom, warning);
       this.warningTimer.start(() => this.dismissWarning(), WARNING_DURATION_MS);
     }

@@ -34,6 +34,15 @@ describe("the break cycle on a tablet", () => {
     expect(device.read(activeWarningAtom)).toBeNull();
   });
 
+  it("leaves a warning to native code while another app in split screen has the focus", async () => {
+    const device = await startChildTablet();
+    device.dependencies.lifecycle.hasWindowFocus = false;
+
+    await device.advance(25 * MINUTE_MS);
+
+    expect(device.read(activeWarningAtom)).toBeNull();
+  });
+
   it("starts the break with the server unreachable", async () => {
     const device = await startChildTablet();
     await device.setOnline(false);

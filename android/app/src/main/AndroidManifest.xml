@@ -79,6 +79,16 @@
             </intent-filter>
         </activity>
 
+        <activity
+            android:name=".lock.PictureInPictureDismissalActivity"
+            android:configChanges="orientation|screenLayout|screenSize|smallestScreenSize"
+            android:excludeFromRecents="true"
+            android:exported="false"
+            android:noHistory="true"
+            android:supportsPictureInPicture="true"
+            android:taskAffinity="app.lullwing.pictureinpicture"
+            android:theme="@android:style/Theme.Translucent.NoTitleBar" />
+
         <service
             android:name=".service.EnforcementService"
             android:exported="false"

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, AppState, Linking, Share } from "react-native";
+import { AccessibilityInfo, AppState, Linking, Platform, Share } from "react-native";
 
 import type { AppLifecycle, DeepLinks, ScreenReader, ShareSheet } from "../types";
 
@@ -7,15 +7,24 @@ function isVisibleState(state: string | null | undefined): boolean {
   return state === "active" || state === "inactive";
 }
 
-export const appLifecycle: AppLifecycle = {
-  isInForeground: () => isVisibleState(AppState.currentState),
-  onChange: (listener) => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      listener(isVisibleState(state)),
-    );
-    return () => subscription.remove();
-  },
-};
+export function createAppLifecycle(): AppLifecycle {
+  let hasWindowFocus = true;
+  if (Platform.OS === "android") {
+    AppState.addEventListener("focus", () => (hasWindowFocus = true));
+    AppState.addEventListener("blur", () => (hasWindowFocus = false));
+  }
+  const isInForeground = () => isVisibleState(AppState.currentState);
+  return {
+    isInForeground,
+    isFocused: () => isInForeground() && hasWindowFocus,
+    onChange: (listener) => {
+      const subscription = AppState.addEventListener("change", (state) =>
+        listener(isVisibleState(state)),
+      );
+      return () => subscription.remove();
+    },
+  };
+}
 
 export const systemDeepLinks: DeepLinks = {
   getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
