@@ -1,21 +1,36 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { useAtomValue } from "jotai";
+import { useAtom, useAtomValue } from "jotai";
 import styled, { useTheme } from "styled-components/native";
 
 import { createNavigationTheme } from "../app/theme/appTheme";
+import { AppThemeProvider } from "../app/theme/AppThemeProvider";
 import { useServices } from "../atoms/serviceAtoms";
-import { type DeviceRole, deviceRoleAtom } from "../atoms/tabletAtoms";
+import { type DeviceRole, deviceRoleAtom, useSession } from "../atoms/tabletAtoms";
 import { parentGateAtom, type ParentGateState } from "../core/pin/ParentGate";
 import { WarningOverlay } from "../features/child-home";
+import { InviteAcceptScreen, pendingInviteTokenAtom, useInviteLinks } from "../features/family";
+import { PurchaseRecovery } from "../features/membership";
 import { PinGate } from "../features/pin";
 import { ChildNavigator } from "./ChildNavigator";
 import { ParentNavigator } from "./ParentNavigator";
 import { SetupNavigator } from "./SetupNavigator";
 
+/** A bright keypad would light up the room at bedtime. */
+function ThemedPinGate() {
+  const isBedtime = useSession().lock?.kind === "bedtime";
+  const { dark } = useTheme();
+
+  return (
+    <AppThemeProvider isDark={dark || isBedtime}>
+      <PinGate />
+    </AppThemeProvider>
+  );
+}
+
 const AREA_COMPONENTS = {
   setup: SetupNavigator,
   parent: ParentNavigator,
-  pinEntry: PinGate,
+  pinEntry: ThemedPinGate,
   child: ChildNavigator,
 };
 
@@ -46,6 +61,9 @@ export function AppNavigator() {
   const role = useAtomValue(deviceRoleAtom);
   const area = selectArea(role, useAtomValue(parentGateAtom));
   const AreaComponent = AREA_COMPONENTS[area];
+  const [inviteToken, setInviteToken] = useAtom(pendingInviteTokenAtom);
+  const isUnlocked = area === "parent" || area === "setup";
+  useInviteLinks();
 
   function observeTouch(): boolean {
     parentGate.recordInteraction();
@@ -54,9 +72,18 @@ export function AppNavigator() {
 
   return (
     <Container onStartShouldSetResponderCapture={observeTouch}>
-      <NavigationContainer key={area} theme={createNavigationTheme(theme)}>
-        <AreaComponent />
-      </NavigationContainer>
+      {isUnlocked && inviteToken !== null ? (
+        <InviteAcceptScreen
+          key={inviteToken}
+          token={inviteToken}
+          onClose={() => setInviteToken(null)}
+        />
+      ) : (
+        <NavigationContainer key={area} theme={createNavigationTheme(theme)}>
+          <AreaComponent />
+        </NavigationContainer>
+      )}
+      <PurchaseRecovery />
       {role === "childTablet" && <WarningOverlay />}
     </Container>
   );

@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useAtomValue } from "jotai";
 
 import { useLiveUpdates } from "../atoms/queries/liveUpdates";
 import { useSelectedChild } from "../atoms/useSelectedChild";
+import { signedInParentAtom } from "../core/account/ParentAccount";
 import { AddChildScreen, EditChildScreen, FamilyStep } from "../features/onboarding";
 import { DevicesScreen, PairingCodeScreen, PairTabletScreen } from "../features/pairing";
 import { PinSettingsScreen } from "../features/pin";
@@ -9,17 +11,20 @@ import { ProtectionScreen } from "../features/protection";
 import { WeekScreen } from "../features/week";
 import type { ParentStackRoutes } from "./parentRoutes";
 import { ParentTabs } from "./ParentTabs";
+import { renderSettingsRoutes } from "./settingsRoutes";
 
 const Stack = createNativeStackNavigator<ParentStackRoutes>();
 
 /** A screen about the selected child or household closes when that child or household is gone. */
 export function ParentNavigator() {
   const { child, household, isLocal, selectChild } = useSelectedChild();
+  const isSignedIn = useAtomValue(signedInParentAtom) !== null;
   useLiveUpdates();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={ParentTabs} />
+      {renderSettingsRoutes(Stack, { householdId: household?.id, isSignedIn })}
       {household && (
         <Stack.Group navigationKey={household.id}>
           <Stack.Screen name="AddChild">
@@ -42,7 +47,12 @@ export function ParentNavigator() {
             {({ navigation }) => <WeekScreen child={child} onBack={navigation.goBack} />}
           </Stack.Screen>
           <Stack.Screen name="EditChild">
-            {({ navigation }) => <EditChildScreen childId={child.id} onBack={navigation.goBack} />}
+            {({ navigation, route }) => (
+              <EditChildScreen
+                childId={route.params?.childId ?? child.id}
+                onBack={navigation.goBack}
+              />
+            )}
           </Stack.Screen>
           <Stack.Screen name="PinSettings">
             {({ navigation }) => (

@@ -1,10 +1,13 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { useSelectedChild } from "../atoms/useSelectedChild";
 import type { AppBarAction } from "../components/AppBar";
+import { signedInParentAtom } from "../core/account/ParentAccount";
 import { DashboardScreen, NoChildScreen } from "../features/dashboard";
+import { FamilyScreen } from "../features/family";
 import { RemoteScreen } from "../features/remote";
 import { ScheduleScreen, useHasScheduleDraft } from "../features/schedule";
 import type { ParentStackRoutes, ParentTabRoutes } from "./parentRoutes";
@@ -21,6 +24,7 @@ function renderTabBar(props: BottomTabBarProps) {
 export function ParentTabs({ navigation }: Props) {
   const { t } = useTranslation();
   const { child, household } = useSelectedChild();
+  const isSignedIn = useAtomValue(signedInParentAtom) !== null;
   const hasScheduleDraft = useHasScheduleDraft(child?.id ?? "");
   const actions: AppBarAction[] = [
     {
@@ -77,6 +81,21 @@ export function ParentTabs({ navigation }: Props) {
               child={child}
               actions={actions}
               onSaved={() => tabs.navigate("Today")}
+              onOpenMembership={onOpenMembership}
+            />
+          )}
+        </Tabs.Screen>
+      )}
+      {isSignedIn && (
+        <Tabs.Screen name="Family">
+          {() => (
+            <FamilyScreen
+              actions={actions}
+              onAddChild={onAddChild}
+              onEditChild={(childId) => navigation.navigate("EditChild", { childId })}
+              onRemoveMember={({ id, email }) =>
+                navigation.navigate("RemoveMember", { memberId: id, email })
+              }
               onOpenMembership={onOpenMembership}
             />
           )}

@@ -7,7 +7,7 @@ import { ListGroup } from "../../../components/ListGroup";
 import { ListRow } from "../../../components/ListRow";
 import { Notice } from "../../../components/Notice";
 import { signedInParentAtom } from "../../../core/account/ParentAccount";
-import { ConfirmedActionRow } from "./ConfirmedActionRow";
+import { ConfirmedActionRow } from "../../../components/ConfirmedActionRow";
 import { RemoveTabletRow } from "./RemoveTabletRow";
 import { TabletSummary } from "./TabletSummary";
 

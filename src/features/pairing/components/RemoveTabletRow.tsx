@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useRemoveTabletMutation } from "../../../atoms/queries/children";
-import { ConfirmedActionRow } from "./ConfirmedActionRow";
+import { ConfirmedActionRow } from "../../../components/ConfirmedActionRow";
 
 type Props = { child: { id: string; nickname: string } };
 

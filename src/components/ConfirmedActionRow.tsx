@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ComponentProps, useState } from "react";
 
-import { ConfirmDialog } from "../../../components/ConfirmDialog";
-import { ErrorNotice } from "../../../components/ErrorNotice";
-import { ListRow } from "../../../components/ListRow";
+import { ConfirmDialog } from "./ConfirmDialog";
+import { ErrorNotice } from "./ErrorNotice";
+import { ListRow } from "./ListRow";
 
 type Props = {
   row: Omit<ComponentProps<typeof ListRow>, "onPress">;

@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../../components/Button";
+import { ErrorNotice } from "../../../components/ErrorNotice";
+import { Hero } from "../../../components/Hero";
+import { ListGroup } from "../../../components/ListGroup";
+import { ListRow } from "../../../components/ListRow";
+import { Notice } from "../../../components/Notice";
+import { Page } from "../../../components/Page";
+import { useShowSnackbar } from "../../../components/SnackbarHost";
+import type { ParentCredentials } from "../../../core/account/ParentAccount";
+import { hasErrorCode } from "../../../core/api/ApiError";
+import type { ApiSchemas } from "../../../core/api/types";
+import { SignInForm } from "../../sign-in";
+import type { useInviteAcceptance } from "../hooks/useInviteAcceptance";
+
+type Props = ReturnType<typeof useInviteAcceptance> & {
+  preview: ApiSchemas["InvitePreview"];
+  onClose: () => void;
+};
+
+/** Asks for a sign-in if needed, then for the tap that accepts. */
+export function InviteDecisionPage(props: Props) {
+  const { preview, acceptance, email, isChildTablet, setCredentials, onClose } = props;
+  const { t } = useTranslation("family");
+  const showSnackbar = useShowSnackbar();
+  const [isSwitchingAccount, setIsSwitchingAccount] = useState(false);
+  const isMismatch = hasErrorCode(acceptance.error, "inviteEmailMismatch");
+  const hero = <Hero title={t("accept.title", preview)} message={t("accept.message", preview)} />;
+
+  async function handleSignedIn(credentials: ParentCredentials) {
+    setCredentials(credentials);
+    setIsSwitchingAccount(false);
+    acceptance.reset();
+  }
+
+  function openDashboard() {
+    showSnackbar(t("accept.joined", preview));
+    onClose();
+  }
+
+  if (email === undefined || isSwitchingAccount) {
+    return (
+      <Page hero={hero} onBack={isSwitchingAccount ? () => setIsSwitchingAccount(false) : onClose}>
+        <Notice tone="play" icon="account-key-outline" message={t("accept.signIn", preview)} />
+        <SignInForm onSignedIn={handleSignedIn} />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      hero={hero}
+      onBack={onClose}
+      footer={
+        <>
+          {!isMismatch && (
+            <Button
+              label={t("accept.submit")}
+              isLoading={acceptance.isPending}
+              onPress={() =>
+                acceptance.mutate(undefined, isChildTablet ? {} : { onSuccess: openDashboard })
+              }
+            />
+          )}
+          <Button
+            variant={isMismatch ? "primary" : "text"}
+            label={t("accept.switchAccount")}
+            isDisabled={acceptance.isPending}
+            onPress={() => setIsSwitchingAccount(true)}
+          />
+        </>
+      }
+    >
+      {isMismatch ? (
+        <Notice tone="error" message={t("accept.mismatch", { ...preview, email })} />
+      ) : (
+        <ErrorNotice error={acceptance.error} />
+      )}
+      <ListGroup>
+        <ListRow icon="account-circle-outline" title={t("accept.account")} description={email} />
+        <ListRow
+          icon="remote"
+          tone="break"
+          title={t("accept.accessTitle")}
+          description={t("accept.access")}
+        />
+      </ListGroup>
+    </Page>
+  );
+}

@@ -1,0 +1,65 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { useEffect, useState } from "react";
+
+import { ACCOUNT_QUERY_KEY } from "../../../atoms/queries/account";
+import { useServices } from "../../../atoms/serviceAtoms";
+import { useSelectedChild } from "../../../atoms/useSelectedChild";
+import { type ParentCredentials, signedInParentAtom } from "../../../core/account/ParentAccount";
+import { getResponseData } from "../../../core/api/client";
+import type { ApiSchemas } from "../../../core/api/types";
+import { logError } from "../../../core/async/logError";
+
+/**
+ * Accepts as the signed-in parent, or as another account whose token is held only in memory.
+ * That token replaces the device's account after a successful accept, and never on a tablet.
+ */
+export function useInviteAcceptance(token: string) {
+  const { account } = useServices();
+  const queryClient = useQueryClient();
+  const { isLocal: isChildTablet, selectChild } = useSelectedChild();
+  const signedInParent = useAtomValue(signedInParentAtom);
+  const [credentials, setCredentials] = useState<ParentCredentials | null>(null);
+
+  useEffect(
+    () => () => {
+      if (credentials && credentials.token !== account.getToken()) {
+        account.revokeToken(credentials.token).catch(logError);
+      }
+    },
+    [account, credentials],
+  );
+
+  async function openHousehold({ children: [firstChild] }: ApiSchemas["Household"]) {
+    if (credentials && credentials.token !== account.getToken()) {
+      await account.signOut();
+      await account.signIn(credentials);
+    }
+    await account.markAsOwnDevice();
+    if (firstChild) {
+      selectChild(firstChild.id);
+    }
+    await queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+  }
+
+  const acceptance = useMutation({
+    mutationFn: async () => {
+      const api = credentials ? account.createClientForToken(credentials.token) : account.api;
+      const household = await getResponseData(
+        api.POST("/api/v1/invites/accept", { body: { token } }),
+      );
+      if (!isChildTablet) {
+        await openHousehold(household);
+      }
+      return household;
+    },
+  });
+
+  return {
+    acceptance,
+    isChildTablet,
+    /** The address that would accept, or undefined while a sign-in is needed. */
+    email: (credentials?.user ?? signedInParent)?.email,
+    setCredentials,
+  };
+}
