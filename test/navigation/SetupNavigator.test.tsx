@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { buildTablet } from "../support/tabletBuilder";
 
 import { deviceRoleAtom } from "../../src/atoms/tabletAtoms";
 import type { ApiSchemas } from "../../src/core/api/types";
@@ -18,6 +17,7 @@ import { claimPairingCode, stubPairingCodes } from "../support/pairingStub";
 import { renderOnDevice } from "../support/renderOnDevice";
 import { fillField, flushUpdates, pressControl, signIn, stubSignIn } from "../support/setupActions";
 import { StubError } from "../support/StubServer";
+import { buildTablet } from "../support/tabletBuilder";
 import { startChildTablet, startNewDevice, type TestDevice } from "../support/TestDevice";
 
 const CHILD_ROUTE = `POST /households/${HOUSEHOLD_ID}/children`;

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { buildTablet } from "../../support/tabletBuilder";
 
 import { deviceRoleAtom } from "../../../src/atoms/tabletAtoms";
 import type { ApiSchemas } from "../../../src/core/api/types";
@@ -9,6 +8,7 @@ import { DevicesScreen } from "../../../src/features/pairing";
 import { buildChild, buildHousehold, CHILD_ID, PARENT } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
 import { flushUpdates, pressControl } from "../../support/setupActions";
+import { buildTablet } from "../../support/tabletBuilder";
 import { startChildTablet, startParentPhone, type TestDevice } from "../../support/TestDevice";
 
 const REMOVAL_ROUTE = `DELETE /children/${CHILD_ID}/tablet`;

@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { buildTablet } from "../../support/tabletBuilder";
 
 import type { ApiSchemas } from "../../../src/core/api/types";
 import { ProtectionCard } from "../../../src/features/protection";
+import { SAMPLE_ALLOWED_APP } from "../../fakes/FakeScreenTime";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
 import { flushUpdates, pressControl } from "../../support/setupActions";
+import { buildTablet } from "../../support/tabletBuilder";
 import { startChildTablet, startParentPhone } from "../../support/TestDevice";
-import { SAMPLE_ALLOWED_APP } from "../../fakes/FakeScreenTime";
 
 const ALL_GRANTED: ApiSchemas["Protection"] = {
   authorisation: "granted",
