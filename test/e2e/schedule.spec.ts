@@ -2,14 +2,13 @@ import type { Page } from "@playwright/test";
 
 import { expect, test } from "./support/fixtures";
 import {
-  enterParentArea,
   fetchSchedule,
   getField,
   openScheduleTab,
   putSchedule,
   saveSchedule,
 } from "./support/scheduleActions";
-import { expectHeading, pressButton } from "./support/setupActions";
+import { expectHeading, openParentArea, pressButton } from "./support/setupActions";
 
 async function enableComfortSetting(phone: Page, name: string): Promise<void> {
   await openScheduleTab(phone);
@@ -23,7 +22,7 @@ test("acceptance check 1: the Schedule tab rejects a heads-up of 1 minute and sa
   seedSingle,
 }) => {
   const household = await seedSingle({ plan: "none" });
-  await enterParentArea(tablet);
+  await openParentArea(tablet);
   await openScheduleTab(tablet);
 
   await getField(tablet, "Heads-up").fill("1");
@@ -85,7 +84,7 @@ test("a save on an offline tablet waits and is sent on reconnect", async ({
 }) => {
   const household = await seedSingle();
   await tablet.device.setOnline(false);
-  await enterParentArea(tablet);
+  await openParentArea(tablet);
   await openScheduleTab(tablet);
   await getField(tablet, "Play for").fill("45");
   await saveSchedule(tablet);
@@ -104,12 +103,12 @@ test("unsaved edits survive the parent area's relock", async ({
   advanceClock,
 }) => {
   await seedSingle();
-  await enterParentArea(tablet);
+  await openParentArea(tablet);
   await openScheduleTab(tablet);
   await getField(tablet, "Play for").fill("45");
 
   await advanceClock(3);
-  await enterParentArea(tablet);
+  await openParentArea(tablet);
   await openScheduleTab(tablet);
 
   await expect(getField(tablet, "Play for")).toHaveValue("45");

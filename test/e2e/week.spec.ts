@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
-import { enterParentArea, reportPastDays } from "./support/scheduleActions";
-import { expectHeading, pressButton } from "./support/setupActions";
+import { reportPastDays } from "./support/scheduleActions";
+import { expectHeading, openParentArea, pressButton } from "./support/setupActions";
 
 test("the week shows what the tablet recorded and shares it as text", async ({
   phone,
@@ -27,7 +27,7 @@ test.describe("on an iPad", () => {
   test("an earlier week is labelled as elapsed time", async ({ tablet, seedPaired }) => {
     await seedPaired();
     await reportPastDays(tablet, "2030-02-20T20:00:00Z");
-    await enterParentArea(tablet);
+    await openParentArea(tablet);
     await pressButton(tablet, /This week/);
 
     await pressButton(tablet, "Earlier week");

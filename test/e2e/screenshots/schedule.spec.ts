@@ -3,14 +3,13 @@ import type { Page } from "@playwright/test";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 import {
-  enterParentArea,
   getField,
   openScheduleTab,
   putSchedule,
   reportPastDays,
   saveSchedule,
 } from "../support/scheduleActions";
-import { expectHeading, pressButton } from "../support/setupActions";
+import { expectHeading, openParentArea, pressButton } from "../support/setupActions";
 
 const BEDTIMES = {
   monday: "20:00",
@@ -69,7 +68,7 @@ test("schedule extras", async ({ phone, createHousehold }) => {
 
 test("schedule on an offline tablet without a membership", async ({ tablet, seedSingle }) => {
   await seedSingle({ plan: "none", age: 4 });
-  await enterParentArea(tablet);
+  await openParentArea(tablet);
   await openScheduleTab(tablet);
   await tablet.device.setOnline(false);
   await getField(tablet, "Play for").fill("45");

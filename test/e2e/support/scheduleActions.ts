@@ -5,19 +5,14 @@ import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
 import type { DemoHousehold } from "../../../dev/fakes/demoHousehold";
 import type { ChildSchedule } from "../../../src/core/api/types";
-import { DEMO_PIN, type DevicePage } from "./fixtures";
-import { enterPin, expectHeading, pressButton } from "./setupActions";
+import type { DevicePage } from "./fixtures";
+import { expectHeading, pressButton } from "./setupActions";
 
 const LESSON_IDS = ["sea-turtles", "stars", "farm-animals", "planets"];
 const CYCLE_COUNTS = [3, 2, 4, 7, 5, 2];
 
 export function getField(page: Page, name: string): Locator {
   return page.getByRole("textbox", { name });
-}
-
-export async function enterParentArea(tablet: Page): Promise<void> {
-  await pressButton(tablet, "Grown-ups");
-  await enterPin(tablet, DEMO_PIN);
 }
 
 export async function openScheduleTab(page: Page): Promise<void> {
