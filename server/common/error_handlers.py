@@ -37,8 +37,7 @@ def build_error_body(code: ErrorCode) -> dict[str, Any]:
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, SERVICE_ERRORS):
-        logger.error("Backing service unavailable: %r", exception)
-        discard_stale_connections(exception)
+        handle_service_error(exception)
         exception = ApiError(ErrorCode.SERVICE_UNAVAILABLE)
     elif isinstance(exception, RequestDataTooBig):
         exception = ApiError(ErrorCode.BODY_TOO_LARGE)
@@ -55,8 +54,9 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
     return response
 
 
-def discard_stale_connections(exception: Exception) -> None:
-    """Empty the pool, in which each connection would fail a request after a database restart."""
+def handle_service_error(exception: Exception) -> None:
+    logger.error("Backing service unavailable: %r", exception)
+    # After a database restart, each pooled connection would fail one request.
     if isinstance(exception, OperationalError) and not isinstance(exception.__cause__, PoolTimeout):
         connection.pool.drain()  # type: ignore[attr-defined]
 

@@ -53,6 +53,9 @@ TIME_ZONE = "UTC"
 
 DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 
+# An activity reply has at most this many entries, and as many learning events.
+MAX_ACTIVITY_ROW_COUNT = 10_000
+
 # Dotted paths of the implementations that another settings module can replace.
 CLOCK = "django.utils.timezone.now"
 INITIAL_MEMBERSHIP_FACTORY = "memberships.services.create_empty_membership"
@@ -61,6 +64,22 @@ PURCHASE_VERIFIERS = {
     "google": "purchases.google.GoogleVerifier",
 }
 
+# HTTPS. A proxy terminates TLS.
+
+NUM_PROXIES = env.int("NUM_PROXIES", default=0)
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if NUM_PROXIES else None
+SECURE_SSL_REDIRECT = CSRF_COOKIE_SECURE = PUBLIC_URL.startswith("https:")
+SECURE_REDIRECT_EXEMPT = ["^health$", "^ready$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 3600
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+
+# These two checks ask for middleware that would cost every poll and protect nothing more.
+SILENCED_SYSTEM_CHECKS = [
+    "security.W002",  # Every page sends `frame-ancestors 'none'`; see common/pages.py.
+    "security.W003",  # The API uses no cookies, and the only form has `csrf_protect`.
+]
+
 # PostgreSQL
 
 DATABASES = {"default": env.db("DATABASE_URL")}
@@ -68,6 +87,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 2,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 2,
+    # The default of 300 lets the pool's backoff outlast a database restart by minutes.
+    "reconnect_timeout": 5,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -106,6 +127,8 @@ RATE_LIMITS = {
         "invite_token_per_address": "120/hour",
         "purchase_per_user": "60/hour",
         "export_per_household": "5/hour,10/day",
+        "write_per_tablet": "3000/hour",
+        "write_per_user": "1000/hour",
     }.items()
 }
 
@@ -116,7 +139,12 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     # A request that queues a task fails at once while Redis is down.
     "max_retries": 0,
+    # The task of a killed worker runs again after this time. It exceeds every retry delay.
+    "visibility_timeout": 15 * 60,
 }
+CELERY_TASK_ACKS_LATE = True
+# By default a worker exits after 100 attempts to reach the broker.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": interval}
@@ -153,7 +181,6 @@ APP_STORE_URL = env.str("APP_STORE_URL", default="")
 GOOGLE_PLAY_URL = env.str("GOOGLE_PLAY_URL", default="")
 
 CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
-CSRF_COOKIE_SECURE = PUBLIC_URL.startswith("https:")
 CSRF_COOKIE_AGE = None
 CSRF_FAILURE_VIEW = "privacy.deletion_page.handle_csrf_failure"
 
@@ -192,12 +219,13 @@ if s3_bucket_name := env.str("S3_BUCKET_NAME", default=""):
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["access.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["access.permissions.IsParent"],
+    "DEFAULT_THROTTLE_CLASSES": ["access.throttling.WriteThrottle"],
     "DEFAULT_PARSER_CLASSES": ["common.parsers.DepthSafeJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "common.openapi.ApiSchema",
     "EXCEPTION_HANDLER": "common.error_handlers.handle_api_exception",
-    "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
+    "NUM_PROXIES": NUM_PROXIES,
     "UNAUTHENTICATED_USER": None,
 }
 
@@ -242,9 +270,15 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
-    "filters": {"path_tokens": {"()": "common.log_filters.PathTokenFilter"}},
-    "loggers": {"django.request": {"filters": ["path_tokens"]}},
+    "formatters": {"default": {"()": "common.logs.JsonFormatter"}},
+    "handlers": {
+        # The DEBUG records of Celery and boto3 contain task arguments and request bodies.
+        "console": {"class": "logging.StreamHandler", "formatter": "default", "level": "INFO"}
+    },
+    "loggers": {
+        "uvicorn": {"level": "NOTSET", "propagate": True},
+        # The access log would record client addresses and the tokens in links.
+        "uvicorn.access": {"propagate": False},
+    },
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
 }

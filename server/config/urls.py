@@ -18,6 +18,7 @@ api_urlpatterns = [
 
 urlpatterns = [
     path("api/v1/", include(api_urlpatterns)),
+    path("", include("health.urls")),
     *family_pages,
     *privacy_pages,
 ]

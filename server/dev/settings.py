@@ -5,7 +5,7 @@ from dev.environment import load_environment
 load_environment()
 
 from config.settings import *  # noqa: E402, F403
-from config.settings import INSTALLED_APPS, RATE_LIMITS  # noqa: E402
+from config.settings import INSTALLED_APPS, LOGGING, RATE_LIMITS  # noqa: E402
 
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 ROOT_URLCONF = "dev.urls"
@@ -13,6 +13,8 @@ ROOT_URLCONF = "dev.urls"
 CLOCK = "dev.clock.get_offset_time"
 INITIAL_MEMBERSHIP_FACTORY = "dev.memberships.create_trial_membership"
 PURCHASE_VERIFIERS = dict.fromkeys(["apple", "google"], "dev.purchases.FakeVerifier")
+
+LOGGING = {**LOGGING, "formatters": {"default": {"format": "%(levelname)s %(name)s %(message)s"}}}
 
 # Every development client has the same address.
 RATE_LIMITS = {

@@ -1,6 +1,5 @@
 """Deletion without the app, in three forms: e-mail address, confirmation code, target."""
 
-import logging
 from datetime import timedelta
 from http import HTTPStatus
 from typing import Any
@@ -17,14 +16,12 @@ from accounts.codes import CODE_LIFETIME_MINUTES
 from accounts.models import CodePurpose, User
 from accounts.serializers import CodeRequestSerializer, SignInRequestSerializer
 from accounts.services import request_code
-from common.error_handlers import SERVICE_ERRORS
+from common.error_handlers import SERVICE_ERRORS, handle_service_error
 from common.errors import ApiError, ErrorCode
 from common.pages import render_message_page, render_page
 from common.rate_limits import get_client_address
 from privacy.deletion_targets import list_deletion_targets
 from privacy.signed_tokens import sign_ids, unsign_ids
-
-logger = logging.getLogger(__name__)
 
 GRANT_LIFETIME = timedelta(minutes=10)
 GRANT_PURPOSE = "deletion-grant"
@@ -51,7 +48,7 @@ def handle_deletion_page(request: HttpRequest) -> HttpResponse:
         error = "There have been too many tries. Please come back later."
         return render_form(request, step, error=error, status=HTTPStatus.TOO_MANY_REQUESTS)
     except SERVICE_ERRORS as service_error:
-        logger.error("Backing service unavailable: %r", service_error)
+        handle_service_error(service_error)
         error = "Something went wrong on our side. Please try again in a few minutes."
         return render_form(request, step, error=error, status=HTTPStatus.SERVICE_UNAVAILABLE)
 
