@@ -56,6 +56,15 @@ class Tablet(models.Model):
         return (self.protection or {}).get("authorisation") == PermissionStatus.GRANTED
 
 
+class RemovedTablet(models.Model):
+    """The id of a deleted `Tablet`, kept for good because the device can be offline for years."""
+
+    id = models.UUIDField(primary_key=True)
+
+    def __str__(self) -> str:
+        return f"RemovedTablet {self.id}"
+
+
 class PairingStatus(models.TextChoices):
     PENDING = "pending"
     PAIRED = "paired"

@@ -37,7 +37,7 @@ def create_tablet(
     if Tablet.objects.filter(child=child).exists():
         if not replace_tablet:
             raise ApiError(ErrorCode.TABLET_EXISTS)
-        delete_tablet(child)
+        delete_tablet(child, retained_token=registration_token)
     notify_parents(household_id=child.household_id, child_id=child.id)
     return Tablet.objects.create(
         child=child,
@@ -56,10 +56,19 @@ def remove_tablet(*, child_id: UUID) -> None:
     notify_parents(household_id=child.household_id, child_id=child.id)
 
 
-def delete_tablet(child: Child) -> None:
+def delete_tablet(child: Child, *, retained_token: ParentToken | None = None) -> None:
+    """Also revoke the parent token on the tablet, which may be lost and never sign out itself."""
     # The lock waits for a report in progress, whose new rows the cascade would otherwise miss.
     for tablet in Tablet.objects.select_for_update().filter(child=child):
         tablet.delete()
+        token = tablet.registration_token
+        if token and token != retained_token:
+            revoke_token_if_unused(token)
+
+
+def revoke_token_if_unused(token: ParentToken) -> None:
+    if not Tablet.objects.filter(registration_token=token).exists():
+        token.delete()
 
 
 @transaction.atomic

@@ -6,7 +6,7 @@ Nothing secret is stored, and a removed tablet can be told apart from a forged t
 from django.core.signing import BadSignature, Signer
 
 from common.errors import ApiError, ErrorCode
-from tablets.models import Tablet
+from tablets.models import RemovedTablet, Tablet
 
 DEVICE_TOKEN_PREFIX = "device_"  # noqa: S105
 
@@ -26,4 +26,7 @@ def authenticate_device_token(token: str) -> Tablet:
     except BadSignature:
         raise ApiError(ErrorCode.INVALID_TOKEN) from None
     except Tablet.DoesNotExist:
-        raise ApiError(ErrorCode.DEVICE_REMOVED) from None
+        # `deviceRemoved` releases the locks, which a restored or empty database must not cause.
+        is_removed = RemovedTablet.objects.filter(pk=tablet_id).exists()
+        code = ErrorCode.DEVICE_REMOVED if is_removed else ErrorCode.INVALID_TOKEN
+        raise ApiError(code) from None

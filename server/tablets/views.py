@@ -90,6 +90,14 @@ class TabletModeView(APIView):
 class PairingListView(APIView):
     permission_classes = [AllowAny]
 
+    def perform_authentication(self, request: Request) -> None:
+        """A device whose token the server does not know pairs as a new one."""
+        try:
+            super().perform_authentication(request)
+        except ApiError as error:
+            if error.code != ErrorCode.INVALID_TOKEN:
+                raise
+
     @extend_schema(
         operation_id="createPairing",
         request=DeviceInfoSerializer,

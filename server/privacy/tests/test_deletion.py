@@ -38,20 +38,21 @@ def test_the_sample_household_fills_every_household_table(household: Household) 
 
     empty_tables = {model.__name__ for model in apps.get_models()} - set(count_rows())
 
-    assert empty_tables == {"OneTimeCode", "Pairing", "ParentToken"}
+    assert empty_tables == {"OneTimeCode", "Pairing", "ParentToken", "RemovedTablet"}
 
 
-def test_deleting_a_household_leaves_no_row_or_file(
+def test_deleting_a_household_leaves_no_household_data(
     owner_client: ApiClient, household: Household
 ) -> None:
     populate_household(household)
 
     owner_client.post(f"/households/{household.id}/delete", request_confirmation(owner_client))
 
-    assert (count_rows(), list_stored_files()) == ({"User": 1, "ParentToken": 1}, [])
+    assert count_rows() == {"User": 1, "ParentToken": 1, "RemovedTablet": 1}
+    assert list_stored_files() == []
 
 
-def test_deleting_an_account_leaves_no_row_or_file(
+def test_deleting_an_account_leaves_no_personal_data(
     owner_client: ApiClient, owner: User, household: Household
 ) -> None:
     populate_household(household)
@@ -60,7 +61,7 @@ def test_deleting_an_account_leaves_no_row_or_file(
 
     owner_client.post("/me/delete", request_confirmation(owner_client))
 
-    assert (count_rows(), list_stored_files()) == ({}, [])
+    assert (count_rows(), list_stored_files()) == ({"RemovedTablet": 2}, [])
 
 
 def test_deleting_an_account_changes_no_other_household(
@@ -99,7 +100,7 @@ def test_deleting_a_child_keeps_the_siblings_rows(
 
     owner_client.post(f"/children/{child.id}/delete", request_confirmation(owner_client))
 
-    assert (count_rows(), list_stored_files()) == (expected_counts, [])
+    assert (count_rows(), list_stored_files()) == ({**expected_counts, "RemovedTablet": 1}, [])
 
 
 @pytest.mark.parametrize("path", DELETION_PATHS)
@@ -160,7 +161,7 @@ def test_a_concurrent_report_does_not_abort_a_deletion(
 
     run_concurrently([*requests, partial(delete_household, household.id)])
 
-    assert count_rows() == {"User": 1}
+    assert count_rows() == {"User": 1, "RemovedTablet": 1}
 
 
 def test_the_query_count_does_not_grow_with_the_history(household: Household) -> None:
