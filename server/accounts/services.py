@@ -12,7 +12,7 @@ def request_code(*, email: str, purpose: CodePurpose, client_address: str) -> No
     enforce_rate_limit("code_request_per_address", client_address)
     enforce_rate_limit("code_request_per_email", f"{purpose}:{email}")
     record = reset_code(email=email, purpose=purpose)
-    transaction.on_commit(lambda: send_code_email.delay(record.pk))
+    transaction.on_commit(lambda: send_code_email.delay(record.pk, record.expires_at))
 
 
 def sign_in(*, email: str, code: str, client_address: str) -> tuple[User, str]:

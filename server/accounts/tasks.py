@@ -1,6 +1,7 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from celery import shared_task
+from django.db import OperationalError
 
 from accounts.codes import generate_code
 from accounts.emails import build_code_email
@@ -12,11 +13,21 @@ from common.mail import send_email
 EXPIRED_CODE_RETENTION = timedelta(days=1)
 
 
-@shared_task(autoretry_for=(OSError,), retry_backoff=5, max_retries=5)
-def send_code_email(code_id: int) -> None:
-    """Generate and send the code, which thereby never reaches the broker or a task log."""
-    record = OneTimeCode.objects.filter(pk=code_id, expires_at__gt=get_current_time()).first()
-    if record is not None:
+# The retries outlast the code's lifetime, after which the task does nothing.
+@shared_task(
+    autoretry_for=(OSError, OperationalError),
+    retry_backoff=2,
+    retry_backoff_max=30,
+    retry_jitter=False,
+    max_retries=25,
+)
+def send_code_email(code_id: int, expires_at: datetime) -> None:
+    """Generate and send the code, which thereby never reaches the broker or a task log.
+
+    `expires_at` identifies the request, so that a retry cannot replace the code of a later one.
+    """
+    record = OneTimeCode.objects.filter(pk=code_id, expires_at=expires_at).first()
+    if record is not None and expires_at > get_current_time():
         content = build_code_email(purpose=record.purpose, code=generate_code(record))
         send_email(recipient=record.email, content=content)
 

@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from celery import Task, shared_task
+from django.db import OperationalError
 
 from common.clock import get_current_time
 from family.delivery import deliver_invite, record_delivery_failure
@@ -18,7 +19,9 @@ class InviteEmailTask(Task):  # type: ignore[type-arg]
         record_delivery_failure(**kwargs)
 
 
-@shared_task(base=InviteEmailTask, autoretry_for=(OSError,), retry_backoff=5, max_retries=4)
+@shared_task(
+    base=InviteEmailTask, autoretry_for=(OSError, OperationalError), retry_backoff=5, max_retries=4
+)
 def send_invite_email(*, invite_id: UUID, revision: int) -> None:
     deliver_invite(invite_id=invite_id, revision=revision)
 
