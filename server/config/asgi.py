@@ -10,11 +10,12 @@ django_application = get_asgi_application()
 from channels.routing import ProtocolTypeRouter  # noqa: E402
 
 from common.body_limit import BodyLimitMiddleware  # noqa: E402
+from realtime.availability import ChannelLayerCheckMiddleware  # noqa: E402
 from realtime.routing import websocket_router  # noqa: E402
 
 application = ProtocolTypeRouter(
     {
         "http": BodyLimitMiddleware(django_application),
-        "websocket": websocket_router,
+        "websocket": ChannelLayerCheckMiddleware(websocket_router),
     }
 )

@@ -54,10 +54,13 @@ def publish_on_commit(groups: list[str], event: dict[str, Any]) -> None:
     transaction.on_commit(lambda: async_to_sync(send_to_groups)(groups, event), robust=True)
 
 
-async def send_to_groups(groups: list[str], event: dict[str, Any]) -> None:
+async def send_to_groups(groups: list[str], event: dict[str, Any]) -> bool:
+    """Return whether Redis accepted the event."""
     try:
         async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
             for group in groups:
                 await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, event)
     except (RedisError, TimeoutError) as error:
         logger.warning("Socket event %s was not published: %r", event["type"], error)
+        return False
+    return True
