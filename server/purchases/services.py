@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db import transaction
 
 from common.clock import get_current_time
+from common.database import release_connection
 from common.errors import ApiError, ErrorCode
 from common.rate_limits import enforce_rate_limit
 from households.locks import lock_household
@@ -23,6 +24,7 @@ def register_purchase(*, household: Household, store: str, proof: str) -> None:
     enforce_rate_limit("purchase_per_user", str(household.owner_id))
     verifier = create_verifier(store)
     checked_at = get_current_time()
+    release_connection()
     subscription = verifier.verify_proof(proof)
     save_subscription(
         household_id=household.id, store=store, subscription=subscription, checked_at=checked_at
@@ -46,6 +48,7 @@ def refresh_purchase(purchase: Purchase) -> None:
 def acknowledge_if_required(verifier: Verifier, subscription: Subscription) -> None:
     """Google refunds an unacknowledged purchase after 3 days. The next check retries a failure."""
     if subscription.is_entitled and not subscription.is_acknowledged:
+        release_connection()
         try:
             verifier.acknowledge_subscription(subscription)
         except ApiError as error:
