@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+from django.conf import settings
+
 from accounts.models import User
 from activity.models import ActivityEntry, LearningEvent
 from households.models import Child
@@ -22,10 +24,13 @@ class Activity:
 
 
 def get_activity(*, child: Child, start: datetime, end: datetime) -> Activity:
-    """Return the child's history in `[start, end)`, oldest first."""
-    ordered_entries = child.activity_entries.order_by("at", "sequence")
-    previous_entry = ordered_entries.filter(at__lt=start).last()
-    entries = list(ordered_entries.filter(at__gte=start, at__lt=end))
+    """Return the child's history in `[start, end)`, oldest first, without the oldest excess."""
+    max_count = settings.MAX_ACTIVITY_ROW_COUNT
+    newest_entries = child.activity_entries.order_by("-at", "-sequence")
+    entries = list(newest_entries.filter(at__gte=start, at__lt=end)[: max_count + 1])[::-1]
+    previous_entry = (
+        entries.pop(0) if len(entries) > max_count else newest_entries.filter(at__lt=start).first()
+    )
     learning_events = child.learning_events.filter(completed_at__gte=start, completed_at__lt=end)
 
     attributed_entries = attribute_entries(
@@ -34,7 +39,7 @@ def get_activity(*, child: Child, start: datetime, end: datetime) -> Activity:
     return Activity(
         previous_entry=attributed_entries.pop(0) if previous_entry else None,
         entries=attributed_entries,
-        learning_events=list(learning_events.order_by("completed_at", "id")),
+        learning_events=list(learning_events.order_by("-completed_at", "-id")[:max_count])[::-1],
     )
 
 

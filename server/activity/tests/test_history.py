@@ -2,6 +2,7 @@ from datetime import timedelta
 from typing import Any
 
 import pytest
+from pytest_django import Settings
 
 from accounts.models import User
 from households.models import Child
@@ -88,3 +89,20 @@ def test_another_households_command_reveals_no_sender(
 @pytest.mark.parametrize("duration", [-HOUR, timedelta(days=8, seconds=1)])
 def test_rejects_a_range(child: Child, owner_client: ApiClient, duration: timedelta) -> None:
     assert fetch_activity(owner_client, child, duration)["fields"] == {"to": "invalidRange"}
+
+
+def test_returns_only_the_newest_rows_above_the_limit(
+    child: Child, owner_client: ApiClient, settings: Settings
+) -> None:
+    settings.MAX_ACTIVITY_ROW_COUNT = 2
+    instants = [START_TIME + timedelta(minutes=index) for index in range(4)]
+    entry_ids = [str(ActivityEntryFactory.create(child=child, at=at).id) for at in instants]
+    event_ids = [
+        str(LearningEventFactory.create(child=child, completed_at=at).id) for at in instants
+    ]
+
+    activity = fetch_activity(owner_client, child)
+
+    assert activity["previousEntry"]["id"] == entry_ids[1]
+    assert [entry["id"] for entry in activity["entries"]] == entry_ids[2:]
+    assert [event["id"] for event in activity["learningEvents"]] == event_ids[2:]
