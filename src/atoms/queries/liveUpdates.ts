@@ -1,4 +1,4 @@
-import { type QueryKey, useQueryClient } from "@tanstack/react-query";
+import { type Query, type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 
@@ -8,10 +8,21 @@ import type { PushMessage } from "../../core/platform/types";
 import { useServices } from "../serviceAtoms";
 import { deviceRoleAtom } from "../tabletAtoms";
 import { ACCOUNT_QUERY_KEY } from "./account";
-import { getDashboardQueryKey } from "./dashboard";
 
 /** One command causes a burst of messages. Only the dashboard is refetched for each of them. */
 export const DEBOUNCE_MS = 500;
+
+function isDashboardQuery({ queryKey: [, , resource] }: Query): boolean {
+  return resource === "dashboard";
+}
+
+function invalidateQueries(queryClient: QueryClient, predicate: (query: Query) => boolean): void {
+  // Invalidation alone would keep a dashboard's first request, which may predate the change.
+  queryClient
+    .cancelQueries({ predicate: (query) => isDashboardQuery(query) && predicate(query) })
+    .then(() => queryClient.invalidateQueries({ predicate }))
+    .catch(logError);
+}
 
 /** Keeps a parent's phone connected while in the foreground, and refetches what has changed. */
 export function useLiveUpdates(): void {
@@ -27,31 +38,27 @@ export function useLiveUpdates(): void {
     const debounceTimer = new Timer(clock);
     const changedIds = new Set<unknown>();
 
-    function isChanged(queryKey: QueryKey): boolean {
-      const [scope, id, resource] = queryKey;
-      return scope === ACCOUNT_QUERY_KEY[0] || (changedIds.has(id) && resource !== "dashboard");
-    }
-
-    function refetchChangedQueries(): void {
-      queryClient
-        .invalidateQueries({ predicate: ({ queryKey }) => isChanged(queryKey) })
-        .catch(logError);
+    function invalidateOtherQueries(): void {
+      const ids = new Set(changedIds);
       changedIds.clear();
+      invalidateQueries(queryClient, (query) => {
+        const [scope, id] = query.queryKey;
+        return scope === ACCOUNT_QUERY_KEY[0] || (ids.has(id) && !isDashboardQuery(query));
+      });
     }
 
     function handleMessage(message: PushMessage): void {
       if (message.type === "ready") {
         // Messages sent while the socket was closed are not repeated.
-        queryClient.invalidateQueries().catch(logError);
+        invalidateQueries(queryClient, () => true);
       } else if (message.type === "changed") {
         const { householdId, childId } = message;
-        if (childId !== null) {
-          queryClient
-            .invalidateQueries({ queryKey: getDashboardQueryKey(childId) })
-            .catch(logError);
-        }
+        invalidateQueries(
+          queryClient,
+          (query) => isDashboardQuery(query) && query.queryKey[1] === childId,
+        );
         changedIds.add(householdId).add(childId);
-        debounceTimer.start(refetchChangedQueries, DEBOUNCE_MS);
+        debounceTimer.start(invalidateOtherQueries, DEBOUNCE_MS);
       }
     }
 

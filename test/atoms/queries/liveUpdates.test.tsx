@@ -5,7 +5,9 @@ import { DEBOUNCE_MS } from "../../../src/atoms/queries/liveUpdates";
 import {
   DASHBOARD_ROUTE,
   flushQueries,
+  preparePhone,
   publishChange,
+  renderParentScreens,
   startPhoneScreens,
   startTabletScreens,
 } from "../../features/child-overview/parentScreens";
@@ -53,6 +55,16 @@ it("does not refetch the dashboard when another child changes", async () => {
   await runAndRender(() => device.advance(DEBOUNCE_MS));
 
   expect(device.server.listRequests(DASHBOARD_ROUTE)).toEqual([]);
+});
+
+it("replaces a first request that a change has overtaken", async () => {
+  const device = await preparePhone();
+  device.server.handle(DASHBOARD_ROUTE, () => new Promise(() => undefined));
+  await renderParentScreens(device);
+
+  await publishChange(device);
+
+  expect(device.server.listRequests(DASHBOARD_ROUTE)).toHaveLength(2);
 });
 
 it("refetches after the socket reconnects", async () => {

@@ -1,6 +1,6 @@
 import { millisecondsInSecond } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { Text } from "react-native-paper";
 import styled from "styled-components/native";
 
@@ -11,7 +11,7 @@ import { useSelectedChild } from "../../../atoms/useSelectedChild";
 import { MutedText } from "../../../components/ColoredText";
 import { IconBadge } from "../../../components/IconBadge";
 import { PressableSurface } from "../../../components/PressableSurface";
-import { Row } from "../../../components/Stack";
+import { Fill, Row } from "../../../components/Stack";
 import type { ApiSchemas } from "../../../core/api/types";
 import { getChildStatus, getTabletContact } from "../../../core/overview/childStatus";
 import { formatRemainingTime } from "../../../core/overview/formatTime";
@@ -25,21 +25,20 @@ type OptionProps = {
 };
 
 const REFRESH_INTERVAL_MS = 5 * millisecondsInSecond;
+const MIN_OPTION_WIDTH = 156;
 const NO_SESSION_APPEARANCE = { icon: "tablet", tone: "neutral" } as const;
 
-const Strip = styled(ScrollView)`
-  flex-grow: 0;
-  margin: 0 -16px;
-`;
-
 const Options = styled(Row)`
+  flex-wrap: wrap;
   align-items: stretch;
-  padding: 0 16px;
 `;
 
-const Option = styled(PressableSurface)<{ $isSelected: boolean }>`
+const Option = styled(PressableSurface)<{ $isSelected: boolean; $fontScale: number }>`
+  flex-grow: 1;
+  flex-shrink: 1;
+  flex-basis: ${({ $fontScale }) => MIN_OPTION_WIDTH * $fontScale}px;
   min-height: 60px;
-  padding: 8px 14px 8px 10px;
+  padding: 8px;
   flex-direction: row;
   align-items: center;
   gap: ${({ theme }) => theme.spacing.sm}px;
@@ -50,13 +49,10 @@ const Option = styled(PressableSurface)<{ $isSelected: boolean }>`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-const Labels = styled.View`
-  max-width: 200px;
-`;
-
 function ChildOption({ child, householdName, summary }: OptionProps) {
   const { t } = useTranslation("dashboard");
   const { child: selectedChild, selectChild } = useSelectedChild();
+  const { fontScale } = useWindowDimensions();
   const nowMs = useNow(REFRESH_INTERVAL_MS);
   const session = parseReportedSession(summary?.session ?? null);
   const contact = summary && getTabletContact(summary.child.tablet, summary.fetchedAtMs);
@@ -85,12 +81,13 @@ function ChildOption({ child, householdName, summary }: OptionProps) {
       aria-checked={isSelected}
       onPress={() => selectChild(child.id)}
       $isSelected={isSelected}
+      $fontScale={fontScale}
     >
       <IconBadge
         {...(status ? STATUS_APPEARANCES[status.kind] : NO_SESSION_APPEARANCE)}
-        size={36}
+        size={32}
       />
-      <Labels>
+      <Fill>
         <Text variant="titleSmall" numberOfLines={1}>
           {child.nickname}
         </Text>
@@ -100,7 +97,7 @@ function ChildOption({ child, householdName, summary }: OptionProps) {
             {householdName}
           </MutedText>
         )}
-      </Labels>
+      </Fill>
     </Option>
   );
 }
@@ -110,20 +107,18 @@ function ChildOptions({ households }: { households: ApiSchemas["Household"][] })
   const summaries = useChildSummaries(households.map(({ id }) => id));
 
   return (
-    <Strip horizontal showsHorizontalScrollIndicator={false}>
-      <Options role="radiogroup" aria-label={t("switcher.label")} $gap="sm">
-        {households.flatMap(({ name, children }) =>
-          children.map((child) => (
-            <ChildOption
-              key={child.id}
-              child={child}
-              householdName={households.length > 1 ? name : null}
-              summary={summaries.find((summary) => summary.child.id === child.id)}
-            />
-          )),
-        )}
-      </Options>
-    </Strip>
+    <Options role="radiogroup" aria-label={t("switcher.label")} $gap="sm">
+      {households.flatMap(({ name, children }) =>
+        children.map((child) => (
+          <ChildOption
+            key={child.id}
+            child={child}
+            householdName={households.length > 1 ? name : null}
+            summary={summaries.find((summary) => summary.child.id === child.id)}
+          />
+        )),
+      )}
+    </Options>
   );
 }
 
