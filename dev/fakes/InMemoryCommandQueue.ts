@@ -21,7 +21,9 @@ export class InMemoryCommandQueue implements CommandQueue {
   async create(childId: string, newCommand: NewCommand): Promise<ApiCommand> {
     const existingCommand = this.findCommand(newCommand.id);
     if (existingCommand) {
-      return { ...existingCommand };
+      return this.isExpired(existingCommand)
+        ? { ...existingCommand, status: "failed", failureReason: "expired" }
+        : { ...existingCommand };
     }
     const command: ApiCommand = {
       ...newCommand,
@@ -39,7 +41,7 @@ export class InMemoryCommandQueue implements CommandQueue {
   async listPending(): Promise<PendingCommands> {
     const commands = this.commands
       .filter(isUnfinished)
-      .filter(({ createdAt }) => this.getNowMs() - Date.parse(createdAt) <= MAX_COMMAND_AGE_MS)
+      .filter((command) => !this.isExpired(command))
       .map((command) => ({ ...command }));
     return { commands, configVersion: this.configVersion };
   }
@@ -56,5 +58,10 @@ export class InMemoryCommandQueue implements CommandQueue {
 
   findCommand(commandId: string): ApiCommand | undefined {
     return this.commands.find(({ id }) => id === commandId);
+  }
+
+  private isExpired(command: ApiCommand): boolean {
+    const ageMs = this.getNowMs() - Date.parse(command.createdAt);
+    return isUnfinished(command) && ageMs > MAX_COMMAND_AGE_MS;
   }
 }

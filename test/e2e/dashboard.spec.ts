@@ -1,0 +1,118 @@
+import { expect, test } from "./support/fixtures";
+import { createSibling, getActivityRows, getCommandRows } from "./support/parentActions";
+
+test("the dashboard follows the tablet through a break", async ({
+  phone,
+  seedPaired,
+  advanceClock,
+}) => {
+  await seedPaired();
+  await expect(phone.getByRole("timer", { name: "30 minutes until the break" })).toBeVisible();
+
+  await advanceClock(26);
+  await expect(phone.getByRole("heading", { name: "Warning" })).toBeVisible();
+  await advanceClock(5);
+
+  await expect(phone.getByRole("heading", { name: "On a break" })).toBeVisible();
+  await expect(getActivityRows(phone).first()).toContainText("Break started");
+  await expect(phone.getByText("30 min of play")).toBeVisible();
+});
+
+test("a tablet whose screen is off is asleep, not offline", async ({
+  tablet,
+  phone,
+  seedPaired,
+  advanceClock,
+}) => {
+  await seedPaired();
+  await tablet.device.setScreenOn(false);
+  await expect(phone.getByRole("heading", { name: "Tablet asleep" })).toBeVisible();
+
+  await advanceClock(10);
+  await phone.device.restart();
+
+  await expect(phone.getByRole("heading", { name: "Tablet asleep" })).toBeVisible();
+  await expect(phone.getByText(/Last seen 3:0/)).toBeVisible();
+});
+
+test("an offline phone shows its last data, marked as such", async ({ phone, seedPaired }) => {
+  await seedPaired();
+  await expect(phone.getByRole("heading", { name: "Playing" })).toBeVisible();
+  await phone.waitForFunction(() =>
+    Object.values(localStorage).some((value) => value.includes("engineState")),
+  );
+
+  await phone.device.setOnline(false);
+  await phone.device.restart();
+
+  await expect(phone.getByText("Not up to date")).toBeVisible();
+  await expect(phone.getByRole("heading", { name: "Playing" })).toBeVisible();
+});
+
+test("failure case 11: a revoked permission raises a banner on the phone", async ({
+  tablet,
+  phone,
+  seedPaired,
+}) => {
+  await seedPaired();
+
+  await tablet.device.updateSettings({ authorisation: "denied" });
+
+  await expect(phone.getByText("Screen-time permission was turned off")).toBeVisible();
+});
+
+test("the schedule adopts the tablet's time zone once a parent confirms it", async ({
+  tablet,
+  phone,
+  seedPaired,
+}) => {
+  await seedPaired();
+  await tablet.device.updateSettings({ timeZone: "Europe/Paris" });
+  await tablet.device.restart();
+
+  await phone.getByRole("button", { name: "Use Paris time" }).click();
+
+  await expect(phone.getByText("Times are shown in Paris time.")).toBeVisible();
+  await expect(phone.getByText(/Break at 4:3/)).toBeVisible();
+});
+
+test("several children: each state is shown, and commands reach the selected child", async ({
+  tablet,
+  phone,
+  openDevice,
+  seedPaired,
+}) => {
+  const siblingTablet = await openDevice("tablet");
+  const sibling = await createSibling(phone, await seedPaired(), "Leo");
+  await siblingTablet.device.seedTablet(sibling, "paired");
+  await tablet.device.setScreenOn(false);
+  await expect(phone.getByRole("radio", { name: /Mia.*Tablet asleep/ })).toBeChecked();
+
+  await phone.getByRole("radio", { name: /Leo.*Playing/ }).click();
+  await expect(phone.getByRole("heading", { name: "Leo’s day" })).toBeVisible();
+  await phone.getByRole("button", { name: "+5 min" }).click();
+
+  await expect(getCommandRows(phone, "5 more minutes")).toContainText("Applied");
+  await expect(siblingTablet.getByRole("timer", { name: /^35 minutes/ })).toBeVisible();
+});
+
+test.describe("on an iPad", () => {
+  test.use({ platform: "ios" });
+
+  test("the dashboard shows the expected state while another app is open", async ({
+    tablet,
+    phone,
+    seedPaired,
+    advanceClock,
+  }) => {
+    await seedPaired();
+    await tablet.device.updateSettings({ isAppOpen: false, isOnline: false });
+
+    await advanceClock(32);
+    await phone.device.restart();
+
+    await expect(phone.getByText("Expected now")).toBeVisible();
+    await expect(phone.getByRole("heading", { name: "On a break" })).toBeVisible();
+    await expect(phone.getByText(/until Lullwing is opened/)).toBeVisible();
+  });
+});
