@@ -10,7 +10,7 @@ export function formatClockTime(atMs: number, timeZone: string, uses24HourClock:
 }
 
 /** "37 min", "2 h" or "1 h 37 min", rounded to the nearest minute. */
-export function formatDuration(durationMs: number): string {
+export function formatHoursAndMinutes(durationMs: number): string {
   const totalMinutes = Math.round(durationMs / millisecondsInMinute);
   const hours = Math.floor(totalMinutes / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
@@ -34,5 +34,7 @@ export function isSameLocalTime(timeZone: string, otherTimeZone: string, atMs: n
 
 /** Rounds up, as the child's countdown does. */
 export function formatRemainingTime(remainingMs: number): string {
-  return formatDuration(Math.ceil(remainingMs / millisecondsInMinute) * millisecondsInMinute);
+  return formatHoursAndMinutes(
+    Math.ceil(remainingMs / millisecondsInMinute) * millisecondsInMinute,
+  );
 }

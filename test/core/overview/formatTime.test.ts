@@ -1,6 +1,6 @@
 import {
   formatClockTime,
-  formatDuration,
+  formatHoursAndMinutes,
   formatRemainingTime,
   formatTimeZone,
   isSameLocalTime,
@@ -22,7 +22,7 @@ it.each([
   [59.6, "1 h"],
   [97, "1 h 37 min"],
 ])("formats %d minutes as %s", (minutes, expected) => {
-  expect(formatDuration(minutes * MINUTE_MS)).toBe(expected);
+  expect(formatHoursAndMinutes(minutes * MINUTE_MS)).toBe(expected);
 });
 
 it("rounds a remaining time up", () => {

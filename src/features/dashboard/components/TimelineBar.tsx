@@ -3,7 +3,7 @@ import styled, { type DefaultTheme } from "styled-components/native";
 
 import { MutedText } from "../../../components/ColoredText";
 import { Column, Row } from "../../../components/Stack";
-import { formatDuration } from "../../../core/overview/formatTime";
+import { formatHoursAndMinutes } from "../../../core/overview/formatTime";
 import type { SegmentKind, Timeline } from "../../../core/overview/timeline";
 
 type Props = {
@@ -64,7 +64,7 @@ export function TimelineBar({ timeline, nowMs, isPlayTimeElapsed, formatTime }: 
   const spanMs = nowMs - fromMs;
   const labels: Record<SegmentKind, string> = {
     play: t(isPlayTimeElapsed ? "elapsedPlay" : "play", {
-      duration: formatDuration(durationsMs.play),
+      duration: formatHoursAndMinutes(durationsMs.play),
     }),
     break: t("breaks", { count: breakCount }),
     asleep: t("asleep"),

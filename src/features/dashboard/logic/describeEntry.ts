@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 
 import type { IconName } from "../../../components/Icon";
 import type { ToneName } from "../../../components/toneTypes";
-import { formatDuration } from "../../../core/overview/formatTime";
+import { formatHoursAndMinutes } from "../../../core/overview/formatTime";
 import type { ActivityDetails, ActivityEntry, ActivityKind } from "../../../core/session";
 
 type Translate = TFunction<"dashboard">;
@@ -46,7 +46,7 @@ export function getEntryTitle(
   formatTime: FormatTime,
 ): string {
   const { minutes = 0, warningKind = "headsUp", requestStatus = "pending" } = details;
-  const duration = formatDuration(Math.abs(minutes) * millisecondsInMinute);
+  const duration = formatHoursAndMinutes(Math.abs(minutes) * millisecondsInMinute);
   switch (kind) {
     case "warning":
       return t(`entries.warning.${warningKind}`, { minutes });

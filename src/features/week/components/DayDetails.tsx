@@ -5,7 +5,7 @@ import { Card } from "../../../components/Card";
 import { MutedText } from "../../../components/ColoredText";
 import { IconBadge } from "../../../components/IconBadge";
 import { Fill, Row } from "../../../components/Stack";
-import { formatClockTime, formatDuration } from "../../../core/overview/formatTime";
+import { formatClockTime, formatHoursAndMinutes } from "../../../core/overview/formatTime";
 import { LearningTopicList } from "../../learning";
 import type { DaySummary } from "../logic/weekSummary";
 import { formatDate, type WeekTextOptions } from "../logic/weekText";
@@ -38,7 +38,7 @@ export function DayDetails({ day, textOptions }: Props) {
       {renderMetric(
         "playTime",
         t("playTime", { context: playContext }),
-        formatDuration(day.playMs),
+        formatHoursAndMinutes(day.playMs),
       )}
       {renderMetric("breaks", t("breaks"), day.breakCount)}
       {renderMetric("bedtime", t("bedtime"), bedtimeText)}

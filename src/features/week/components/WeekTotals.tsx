@@ -4,7 +4,7 @@ import styled, { useTheme } from "styled-components/native";
 import { Card } from "../../../components/Card";
 import { ColoredText } from "../../../components/ColoredText";
 import { Row } from "../../../components/Stack";
-import { formatDuration } from "../../../core/overview/formatTime";
+import { formatHoursAndMinutes } from "../../../core/overview/formatTime";
 import type { WeekSummary } from "../logic/weekSummary";
 import { formatDailyAverage, type WeekTextOptions } from "../logic/weekText";
 
@@ -22,7 +22,7 @@ export function WeekTotals({ week, playContext }: Props) {
   const { t } = useTranslation("week");
   const color = useTheme().tones.play.onContainer;
   const totals = [
-    { label: t("playTime", { context: playContext }), value: formatDuration(week.playMs) },
+    { label: t("playTime", { context: playContext }), value: formatHoursAndMinutes(week.playMs) },
     { label: t("breaks"), value: week.breakCount },
     { label: t("topics"), value: week.topics.length },
   ];

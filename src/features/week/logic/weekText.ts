@@ -2,7 +2,11 @@ import { tz } from "@date-fns/tz";
 import { format } from "date-fns/format";
 
 import { i18n } from "../../../core/i18n";
-import { formatClockTime, formatDuration, formatTimeZone } from "../../../core/overview/formatTime";
+import {
+  formatClockTime,
+  formatHoursAndMinutes,
+  formatTimeZone,
+} from "../../../core/overview/formatTime";
 import type { WeekRange } from "./weekRange";
 import { type DaySummary, isDayEmpty, type WeekSummary } from "./weekSummary";
 
@@ -41,14 +45,17 @@ export function formatWeekRange({ days, fromMs }: WeekRange, timeZone: string): 
 export function formatDailyAverage({ playMs, playDayCount }: WeekSummary): string | null {
   return playDayCount < 2
     ? null
-    : t("dailyAverage", { duration: formatDuration(playMs / playDayCount), count: playDayCount });
+    : t("dailyAverage", {
+        duration: formatHoursAndMinutes(playMs / playDayCount),
+        count: playDayCount,
+      });
 }
 
 /** One line with everything that the chart shows about `day`. */
 export function describeDay(day: DaySummary, options: WeekTextOptions): string {
   const { timeZone, uses24HourClock, playContext } = options;
   const details = [
-    t("day.play", { duration: formatDuration(day.playMs), context: playContext }),
+    t("day.play", { duration: formatHoursAndMinutes(day.playMs), context: playContext }),
     t("day.breaks", { count: day.breakCount }),
     day.bedtimeAtMs !== null &&
       t("day.bedtime", { time: formatClockTime(day.bedtimeAtMs, timeZone, uses24HourClock) }),
@@ -72,7 +79,7 @@ export function buildShareText(
     [
       t("share.total", {
         label: t("playTime", { context: playContext }),
-        value: formatDuration(week.playMs),
+        value: formatHoursAndMinutes(week.playMs),
       }),
       formatDailyAverage(week),
       t("share.total", { label: t("breaks"), value: week.breakCount }),
