@@ -32,7 +32,7 @@ function registerChannel() {
   const channel = new SocketPushChannel({
     apiBaseUrl: "https://example.com",
     clock,
-    openSocket: (url) => sockets[sockets.push(new FakeSocket(url)) - 1],
+    openSocket: (url) => sockets[sockets.push(new FakeSocket(url)) - 1]!,
   });
   channel.register("secret");
   return { clock, sockets, channel };
@@ -42,15 +42,15 @@ describe("SocketPushChannel", () => {
   it("keeps the token out of the address", () => {
     const { sockets } = registerChannel();
 
-    expect(sockets[0].url).toBe("wss://example.com/ws/v1");
+    expect(sockets[0]!.url).toBe("wss://example.com/ws/v1");
   });
 
   it("authenticates in its first message", () => {
     const { sockets } = registerChannel();
 
-    sockets[0].emit("open");
+    sockets[0]!.emit("open");
 
-    expect(sockets[0].sentMessages).toEqual([{ type: "authenticate", token: "secret" }]);
+    expect(sockets[0]!.sentMessages).toEqual([{ type: "authenticate", token: "secret" }]);
   });
 
   it("passes messages on", () => {
@@ -58,7 +58,7 @@ describe("SocketPushChannel", () => {
     const listener = jest.fn();
     channel.onMessage(listener);
 
-    sockets[0].emit("message", { type: "fetch" });
+    sockets[0]!.emit("message", { type: "fetch" });
 
     expect(listener).toHaveBeenCalledWith({ type: "fetch" });
   });
@@ -74,7 +74,7 @@ describe("SocketPushChannel", () => {
   it("reconnects within a second of the first failure", () => {
     const { sockets, clock } = registerChannel();
 
-    sockets[0].emit("close");
+    sockets[0]!.emit("close");
     clock.advance(SECOND_MS);
 
     expect(sockets).toHaveLength(2);
@@ -103,7 +103,7 @@ describe("SocketPushChannel", () => {
 
   it("reconnects on registration while timers are suspended", () => {
     const { sockets, clock, channel } = registerChannel();
-    sockets[0].emit("close");
+    sockets[0]!.emit("close");
     clock.advanceWithoutTimers(SECOND_MS);
 
     channel.register("secret");
@@ -115,7 +115,7 @@ describe("SocketPushChannel", () => {
     const { sockets, clock, channel } = registerChannel();
 
     channel.unregister();
-    sockets[0].emit("close");
+    sockets[0]!.emit("close");
     clock.advance(60 * SECOND_MS);
 
     expect(sockets.map(({ isClosed }) => isClosed)).toEqual([true]);

@@ -97,7 +97,7 @@ export class TabletSimulation {
   listUnlocks(): { before: SessionRecord; after: SessionRecord }[] {
     return this.savedRecords
       .slice(1)
-      .map((after, index) => ({ before: this.savedRecords[index], after }))
+      .map((after, index) => ({ before: this.savedRecords[index]!, after }))
       .filter(
         ({ before, after }) => isSessionLocked(before.session) && !isSessionLocked(after.session),
       );
@@ -160,7 +160,7 @@ export class TabletSimulation {
     const { storage } = this.baseDependencies;
     this.device.dependencies = {
       ...this.baseDependencies,
-      transport: (request) => runUnlessCrashed(() => this.network.transport(request)),
+      transport: (request: Request) => runUnlessCrashed(() => this.network.transport(request)),
       storage: Object.assign(Object.create(storage), {
         setItem: (key: string, value: string) => runWrite(() => storage.setItem(key, value)),
         removeItem: (key: string) => runWrite(() => storage.removeItem(key)),
