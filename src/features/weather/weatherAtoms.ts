@@ -35,3 +35,10 @@ export const refreshWeatherAtom = atom(null, async (get, set) => {
     set(isRefreshingAtom, false);
   }
 });
+
+/** Discards the cached weather when the location is no longer available. It makes no request. */
+export const verifyLocationAtom = atom(null, async (get, set) => {
+  const coordinates = await get(servicesAtom).dependencies.locationSource.getCoordinates();
+  const cache = get(weatherCacheAtom);
+  if (!coordinates && cache) await set(weatherCacheAtom, { ...cache, weather: null });
+});

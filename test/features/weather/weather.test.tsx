@@ -83,6 +83,28 @@ describe("WeatherBadge", () => {
     expect(getRequestCount()).toBe(2);
   });
 
+  test("is hidden on return to the app after location was revoked", async () => {
+    const { lifecycle, locationSource } = device.dependencies;
+    await renderOnDevice(device, <WeatherBadge />);
+    await runAndRender(() => lifecycle.setInForeground(false));
+
+    locationSource.permission = "denied";
+    await runAndRender(() => lifecycle.setInForeground(true));
+
+    expect(queryBadge()).toBeNull();
+  });
+
+  test("is hidden after a restart when location was revoked", async () => {
+    await renderOnDevice(device, <WeatherBadge />);
+    await screen.unmount();
+    device.dependencies.locationSource.permission = "denied";
+    await device.restart();
+
+    await renderOnDevice(device, <WeatherBadge />);
+
+    expect(queryBadge()).toBeNull();
+  });
+
   test("two badges share one request", async () => {
     await renderOnDevice(device, [<WeatherBadge key="home" />, <WeatherBadge key="break" />]);
 
