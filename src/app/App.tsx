@@ -2,6 +2,7 @@ import { getServices } from "../core/services/createServices";
 import type { AppDependencies } from "../core/services/types";
 import { AppNavigator } from "../navigation/AppNavigator";
 import { AppProviders } from "./AppProviders";
+import { RenderErrorBoundary } from "./RenderErrorBoundary";
 import { StartupBoundary } from "./StartupBoundary";
 
 type Props = { dependencies: AppDependencies };
@@ -10,7 +11,9 @@ export function App({ dependencies }: Props) {
   return (
     <AppProviders services={getServices(dependencies)}>
       <StartupBoundary>
-        <AppNavigator />
+        <RenderErrorBoundary>
+          <AppNavigator />
+        </RenderErrorBoundary>
       </StartupBoundary>
     </AppProviders>
   );

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 
+import { parentGateAtom } from "../../src/core/pin/ParentGate";
 import {
   advanceMinutes,
   pressButton,
@@ -52,6 +53,34 @@ it("closes the breathing guide when the break ends", async () => {
   await advanceMinutes(device, 5);
 
   expect(screen.getByText("Waiting for a grown-up")).toBeOnTheScreen();
+});
+
+describe("when the Break screen fails to render", () => {
+  async function startFailingBreak() {
+    const device = await startChildScreens();
+    jest.spyOn(console, "error").mockImplementation();
+    jest.spyOn(device.dependencies.screenTime, "setKeepAwake").mockImplementation(() => {
+      throw new Error("setKeepAwake failed");
+    });
+    await advanceMinutes(device, 35);
+    return device;
+  }
+
+  it("the PIN is still within reach", async () => {
+    const device = await startFailingBreak();
+
+    await pressButton("Grown-ups");
+
+    expect(device.read(parentGateAtom).status).toBe("pinEntry");
+  });
+
+  it("the next state shows its own screen", async () => {
+    const device = await startFailingBreak();
+
+    await runCommand(device, "resume");
+
+    expect(screen.getByRole("button", { name: "Back to the game" })).toBeOnTheScreen();
+  });
 });
 
 describe("Android's back button", () => {

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StatusBar } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { ThemeProvider } from "styled-components/native";
 
@@ -20,6 +21,7 @@ export function AppThemeProvider({ isDark, children }: Props) {
   // ThemeProvider is outermost so that content rendered through Paper's Portal receives the theme.
   return (
     <ThemeProvider theme={theme}>
+      <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />
       <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
         {children}
       </PaperProvider>

@@ -1,4 +1,5 @@
 export { AllowedAppButtons } from "./components/AllowedAppButtons";
+export { ChildErrorScreen } from "./components/ChildErrorScreen";
 export { ChildFrame, getSceneDetail } from "./components/ChildFrame";
 export { ChildStage, type StageSlots } from "./components/ChildStage";
 export { ComfortRobot } from "./components/ComfortRobot";
