@@ -48,7 +48,12 @@ export class ParentAccount {
     const { records, dependencies, store } = this.context;
     // The iOS keychain outlives the app, so a token without its record is from an earlier install.
     const parent = await records.readValue(signedInParentRecord);
-    this.token = parent && (await dependencies.tokenStorage.getToken("parent"));
+    try {
+      this.token = parent && (await dependencies.tokenStorage.getToken("parent"));
+    } catch (error) {
+      // An unreadable token costs a sign-in; it must not stop the timers and the PIN.
+      logError(error);
+    }
     store.set(signedInParentAtom, this.token ? parent : null);
   }
 

@@ -152,8 +152,7 @@ export class PinGuard {
   }
 
   private async saveAttempts(attempts: PinAttempts): Promise<void> {
-    // Assigned before the write, so that a full disk does not allow unlimited attempts.
     this.attempts = attempts;
-    await this.context.records.write(pinAttemptsRecord, attempts);
+    await this.context.records.writeOrDefer(pinAttemptsRecord, attempts);
   }
 }

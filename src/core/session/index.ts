@@ -9,6 +9,6 @@ export { reduceSession } from "./reduceSession";
 export { doesBedtimeChangeStartTomorrow, pickTimingFields } from "./scheduleChange";
 export { sessionSchema } from "./sessionSchema";
 export { getLockKind, isSessionLocked } from "./state";
-export { canRequestTime } from "./timeRequest";
+export { canRequestTime, getRequestExpiry } from "./timeRequest";
 export { listTransitions } from "./transitions";
 export type * from "./types";

@@ -1,5 +1,6 @@
 import type { Schema } from "joi";
 
+import { logError } from "../async/logError";
 import { createSerialQueue } from "../async/serialQueue";
 import type { KeyValueStorage } from "../platform/types";
 
@@ -20,9 +21,15 @@ function listCopyKeys(key: string): string[] {
   return [`lullwing.${key}`, `lullwing.${key}.backup`];
 }
 
+function serializeRecord<Value>({ version }: RecordDefinition<Value>, value: Value): string {
+  return JSON.stringify({ version, value });
+}
+
 /** Versioned, validated records. Each is stored twice, so that one corrupt copy loses nothing. */
 export class RecordStorage {
   private readonly enqueue = createSerialQueue();
+  /** Serialized records that the storage refused, by key. */
+  private readonly deferredTexts = new Map<string, string>();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -30,7 +37,7 @@ export class RecordStorage {
     return this.enqueue(async () => {
       let isCorrupt = false;
       for (const key of listCopyKeys(definition.key)) {
-        const text = await this.storage.getItem(key);
+        const text = this.deferredTexts.get(definition.key) ?? (await this.storage.getItem(key));
         if (text === null) {
           continue;
         }
@@ -48,22 +55,50 @@ export class RecordStorage {
     return (await this.read(definition)).value;
   }
 
+  /** Rejects when the storage refuses the write. */
   write<Value>(definition: RecordDefinition<Value>, value: Value): Promise<void> {
-    const text = JSON.stringify({ version: definition.version, value });
+    const text = serializeRecord(definition, value);
     return this.enqueue(async () => {
-      for (const key of listCopyKeys(definition.key)) {
-        await this.storage.setItem(key, text);
-      }
+      await this.writeDeferredTexts();
+      await this.writeCopies(definition.key, text);
     });
+  }
+
+  /** For a change that a full disk must not block: a refused value stays in memory for a retry. */
+  writeOrDefer<Value>(definition: RecordDefinition<Value>, value: Value): Promise<void> {
+    const text = serializeRecord(definition, value);
+    return this.enqueue(() => {
+      this.deferredTexts.set(definition.key, text);
+      return this.writeDeferredTexts().catch(logError);
+    });
+  }
+
+  /** Retries the deferred writes, and rejects when the storage still refuses one. */
+  flush(): Promise<void> {
+    return this.enqueue(() => this.writeDeferredTexts());
   }
 
   remove(definition: { key: string }): Promise<void> {
     return this.enqueue(async () => {
+      this.deferredTexts.delete(definition.key);
       // The backup goes first: an interrupted removal must not restore an older copy.
       for (const key of listCopyKeys(definition.key).reverse()) {
         await this.storage.removeItem(key);
       }
     });
+  }
+
+  private async writeDeferredTexts(): Promise<void> {
+    for (const [key, text] of [...this.deferredTexts]) {
+      await this.writeCopies(key, text);
+      this.deferredTexts.delete(key);
+    }
+  }
+
+  private async writeCopies(key: string, text: string): Promise<void> {
+    for (const copyKey of listCopyKeys(key)) {
+      await this.storage.setItem(copyKey, text);
+    }
   }
 
   private parse<Value>(definition: RecordDefinition<Value>, text: string): Value | null {

@@ -11,7 +11,7 @@ import {
   tabletEventsSchema,
 } from "../tablet/eventRecords";
 
-/** A page is closed once it has this many events. The server accepts 200 of each kind. */
+/** Closes a page, and limits each kind of event in a batch. The server accepts 200 of each. */
 const PAGE_EVENT_COUNT = 100;
 
 type PageRange = { firstIndex: number; lastIndex: number };
@@ -43,7 +43,7 @@ export class Outbox {
     return this.enqueue(async () => {
       const { firstIndex, lastIndex } = this.range;
       const page = mergeEvents(await this.readPage(lastIndex), events);
-      await this.records.write(getPageRecord(lastIndex), page);
+      await this.records.writeOrDefer(getPageRecord(lastIndex), page);
       if (countEvents(page) >= PAGE_EVENT_COUNT) {
         await this.saveRange({ firstIndex, lastIndex: lastIndex + 1 });
       }
@@ -59,7 +59,11 @@ export class Outbox {
         await this.saveRange({ ...this.range, firstIndex: this.range.firstIndex + 1 });
         page = await this.readPage(this.range.firstIndex);
       }
-      return page;
+      // One append can take a page far beyond PAGE_EVENT_COUNT.
+      return {
+        entries: page.entries.slice(0, PAGE_EVENT_COUNT),
+        learningEvents: page.learningEvents.slice(0, PAGE_EVENT_COUNT),
+      };
     });
   }
 
@@ -67,7 +71,7 @@ export class Outbox {
     return this.enqueue(async () => {
       const { firstIndex } = this.range;
       const page = subtractEvents(await this.readPage(firstIndex), batch);
-      await this.records.write(getPageRecord(firstIndex), page);
+      await this.records.writeOrDefer(getPageRecord(firstIndex), page);
     });
   }
 
@@ -86,7 +90,7 @@ export class Outbox {
   }
 
   private async saveRange(range: PageRange): Promise<void> {
-    await this.records.write(pageRangeRecord, range);
+    await this.records.writeOrDefer(pageRangeRecord, range);
     this.range = range;
   }
 }

@@ -1,5 +1,7 @@
+import { hasErrorCode } from "../api/ApiError";
 import { type ApiClient, getResponseData } from "../api/client";
 import type { ApiSchemas } from "../api/types";
+import { logError } from "../async/logError";
 import type { ServiceContext } from "../services/types";
 import { countEvents } from "../tablet/eventRecords";
 import { protectionStatusAtom } from "../tablet/Protection";
@@ -56,12 +58,27 @@ export class ReportSync {
       entries: batch.entries.map((entry) => ({ ...entry, at: formatInstant(entry.at) })),
       learningEvents: batch.learningEvents,
     };
-    const result = await getResponseData(this.api.POST("/api/v1/tablet/report", { body }));
-    this.reportedSequence = record?.sequence ?? null;
-    this.reportedStatusJson = statusJson;
-    // A rejected event leaves with its batch: sending it again would give the same answer.
-    await this.outbox.removeBatch(batch);
-    return result.configVersion;
+    try {
+      const result = await getResponseData(this.api.POST("/api/v1/tablet/report", { body }));
+      this.reportedSequence = record?.sequence ?? null;
+      this.reportedStatusJson = statusJson;
+      // A rejected event leaves with its batch: sending it again would give the same answer.
+      await this.outbox.removeBatch(batch);
+      return result.configVersion;
+    } catch (error) {
+      if (!hasErrorCode(error, "validationFailed") || !(isSessionUnsent || isStatusUnsent)) {
+        throw error;
+      }
+      // An invalid session or status fails the whole report, and must not block the outbox.
+      // Each is left out in turn until it next changes.
+      logError(error);
+      if (isSessionUnsent) {
+        this.reportedSequence = record.sequence;
+      } else {
+        this.reportedStatusJson = statusJson;
+      }
+      return this.sendNextReport();
+    }
   }
 
   private buildStatus(): ApiSchemas["TabletReport"]["status"] {

@@ -4,6 +4,9 @@ import type { Command } from "../session";
 import { sessionRecordAtom, type SessionStore } from "../tablet/SessionStore";
 import type { CommandQueue } from "./commandQueue";
 
+/** The server rejects a longer list as a whole. */
+const MAX_ACKNOWLEDGEMENT_COUNT = 200;
+
 type CommandSyncTarget = {
   context: ServiceContext;
   commandQueue: CommandQueue;
@@ -41,8 +44,11 @@ async function acknowledgeOutcomes({
   const outcomes = (context.store.get(sessionRecordAtom)?.handledCommands ?? [])
     .filter(({ isAcknowledgementPending }) => isAcknowledgementPending)
     .map(({ id, status, failureReason }) => ({ id, status, failureReason }));
-  if (outcomes.length > 0) {
-    await commandQueue.acknowledge(outcomes);
-    await sessions.confirmAcknowledgements(outcomes.map(({ id }) => id));
+  for (let index = 0; index < outcomes.length; index += MAX_ACKNOWLEDGEMENT_COUNT) {
+    const batch = outcomes.slice(index, index + MAX_ACKNOWLEDGEMENT_COUNT);
+    // An unsaved outcome would be lost in a crash, so the server must keep its command until then.
+    await context.records.flush();
+    await commandQueue.acknowledge(batch);
+    await sessions.confirmAcknowledgements(batch.map(({ id }) => id));
   }
 }

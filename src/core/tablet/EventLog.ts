@@ -48,7 +48,7 @@ export class EventLog {
       await this.outbox.append(events);
       const mergedEvents = mergeEvents(store.get(recentEventsAtom), events);
       const recentEvents = dropOldEvents(mergedEvents, clock.getNowMs());
-      await records.write(recentEventsRecord, recentEvents);
+      await records.writeOrDefer(recentEventsRecord, recentEvents);
       store.set(recentEventsAtom, recentEvents);
     });
   }

@@ -42,7 +42,7 @@ export class Protection {
     const { permissions, isScreenOn, appliedRevision } = await dependencies.screenTime.getStatus();
     const isAuthorised = permissions.authorisation === "granted";
     if (isAuthorised && !this.wasAuthorised) {
-      await records.write(wasAuthorisedRecord, true);
+      await records.writeOrDefer(wasAuthorisedRecord, true);
       this.wasAuthorised = true;
     }
     const status = { permissions, isScreenOn, isRevoked: this.wasAuthorised && !isAuthorised };

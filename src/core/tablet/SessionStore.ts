@@ -13,18 +13,29 @@ import {
   applyEvent,
   applyNativeEvent,
   createSessionRecord,
+  getPendingCorrectionMs,
   type HandledCommand,
   type SessionRecord,
   sessionRecordDefinition,
 } from "./sessionRecord";
 import { tabletSettingsAtom } from "./SettingsStore";
 
-/** Null until setup is complete. It changes only after the change has been saved. */
+/** Null until setup is complete. It changes after the write, never before it. */
 export const sessionRecordAtom = atom<SessionRecord | null>(null);
 
 export const sessionAtom = atom((get) => get(sessionRecordAtom)?.session ?? null);
 
 type RecordUpdate = (record: SessionRecord, nowMs: number) => SessionRecord;
+
+/**
+ * A full disk must neither stop the timers nor strand a child in a lock, so only `required`
+ * changes fail with their write. The others take effect and are saved once there is space.
+ */
+type SavePolicy = "required" | "deferrable";
+
+function getSavePolicy(commands: Pick<Command, "type">[]): SavePolicy {
+  return commands.some(({ type }) => type === "resume") ? "deferrable" : "required";
+}
 
 /** The only writer of the session. Every change first brings the session up to the present. */
 export class SessionStore {
@@ -50,7 +61,7 @@ export class SessionStore {
   create(): Promise<void> {
     return this.enqueue(async () => {
       if (!this.context.store.get(sessionRecordAtom)) {
-        await this.commit(await this.createRecord());
+        await this.commit(await this.createRecord(), "required");
       }
     });
   }
@@ -61,8 +72,9 @@ export class SessionStore {
 
   async runLocalCommand(command: Omit<Command, "id" | "createdAt">): Promise<HandledCommand> {
     const id = createUuid();
-    await this.update((record, nowMs) =>
-      applyCommand(record, { ...command, id, createdAt: nowMs }, "local", nowMs),
+    await this.update(
+      (record, nowMs) => applyCommand(record, { ...command, id, createdAt: nowMs }, "local", nowMs),
+      getSavePolicy([command]),
     );
     const handledCommand = this.context.store
       .get(sessionRecordAtom)
@@ -75,11 +87,13 @@ export class SessionStore {
 
   runRemoteCommands(commands: Command[]): Promise<void> {
     const sortedCommands = [...commands].sort((left, right) => left.createdAt - right.createdAt);
-    return this.update((record, nowMs) =>
-      sortedCommands.reduce(
-        (nextRecord, command) => applyCommand(nextRecord, command, "remote", nowMs),
-        record,
-      ),
+    return this.update(
+      (record, nowMs) =>
+        sortedCommands.reduce(
+          (nextRecord, command) => applyCommand(nextRecord, command, "remote", nowMs),
+          record,
+        ),
+      getSavePolicy(commands),
     );
   }
 
@@ -99,7 +113,7 @@ export class SessionStore {
     });
   }
 
-  private update(applyUpdate: RecordUpdate): Promise<void> {
+  private update(applyUpdate: RecordUpdate, savePolicy: SavePolicy = "deferrable"): Promise<void> {
     return this.enqueue(async () => {
       const record = this.context.store.get(sessionRecordAtom);
       if (!record) {
@@ -108,7 +122,7 @@ export class SessionStore {
       const currentRecord = await this.catchUp(record);
       const nextRecord = applyUpdate(currentRecord, this.getSessionTimeMs(currentRecord));
       if (nextRecord !== record) {
-        await this.commit(nextRecord);
+        await this.commit(nextRecord, savePolicy);
       }
     });
   }
@@ -123,11 +137,10 @@ export class SessionStore {
     );
 
     const nowMs = clock.getNowMs();
-    const { correctionMs } = clock.getAnchor();
-    if (correctionMs !== record.clockCorrectionMs) {
-      const offsetMs = correctionMs - record.clockCorrectionMs;
+    const offsetMs = getPendingCorrectionMs(record, clock.getAnchor());
+    if (offsetMs !== 0) {
       record = applyEvent(record, { type: "clockCorrected", offsetMs }, nowMs);
-      record = { ...record, clockCorrectionMs: correctionMs };
+      record = { ...record, clockCorrectionMs: record.clockCorrectionMs + offsetMs };
     }
 
     const wallClockChangeMs = clock.getWallClockChangeMs();
@@ -148,13 +161,18 @@ export class SessionStore {
   /** The present, without any clock correction that `record` does not include yet. */
   private getSessionTimeMs(record: SessionRecord): number {
     const { clock } = this.context;
-    return clock.getNowMs() - (clock.getAnchor().correctionMs - record.clockCorrectionMs);
+    return clock.getNowMs() - getPendingCorrectionMs(record, clock.getAnchor());
   }
 
-  private async commit(record: SessionRecord): Promise<void> {
+  private async commit(
+    record: SessionRecord,
+    savePolicy: SavePolicy = "deferrable",
+  ): Promise<void> {
     const { records, store, clock } = this.context;
     await clock.saveAnchor();
-    await records.write(sessionRecordDefinition, record);
+    await (savePolicy === "required"
+      ? records.write(sessionRecordDefinition, record)
+      : records.writeOrDefer(sessionRecordDefinition, record));
     store.set(sessionRecordAtom, record);
     if (record.stagedEntries.length > 0) {
       // After a crash at this point the entries are appended again; their ids prevent duplicates.

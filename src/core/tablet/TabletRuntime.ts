@@ -74,7 +74,7 @@ export class TabletRuntime {
       reportSync,
       getDeviceToken: () => this.credentials.getToken(),
     });
-    const { sync, pinGuard } = this;
+    const { sync, pinGuard, credentials } = this;
     this.scheduler = new TabletScheduler({
       context,
       sessions,
@@ -82,6 +82,7 @@ export class TabletRuntime {
       prompts,
       sync,
       pinGuard,
+      credentials,
     });
   }
 
@@ -96,7 +97,9 @@ export class TabletRuntime {
     // The iOS keychain outlives the app, so a token without records is from an earlier install.
     if (store.get(tabletSettingsAtom) || store.get(sessionAtom)) {
       await this.credentials.load();
-    } else {
+    }
+    // Without a session there is no PIN screen, so no native lock may remain.
+    if (!store.get(sessionAtom)) {
       await this.protection.clear();
     }
     this.scheduler.start();

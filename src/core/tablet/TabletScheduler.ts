@@ -6,6 +6,7 @@ import type { ServiceContext } from "../services/types";
 import { getNextChangeAt } from "../session";
 import type { TabletSync } from "../sync/TabletSync";
 import type { ChildPrompts } from "./ChildPrompts";
+import type { DeviceCredentials } from "./DeviceCredentials";
 import { type Protection, protectionStatusAtom } from "./Protection";
 import { sessionAtom, sessionRecordAtom, type SessionStore } from "./SessionStore";
 import { tabletSettingsAtom } from "./SettingsStore";
@@ -21,6 +22,7 @@ type Options = {
   prompts: ChildPrompts;
   sync: TabletSync;
   pinGuard: PinGuard;
+  credentials: DeviceCredentials;
 };
 
 /** Connects timers and platform events to the session, the native plan and the sync. */
@@ -66,7 +68,7 @@ export class TabletScheduler {
   }
 
   async runDueWork(): Promise<void> {
-    const { context, sessions, protection, sync, pinGuard } = this.options;
+    const { context, sessions, protection, sync, pinGuard, credentials } = this.options;
     if (!context.store.get(tabletSettingsAtom)) {
       return;
     }
@@ -78,6 +80,8 @@ export class TabletScheduler {
       await sessions.dispatch({ type: isScreenOn ? "screenOn" : "screenOff" });
     }
     await pinGuard.clearExpiredLockout();
+    await context.records.flush().catch(logError);
+    await credentials.retryLoad();
     await sync.pollIfDue();
     await protection.publishPlan();
     await sync.waitForReports();

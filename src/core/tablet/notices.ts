@@ -23,7 +23,7 @@ export async function loadNotices({ records, store }: ServiceContext): Promise<v
 
 export function saveNotices(context: ServiceContext, notices: TabletNotice[]): Promise<void> {
   context.store.set(tabletNoticesAtom, notices);
-  return context.records.write(tabletNoticesRecord, notices);
+  return context.records.writeOrDefer(tabletNoticesRecord, notices);
 }
 
 export function addNotice(context: ServiceContext, notice: TabletNotice): Promise<void> {

@@ -20,6 +20,7 @@ import {
   type Warning,
 } from "../session";
 import type { RecordDefinition } from "../storage/RecordStorage";
+import type { ClockAnchor } from "../time/TrustedClock";
 import { type StoredEntry, storedEntrySchema } from "./eventRecords";
 
 /** Far longer than a command can wait on the server, so a repeated delivery is recognised. */
@@ -40,6 +41,8 @@ export type SessionRecord = {
   stagedEntries: StoredEntry[];
   /** The latest banner, kept for native code when it is not one of the planned transitions. */
   latestWarning: Warning | null;
+  /** When a parent last declined a request for more time. */
+  requestDeclinedAt?: number;
   /** Rises with each change; orders reports and entries. */
   sequence: number;
   /** The last native event that the session includes. */
@@ -64,6 +67,7 @@ export const sessionRecordDefinition: RecordDefinition<SessionRecord> = {
       .required(),
     stagedEntries: Joi.array().items(storedEntrySchema).required(),
     latestWarning: Joi.object().allow(null).required(),
+    requestDeclinedAt: Joi.number(),
     sequence: Joi.number().required(),
     nativeEventSequence: Joi.number().required(),
     clockCorrectionMs: Joi.number().required(),
@@ -85,6 +89,11 @@ export function createSessionRecord(
     sequence: nowMs,
   };
   return appendEntry(record, "screenOn", nowMs, {});
+}
+
+/** The clock correction that `anchor` includes and the session does not include yet. */
+export function getPendingCorrectionMs(record: SessionRecord, anchor: ClockAnchor): number {
+  return anchor.correctionMs - record.clockCorrectionMs;
 }
 
 export function applyEvent(
@@ -156,8 +165,10 @@ export function appendEntry(
 }
 
 function applyResult(record: SessionRecord, result: SessionResult): SessionRecord {
+  const declineEntry = result.entries.find(({ details }) => details.requestStatus === "declined");
   const nextRecord = {
     ...record,
+    ...(declineEntry && { requestDeclinedAt: declineEntry.at }),
     session: result.session,
     latestWarning: result.warning ?? record.latestWarning,
     sequence: record.sequence + 1,

@@ -69,13 +69,16 @@ export class TrustedClock {
   saveAnchor(): Promise<void> {
     const snapshot = this.deviceClock.getSnapshot();
     this.anchor = { ...this.anchor, ...snapshot, trustedMs: this.getTrustedMs(snapshot) };
-    return this.records.write(clockAnchorRecord, this.anchor);
+    return this.records.writeOrDefer(clockAnchorRecord, this.anchor);
   }
 
   /** The server read `serverMs` at some point during the last `roundTripMs`. */
   async correctFromServer(serverMs: number, roundTripMs: number): Promise<void> {
     const offsetMs = Math.round(serverMs + roundTripMs / 2 - this.getNowMs());
-    if (Math.abs(offsetMs) <= SERVER_TIME_TOLERANCE_MS + roundTripMs / 2) {
+    if (
+      Number.isNaN(offsetMs) ||
+      Math.abs(offsetMs) <= SERVER_TIME_TOLERANCE_MS + roundTripMs / 2
+    ) {
       return;
     }
     this.anchor = {
@@ -83,7 +86,7 @@ export class TrustedClock {
       trustedMs: this.anchor.trustedMs + offsetMs,
       correctionMs: this.anchor.correctionMs + offsetMs,
     };
-    await this.records.write(clockAnchorRecord, this.anchor);
+    await this.records.writeOrDefer(clockAnchorRecord, this.anchor);
     this.corrections.emit();
   }
 

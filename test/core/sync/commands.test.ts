@@ -157,3 +157,21 @@ describe("polling", () => {
     expect(findCommand(device, "first")?.status).toBe("applied");
   });
 });
+
+describe("a backlog of acknowledgements", () => {
+  it("is sent in batches that the server accepts", async () => {
+    const device = await startPairedTablet();
+    for (let commandIndex = 0; commandIndex < 250; commandIndex += 1) {
+      const command = { id: `ping-${commandIndex}`, type: "ping", payload: {} } as const;
+      await device.server.commandQueue.create(CHILD_ID, command);
+    }
+
+    await device.advance(12 * SECOND_MS);
+
+    const outcomeBatchSizes = device.server
+      .listRequests("POST /tablet/acknowledgements")
+      .filter(({ body }) => body.acknowledgements[0].status === "applied")
+      .map(({ body }) => body.acknowledgements.length);
+    expect(outcomeBatchSizes).toEqual([200, 50]);
+  });
+});

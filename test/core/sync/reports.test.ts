@@ -1,5 +1,7 @@
+import type { LearningEvent } from "../../../src/core/api/types";
 import { isServerReachableAtom } from "../../../src/core/sync/TabletSync";
 import { MINUTE_MS } from "../../support/builders";
+import { StubError } from "../../support/StubServer";
 import { flushAsyncWork, startChildTablet, type TestDevice } from "../../support/TestDevice";
 
 function listReports(device: TestDevice) {
@@ -75,5 +77,37 @@ describe("the tablet's reports", () => {
     await device.advance(MINUTE_MS);
 
     expect(device.read(isServerReachableAtom)).toBe(false);
+  });
+
+  it("split events that were logged together into batches that the server accepts", async () => {
+    const device = await startOfflineTablet();
+    await device.kill();
+    for (let eventIndex = 0; eventIndex < 250; eventIndex += 1) {
+      device.dependencies.screenTime.setScreenOn(eventIndex % 2 === 1);
+    }
+    await device.start();
+
+    await device.setOnline(true);
+
+    expect(listReports(device).map(({ entries }) => entries.length)).toEqual([100, 100, 50]);
+  });
+
+  it.each(["session", "status"])("upload events despite an invalid %s", async (fieldName) => {
+    const device = await startOfflineTablet();
+    const storedLessonIds: string[] = [];
+    jest.spyOn(console, "error").mockImplementation();
+    device.server.handle("POST /tablet/report", ({ body }) => {
+      if (body[fieldName]) {
+        throw new StubError(400, "validationFailed");
+      }
+      storedLessonIds.push(...body.learningEvents.map(({ lessonId }: LearningEvent) => lessonId));
+      return { configVersion: 1, rejectedIds: [] };
+    });
+    await device.services.tablet.recordLearningEvent("lesson", true);
+    await device.restart();
+
+    await device.setOnline(true);
+
+    expect(storedLessonIds).toEqual(["lesson"]);
   });
 });

@@ -84,3 +84,32 @@ describe("a change to the tablet's clock", () => {
     expect(device.read(sessionAtom)?.state).toBe("bedtime");
   });
 });
+
+describe("a correction from the server", () => {
+  it("causes no native lock while the session is still uncorrected", async () => {
+    const device = await startChildTablet();
+    const { screenTime } = device.dependencies;
+    const { clock, tablet } = device.services;
+    await device.setOnline(false);
+    device.clock.advanceWithoutTimers(MINUTE_MS);
+    // The poll's response corrects the clock; the session's own update then stalls.
+    jest.spyOn(tablet.commandQueue, "listPending").mockImplementation(async () => {
+      jest.spyOn(screenTime, "readEvents").mockReturnValue(new Promise(() => undefined));
+      await clock.correctFromServer(clock.getNowMs() + HOUR_MS, 0);
+      return { commands: [], configVersion: 1 };
+    });
+
+    await tablet.runDueWork();
+
+    expect(screenTime.getActiveLock()).toBeUndefined();
+  });
+
+  it("is ignored when X-Server-Time is not a number", async () => {
+    const { clock } = (await startChildTablet()).services;
+    const expectedNowMs = clock.getNowMs();
+
+    await clock.correctFromServer(Number("1, 1"), 0);
+
+    expect(clock.getNowMs()).toBe(expectedNowMs);
+  });
+});

@@ -122,3 +122,46 @@ describe("when both copies of a record are corrupt", () => {
     expect(device.read(tabletSettingsAtom)?.child.nickname).toBe("Mia");
   });
 });
+
+describe("when the keychain fails at start-up", () => {
+  async function startWithKeychainError() {
+    const device = await startKilledLockedTablet();
+    jest.spyOn(console, "error").mockImplementation();
+    const getToken = jest
+      .spyOn(device.dependencies.tokenStorage, "getToken")
+      .mockRejectedValue(new Error("keystore unavailable"));
+    await device.start();
+    return { device, getToken };
+  }
+
+  it("the PIN still works", async () => {
+    const { device } = await startWithKeychainError();
+
+    expect(await device.services.tablet.pinGuard.verifyPin(TEST_PIN)).toEqual({
+      outcome: "accepted",
+    });
+  });
+
+  it("the tablet contacts the server once the keychain recovers", async () => {
+    const { device, getToken } = await startWithKeychainError();
+    await device.setOnline(true);
+    device.server.requests.length = 0;
+
+    getToken.mockRestore();
+    await device.advance(MINUTE_MS);
+
+    expect(device.server.listRequests("GET /tablet/commands")[0]?.token).toBe("device-token");
+  });
+});
+
+describe("when a removal was interrupted after the session was deleted", () => {
+  it("lifts the native lock, which no PIN screen could end", async () => {
+    const device = await startKilledLockedTablet();
+    device.dependencies.storage.items.delete("lullwing.session");
+    device.dependencies.storage.items.delete("lullwing.session.backup");
+
+    await device.start();
+
+    expect(device.dependencies.screenTime.plan).toBeNull();
+  });
+});
