@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../../atoms/serviceAtoms";
 import { useTabletSettings } from "../../../atoms/tabletAtoms";
+import { ConfirmedActionRow } from "../../../components/ConfirmedActionRow";
 import { ListGroup } from "../../../components/ListGroup";
 import { ListRow } from "../../../components/ListRow";
 import { Notice } from "../../../components/Notice";
 import { signedInParentAtom } from "../../../core/account/ParentAccount";
-import { ConfirmedActionRow } from "../../../components/ConfirmedActionRow";
 import { RemoveTabletRow } from "./RemoveTabletRow";
 import { TabletSummary } from "./TabletSummary";
 

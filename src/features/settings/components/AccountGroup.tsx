@@ -54,7 +54,7 @@ export function AccountGroup({ onOpen }: Props) {
             dialog={{
               title: t("account.signOutTitle"),
               message: t(isLocal ? "account.signOutTablet" : "account.signOutPhone"),
-              confirmLabel: t("account.signOut"),
+              confirmLabel: t("account.signOutConfirm"),
             }}
             onConfirm={() => account.signOut()}
           />

@@ -1,0 +1,40 @@
+import { expect, type Page } from "@playwright/test";
+
+import type { DevicePage } from "./fixtures";
+import type { Inbox } from "./Inbox";
+import { enterSignInCode, expectHeading, pressButton, signIn } from "./setupActions";
+
+export async function openFamilyTab(page: Page): Promise<void> {
+  await page.getByRole("tab", { name: "Family" }).click();
+  await expectHeading(page, "Parents");
+}
+
+/** Sends an invite from the Family tab and returns the link in the real e-mail. */
+export async function sendInvite(page: Page, inbox: Inbox, email: string): Promise<string> {
+  await page.getByRole("textbox", { name: "Their e-mail address" }).fill(email);
+  await pressButton(page, "Send invite");
+  await expect(page.getByText(`Invite on its way to ${email}`)).toBeVisible();
+  const { text } = await inbox.readMail(email, /^Join /);
+  return text.match(/http\S+\/invite\/\S+/)![0];
+}
+
+/** Opens the server's invite page in a browser tab and follows its button into the app. */
+export async function followInviteLink(phone: DevicePage, link: string): Promise<void> {
+  const browserTab = await phone.context().newPage();
+  await browserTab.goto(link);
+  const appUrl = await browserTab
+    .getByRole("link", { name: "Open in Lullwing" })
+    .getAttribute("href");
+  await browserTab.close();
+  await phone.device.openUrl(appUrl!);
+}
+
+export async function acceptInviteAs(page: Page, inbox: Inbox, email: string): Promise<void> {
+  await signIn(page, inbox, email);
+  await pressButton(page, "Accept invite");
+}
+
+export async function enterConfirmationCode(page: Page, inbox: Inbox, email: string): Promise<void> {
+  await pressButton(page, "E-mail me a code");
+  await enterSignInCode(page, await inbox.readSignInCode(email));
+}
