@@ -62,7 +62,8 @@ test("family and invites", async ({ phone, inbox, server, createHousehold, openD
 
 test("a full household with every invite status", async ({ phone, createHousehold }) => {
   await phone.route("**/family", async (route) => {
-    const family = await (await route.fetch()).json();
+    const response = await route.fetch();
+    const family = await response.json();
     const statuses = ["pending", "failed", "expired", "accepted"];
     const invites = statuses.map((status) => ({
       id: status,
@@ -70,7 +71,7 @@ test("a full household with every invite status", async ({ phone, createHousehol
       email: `grandmother.with.a.long.address.${status}@example.com`,
       expiresAt: "2030-03-12T15:00:00.000Z",
     }));
-    await route.fulfill({ json: { ...family, invites, maxMemberCount: 2 } });
+    await route.fulfill({ response, json: { ...family, invites, maxMemberCount: 2 } });
   });
   await phone.device.seedPhone(await createHousehold());
   await openFamilyTab(phone);

@@ -34,7 +34,11 @@ export async function acceptInviteAs(page: Page, inbox: Inbox, email: string): P
   await pressButton(page, "Accept invite");
 }
 
-export async function enterConfirmationCode(page: Page, inbox: Inbox, email: string): Promise<void> {
+export async function enterConfirmationCode(
+  page: Page,
+  inbox: Inbox,
+  email: string,
+): Promise<void> {
   await pressButton(page, "E-mail me a code");
   await enterSignInCode(page, await inbox.readSignInCode(email));
 }

@@ -5,6 +5,7 @@ import type { ApiSchemas } from "../../../src/core/api/types";
 import { PARENT } from "../../support/builders";
 import { fillField, pressControl } from "../../support/setupActions";
 import { startChildTablet, startParentPhone, type TestDevice } from "../../support/TestDevice";
+import { openTab } from "../child-overview/parentScreens";
 import {
   confirmWithCode,
   HOUSEHOLD_PATH,
@@ -21,7 +22,13 @@ const INVITE_ROUTE = `POST ${HOUSEHOLD_PATH}/invites`;
 const EMAIL_LABEL = "Their e-mail address";
 const joinedAt = "2027-02-27T12:00:00.000Z";
 const OWNER = { id: "owner", userId: PARENT.id, email: PARENT.email, role: "owner", joinedAt };
-const COPARENT = { id: "sam", userId: "user", email: "sam@example.com", role: "coparent", joinedAt };
+const COPARENT = {
+  id: "sam",
+  userId: "user",
+  email: "sam@example.com",
+  role: "coparent",
+  joinedAt,
+};
 
 function buildInvite(status: Invite["status"], id = "jo"): Invite {
   return { id, email: `${id}@example.com`, status, expiresAt: "2027-03-08T12:00:00.000Z" };
@@ -36,7 +43,7 @@ async function openFamily({ household, invites = [] }: Options = {}, existingDev
     account.households = [];
   });
   await renderParentArea(device);
-  await pressControl("Family", "button");
+  await openTab("Family");
   return { device, family };
 }
 
@@ -146,7 +153,7 @@ describe("members and children", () => {
   it("lets a co-parent leave", async () => {
     await openFamily({ household: { role: "coparent" } });
 
-    await pressControl("Leave this household");
+    await pressControl(/Leave this household/);
     await pressControl("Leave");
 
     expect(screen.getByRole("heading", { name: "You’re not in a household" })).toBeOnTheScreen();
@@ -156,7 +163,7 @@ describe("members and children", () => {
     const tablet = await startChildTablet();
     await openFamily({ household: { role: "coparent" } }, tablet);
 
-    await pressControl("Leave this household");
+    await pressControl(/Leave this household/);
     await pressControl("Leave");
 
     expect(tablet.read(signedInParentAtom)).toBeNull();

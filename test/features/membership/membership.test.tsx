@@ -14,7 +14,12 @@ import { buildHousehold, buildMembership, HOUSEHOLD_ID } from "../../support/bui
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
 import { flushUpdates, pressControl } from "../../support/setupActions";
 import { startChildTablet, startParentPhone, type TestDevice } from "../../support/TestDevice";
-import { HOUSEHOLD_PATH, LAPSED_MEMBERSHIP, NO_MEMBERSHIP, stubAccount } from "../family/familyStub";
+import {
+  HOUSEHOLD_PATH,
+  LAPSED_MEMBERSHIP,
+  NO_MEMBERSHIP,
+  stubAccount,
+} from "../family/familyStub";
 
 const PURCHASE_ROUTE = `POST ${HOUSEHOLD_PATH}/purchases`;
 const TRIAL_TITLE = "Free trial: 5 days left";

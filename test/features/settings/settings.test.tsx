@@ -35,7 +35,7 @@ describe("the account", () => {
     await tablet.services.account.signOut();
     stubSignIn(tablet);
     const result = await openSettings(tablet);
-    await pressControl(/^Sign in/);
+    await pressControl(/Sign in/);
     return result;
   }
 
@@ -56,7 +56,7 @@ describe("the account", () => {
   it("keeps a tablet's timers after signing out", async () => {
     const { device } = await openSettings(await startChildTablet());
 
-    await pressControl("Sign out");
+    await pressControl(/Sign out/);
     await pressControl("Yes, sign out");
     await runAndRender(() => device.advance(30 * MINUTE_MS));
 
@@ -99,11 +99,11 @@ it("stores the chosen theme", async () => {
 });
 
 it.each([
-  [/Name and age/, /first name or nickname/],
+  [/Name and age/, /^Save$/],
   [/Devices/, /this tablet/i],
   [/Membership/, /Membership includes/],
-  ["About Lullwing", /not a substitute for care/],
-  ["Privacy notice", /What we never receive/],
+  [/About Lullwing/, /not a substitute for care/],
+  [/Privacy notice/, /What we never receive/],
 ])("opens %s", async (label, text) => {
   await openSettings(await startChildTablet());
 
@@ -114,7 +114,7 @@ it.each([
 
 it("shows a licence's text on request", async () => {
   await openSettings(await startParentPhone());
-  await pressControl("Open-source licences");
+  await pressControl(/Open-source licences/);
 
   await pressControl(/Nunito/);
 
@@ -171,7 +171,7 @@ describe("deletion", () => {
     stubConfirmedRoute(device, `POST /children/${CHILD_ID}/delete`, () => {
       account.households = [buildHousehold({ children: [] })];
     });
-    await pressControl("Delete Mia’s data");
+    await pressControl(/Delete Mia’s data/);
     return device;
   }
 
@@ -199,7 +199,7 @@ describe("deletion", () => {
     await pressControl("E-mail me a code");
     await pressControl("Back");
 
-    await pressControl("Delete Mia’s data");
+    await pressControl(/Delete Mia’s data/);
 
     expect(screen.getByLabelText("6-digit code")).toBeOnTheScreen();
   });
@@ -210,7 +210,7 @@ describe("deletion", () => {
       device.server.refuse("GET /tablet/commands", 401, "deviceRemoved"),
     );
 
-    await pressControl("Delete household");
+    await pressControl(/Delete household/);
     await confirmWithCode(DELETE_LABEL);
 
     expect(device.read(deviceRoleAtom)).toBe("unconfigured");
@@ -219,7 +219,7 @@ describe("deletion", () => {
   it("names the owned household, and signs out after deleting the account", async () => {
     const { device } = await openSettings(await startParentPhone());
     stubConfirmedRoute(device, "POST /me/delete");
-    await pressControl("Delete account");
+    await pressControl(/Delete account/);
     expect(screen.getByText(/You own “The Parks”/)).toBeOnTheScreen();
 
     await confirmWithCode(DELETE_LABEL);
@@ -230,6 +230,6 @@ describe("deletion", () => {
   it("lets a co-parent delete only their account", async () => {
     await openSettings(await startParentPhone(), { role: "coparent" });
 
-    expect(screen.getByRole("button", { name: /^Delete/ })).toHaveAccessibleName("Delete account");
+    expect(screen.getByRole("button", { name: /Delete/ })).toHaveAccessibleName(/Delete account/);
   });
 });

@@ -36,9 +36,9 @@ function buildPurchase(overrides: object = {}): Purchase {
 
 function createBilling(platform: "android" | "ios", products: object[] = [PLAY_PRODUCT]) {
   const iap = {
-    initConnection: jest.fn(async () => true),
+    initConnection: jest.fn(async (): Promise<boolean> => true),
     fetchProducts: jest.fn(async () => products as ProductSubscription[]),
-    isEligibleForIntroOfferIOS: jest.fn(async () => true),
+    isEligibleForIntroOfferIOS: jest.fn(async (): Promise<boolean> => true),
     requestPurchase: jest.fn(async () => null),
     finishTransaction: jest.fn(async () => undefined),
     restorePurchases: jest.fn(async () => undefined),
