@@ -3,13 +3,13 @@ import type { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { RemoveMemberScreen } from "../features/family";
 import { MembershipScreen } from "../features/membership";
 import {
-  AboutScreen,
+  AppInfoScreen,
   DeletionScreen,
   ExportScreen,
   HouseholdNameScreen,
   LicencesScreen,
   PrivacyScreen,
-  SettingsScreen,
+  SettingsMenuScreen,
   TabletSignInScreen,
 } from "../features/settings";
 import type { ParentStackRoutes } from "./parentRoutes";
@@ -27,7 +27,7 @@ export function renderSettingsRoutes(
     <>
       <Stack.Screen name="Settings">
         {({ navigation }) => (
-          <SettingsScreen
+          <SettingsMenuScreen
             onBack={navigation.goBack}
             onOpen={(destination) => navigation.navigate(destination)}
             onDelete={(target) => navigation.navigate("Deletion", target)}
@@ -35,7 +35,7 @@ export function renderSettingsRoutes(
         )}
       </Stack.Screen>
       <Stack.Screen name="About">
-        {({ navigation }) => <AboutScreen onBack={navigation.goBack} />}
+        {({ navigation }) => <AppInfoScreen onBack={navigation.goBack} />}
       </Stack.Screen>
       <Stack.Screen name="Privacy">
         {({ navigation }) => <PrivacyScreen onBack={navigation.goBack} />}

@@ -1,8 +1,8 @@
-export { AboutScreen } from "./screens/AboutScreen";
+export { AppInfoScreen } from "./screens/AppInfoScreen";
 export { DeletionScreen } from "./screens/DeletionScreen";
 export { ExportScreen } from "./screens/ExportScreen";
 export { HouseholdNameScreen } from "./screens/HouseholdNameScreen";
 export { LicencesScreen } from "./screens/LicencesScreen";
 export { PrivacyScreen } from "./screens/PrivacyScreen";
-export { SettingsScreen } from "./screens/SettingsScreen";
+export { SettingsMenuScreen } from "./screens/SettingsMenuScreen";
 export { TabletSignInScreen } from "./screens/TabletSignInScreen";

@@ -17,7 +17,7 @@ type Props = {
   onDelete: (target: DeletionTarget) => void;
 };
 
-export function SettingsScreen({ onBack, onOpen, onDelete }: Props) {
+export function SettingsMenuScreen({ onBack, onOpen, onDelete }: Props) {
   const { t } = useTranslation("settings");
   const isSignedIn = useAtomValue(signedInParentAtom) !== null;
 

@@ -8,7 +8,7 @@ import { Page } from "../../../components/Page";
 
 type Props = { onBack: () => void };
 
-export function AboutScreen({ onBack }: Props) {
+export function AppInfoScreen({ onBack }: Props) {
   const { t } = useTranslation(["settings", "common"]);
 
   return (
