@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAtomValue } from "jotai";
+import { useTheme } from "styled-components/native";
 
 import { useLiveUpdates } from "../atoms/queries/liveUpdates";
 import { useSelectedChild } from "../atoms/useSelectedChild";
@@ -19,10 +20,11 @@ const Stack = createNativeStackNavigator<ParentStackRoutes>();
 export function ParentNavigator() {
   const { child, household, isLocal, selectChild } = useSelectedChild();
   const isSignedIn = useAtomValue(signedInParentAtom) !== null;
+  const statusBarStyle = useTheme().dark ? "light" : "dark";
   useLiveUpdates();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
       <Stack.Screen name="Tabs" component={ParentTabs} />
       {renderSettingsRoutes(Stack, { householdId: household?.id, isSignedIn })}
       {household && (

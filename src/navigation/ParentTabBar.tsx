@@ -53,6 +53,7 @@ export function ParentTabBar({ state, descriptors, navigation, insets }: BottomT
       {isLocal && (
         <ExitArea>
           <Button
+            variant="secondary"
             icon="lock-outline"
             label={t("returnToChild", { name: child?.nickname })}
             onPress={closeParentArea}
