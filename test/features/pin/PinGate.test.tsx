@@ -224,6 +224,19 @@ describe("forgotten PIN", () => {
     expect(screen.getByLabelText("E-mail address")).toBeOnTheScreen();
   });
 
+  test("survives a clock correction during a lock", async () => {
+    const device = await startChildTablet();
+    await device.advance(36 * MINUTE_MS);
+    await device.setOnline(false);
+    await renderGate(device);
+    await pressControl("Forgot the PIN?");
+    const { clock } = device.services;
+
+    await runAndRender(() => clock.correctFromServer(clock.getNowMs() + MINUTE_MS, 0));
+
+    expect(screen.getByLabelText("E-mail address")).toBeOnTheScreen();
+  });
+
   test("leads to the reset when the tablet has no PIN", async () => {
     await openGate({ config: { pinHash: null, pinSalt: null } });
 

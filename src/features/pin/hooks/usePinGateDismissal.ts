@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from "react";
 import { useServices } from "../../../atoms/serviceAtoms";
 import { useSession } from "../../../atoms/tabletAtoms";
 import { Timer } from "../../../core/async/Timer";
+import { getLockKind } from "../../../core/session";
 
 /**
  * Returns to the child's screen when a lock starts or ends, or after `idleTimeoutMs`.
@@ -10,8 +11,8 @@ import { Timer } from "../../../core/async/Timer";
  */
 export function usePinGateDismissal(idleTimeoutMs: number): () => void {
   const { clock, parentGate } = useServices();
-  const lockStartedAt = useSession().lock?.startedAt;
-  const [initialLockStartedAt] = useState(lockStartedAt);
+  const lockKind = getLockKind(useSession());
+  const [initialLockKind] = useState(lockKind);
   const [idleTimer] = useState(() => new Timer(clock));
 
   const restartIdleTimer = useCallback(
@@ -25,10 +26,10 @@ export function usePinGateDismissal(idleTimeoutMs: number): () => void {
   }, [idleTimer, restartIdleTimer]);
 
   useEffect(() => {
-    if (lockStartedAt !== initialLockStartedAt) {
+    if (lockKind !== initialLockKind) {
       parentGate.close();
     }
-  }, [lockStartedAt, initialLockStartedAt, parentGate]);
+  }, [lockKind, initialLockKind, parentGate]);
 
   return restartIdleTimer;
 }
