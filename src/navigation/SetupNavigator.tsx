@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAtomValue } from "jotai";
+import { useTheme } from "styled-components/native";
 
 import { useServices } from "../atoms/serviceAtoms";
 import { signedInParentAtom } from "../core/account/ParentAccount";
@@ -36,6 +37,7 @@ export function SetupNavigator() {
 }
 
 function AccountStack() {
+  const { dark } = useTheme();
   const { account } = useServices();
   const isSignedIn = useAtomValue(signedInParentAtom) !== null;
   const pendingPairing = useAtomValue(pendingPairingAtom);
@@ -51,7 +53,7 @@ function AccountStack() {
   return (
     <Stack.Navigator
       initialRouteName={pendingPairing ? "PairingCode" : homeRouteName}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, statusBarStyle: dark ? "light" : "dark" }}
     >
       {isSignedIn ? (
         <Stack.Group>
