@@ -1,7 +1,7 @@
 export { getNextChangeAt } from "./advance";
 export { isBedtimeMorning } from "./bedtime";
 export { getLocalDayStart, getNightEnd, resolveTonightTime } from "./calendar";
-export { MAX_COMMAND_AGE_MS, TIME_STEP_MINUTES, WEEKDAYS } from "./constants";
+export { MAX_COMMAND_AGE_MS, WEEKDAYS } from "./constants";
 export { getCountdown } from "./countdown";
 export { createSession } from "./createSession";
 export { previewCommand } from "./previewCommand";

@@ -63,7 +63,9 @@ export class ReportSync {
       this.reportedSequence = record?.sequence ?? null;
       this.reportedStatusJson = statusJson;
       // A rejected event leaves with its batch: sending it again would give the same answer.
-      await this.outbox.removeBatch(batch);
+      if (countEvents(batch) > 0) {
+        await this.outbox.removeBatch(batch);
+      }
       return result.configVersion;
     } catch (error) {
       if (!hasErrorCode(error, "validationFailed") || !(isSessionUnsent || isStatusUnsent)) {
