@@ -1,5 +1,7 @@
+from collections.abc import Awaitable, Callable
+
+from asgiref.sync import markcoroutinefunction
 from django.http import HttpRequest, HttpResponseBase
-from django.utils.deprecation import MiddlewareMixin
 
 from common.clock import convert_to_epoch_ms, get_current_time
 
@@ -11,8 +13,15 @@ def add_server_time(response: HttpResponseBase) -> HttpResponseBase:
     return response
 
 
-class ServerTimeMiddleware(MiddlewareMixin):
-    def process_response(
-        self, request: HttpRequest, response: HttpResponseBase
-    ) -> HttpResponseBase:
-        return add_server_time(response)
+class ServerTimeMiddleware:
+    """Asynchronous, because each synchronous hook costs a request one thread switch."""
+
+    async_capable = True
+    sync_capable = False
+
+    def __init__(self, get_response: Callable[[HttpRequest], Awaitable[HttpResponseBase]]) -> None:
+        self.get_response = get_response
+        markcoroutinefunction(self)
+
+    async def __call__(self, request: HttpRequest) -> HttpResponseBase:
+        return add_server_time(await self.get_response(request))

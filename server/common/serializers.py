@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
@@ -9,9 +10,13 @@ class ApiSerializer(serializers.Serializer[Any]):
     @classmethod
     def parse(cls, data: Any, *, partial: bool = False) -> dict[str, Any]:
         """Return the validated values of `data` under their snake_case `source` names."""
-        serializer = cls(data=data, partial=partial)
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
+        return dict(get_validator(cls, partial).run_validation(data))
+
+
+@cache
+def get_validator(serializer_class: type[ApiSerializer], partial: bool) -> ApiSerializer:
+    """Validation keeps no state, and each new instance would deep-copy all of its fields."""
+    return serializer_class(partial=partial)
 
 
 def build_field_error(field_name: str, code: str) -> serializers.ValidationError:
