@@ -42,6 +42,7 @@ export default defineConfig({
   projects: [
     { name: "e2e", testIgnore: "screenshots/**" },
     { name: "screenshots", testDir: "test/e2e/screenshots", timeout: 600_000 },
+    { name: "bench", testDir: "bench/preview", timeout: 600_000 },
   ],
   webServer: {
     command: "npm run --silent serve:e2e",

@@ -33,12 +33,13 @@ async function buildBundle(platform: string, hermescFlags: string[]): Promise<vo
   const bytecodePath = path.join(outputDirectory, "index.hbc");
   await mkdir(outputDirectory, { recursive: true });
 
-  // As in the Gradle and Xcode builds, Metro does not minify input for hermesc.
+  // As in the Gradle and Xcode builds, Metro starts from an empty cache and does not minify.
   await runCommand("react-native", [
     "bundle",
     "--entry-file=index.js",
     "--dev=false",
     "--minify=false",
+    "--reset-cache",
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,

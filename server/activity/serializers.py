@@ -40,6 +40,10 @@ class ActivityDetailsSerializer(ApiSerializer):
     requestStatus = serializers.ChoiceField(TIME_REQUEST_STATUSES, required=False)
     commandId = serializers.UUIDField(required=False)
 
+    def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
+        # The stored details are already in this shape, and a week has hundreds of them.
+        return instance
+
     def validate_commandId(self, value: Any) -> str:  # noqa: N802
         return str(value)
 

@@ -9,12 +9,16 @@ from access.lookups import get_child, get_member
 from dashboard.selectors import get_dashboard, list_children_with_sessions
 from dashboard.serializers import ChildOverviewSerializer, DashboardSerializer
 
+# One instance serves every request: building its nested fields costs as much as using them.
+dashboard_serializer = DashboardSerializer()
+
 
 class DashboardView(APIView):
     @extend_schema(operation_id="getDashboard", responses=DashboardSerializer)
     def get(self, request: Request, child_id: UUID) -> Response:
         """Return a child's state, commands and activity for today in the schedule's zone."""
-        return Response(DashboardSerializer(get_dashboard(get_child(request, child_id))).data)
+        dashboard = get_dashboard(get_child(request, child_id))
+        return Response(dashboard_serializer.to_representation(dashboard))
 
 
 class OverviewView(APIView):

@@ -2,6 +2,7 @@ import { type Query, type QueryClient, useQueryClient } from "@tanstack/react-qu
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 
+import { createCoalescedTask } from "../../core/async/coalescedTask";
 import { logError } from "../../core/async/logError";
 import { Timer } from "../../core/async/Timer";
 import type { PushMessage } from "../../core/platform/types";
@@ -9,19 +10,22 @@ import { useServices } from "../serviceAtoms";
 import { deviceRoleAtom } from "../tabletAtoms";
 import { ACCOUNT_QUERY_KEY } from "./account";
 
-/** One command causes a burst of messages. Only the dashboard is refetched for each of them. */
+/** One command causes a burst of messages. Only the dashboard is refetched without waiting. */
 export const DEBOUNCE_MS = 500;
 
 function isDashboardQuery({ queryKey: [, , resource] }: Query): boolean {
   return resource === "dashboard";
 }
 
-function invalidateQueries(queryClient: QueryClient, predicate: (query: Query) => boolean): void {
+async function invalidateQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean,
+): Promise<void> {
   // Invalidation alone would keep a dashboard's first request, which may predate the change.
-  queryClient
-    .cancelQueries({ predicate: (query) => isDashboardQuery(query) && predicate(query) })
-    .then(() => queryClient.invalidateQueries({ predicate }))
-    .catch(logError);
+  await queryClient.cancelQueries({
+    predicate: (query) => isDashboardQuery(query) && predicate(query),
+  });
+  await queryClient.invalidateQueries({ predicate });
 }
 
 /** Keeps a parent's phone connected while in the foreground, and refetches what has changed. */
@@ -37,6 +41,17 @@ export function useLiveUpdates(): void {
     const { pushChannel, lifecycle } = dependencies;
     const debounceTimer = new Timer(clock);
     const changedIds = new Set<unknown>();
+    const staleChildIds = new Set<unknown>();
+
+    // The messages that arrive during a refetch share the next one, which spares a busy server.
+    const refetchDashboards = createCoalescedTask(() => {
+      const childIds = new Set(staleChildIds);
+      staleChildIds.clear();
+      return invalidateQueries(
+        queryClient,
+        (query) => isDashboardQuery(query) && childIds.has(query.queryKey[1]),
+      );
+    });
 
     function invalidateOtherQueries(): void {
       const ids = new Set(changedIds);
@@ -44,19 +59,17 @@ export function useLiveUpdates(): void {
       invalidateQueries(queryClient, (query) => {
         const [scope, id] = query.queryKey;
         return scope === ACCOUNT_QUERY_KEY[0] || (ids.has(id) && !isDashboardQuery(query));
-      });
+      }).catch(logError);
     }
 
     function handleMessage(message: PushMessage): void {
       if (message.type === "ready") {
         // Messages sent while the socket was closed are not repeated.
-        invalidateQueries(queryClient, () => true);
+        invalidateQueries(queryClient, () => true).catch(logError);
       } else if (message.type === "changed") {
         const { householdId, childId } = message;
-        invalidateQueries(
-          queryClient,
-          (query) => isDashboardQuery(query) && query.queryKey[1] === childId,
-        );
+        staleChildIds.add(childId);
+        refetchDashboards().catch(logError);
         changedIds.add(householdId).add(childId);
         debounceTimer.start(invalidateOtherQueries, DEBOUNCE_MS);
       }

@@ -13,7 +13,10 @@ function formatInstant(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
 
-function buildSessionReport({ session, sequence }: SessionRecord): ApiSchemas["SessionReport"] {
+export function buildSessionReport({
+  session,
+  sequence,
+}: Pick<SessionRecord, "session" | "sequence">): ApiSchemas["SessionReport"] {
   return {
     sequence,
     state: session.state,

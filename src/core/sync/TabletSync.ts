@@ -14,7 +14,7 @@ import type { SettingsSync } from "./SettingsSync";
 import { applyPendingCommands } from "./syncCommands";
 
 /** Leaves time for the round trip within the 15 seconds that a command may take. */
-const POLL_INTERVAL_MS = 12_000;
+export const POLL_INTERVAL_MS = 12_000;
 
 export const isServerReachableAtom = atom(true);
 

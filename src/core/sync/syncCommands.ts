@@ -13,7 +13,7 @@ type CommandSyncTarget = {
   sessions: SessionStore;
 };
 
-function toEngineCommand({ id, type, payload, createdAt }: ApiCommand): Command {
+export function toEngineCommand({ id, type, payload, createdAt }: ApiCommand): Command {
   return { id, type, payload, createdAt: Date.parse(createdAt) };
 }
 

@@ -11,7 +11,7 @@ import {
   startPhoneScreens,
   startTabletScreens,
 } from "../../features/child-overview/parentScreens";
-import { HOUSEHOLD_ID } from "../../support/builders";
+import { CHILD_ID, HOUSEHOLD_ID } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
 
 it("registers the parent's token only while the phone is in the foreground", async () => {
@@ -44,6 +44,21 @@ it("refetches the dashboard for each change, and the account once for a burst", 
     DASHBOARD_ROUTE,
     "GET /me",
   ]);
+});
+
+it("refetches the dashboard once for changes that arrive together", async () => {
+  const device = await startPhoneScreens();
+  const message = { type: "changed", householdId: HOUSEHOLD_ID, childId: CHILD_ID } as const;
+  device.server.requests.length = 0;
+
+  await runAndRender(() => {
+    device.dependencies.pushChannel.publish(message);
+    device.dependencies.pushChannel.publish(message);
+    device.dependencies.pushChannel.publish(message);
+  });
+  await flushQueries();
+
+  expect(device.server.listRequests(DASHBOARD_ROUTE)).toHaveLength(1);
 });
 
 it("does not refetch the dashboard when another child changes", async () => {
