@@ -1,5 +1,7 @@
 import type { Theme as NavigationTheme } from "@react-navigation/native";
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+// Paper's Babel plugin does not map `MD3LightTheme` or `MD3DarkTheme`, so importing either one
+// bundles the whole library. `DefaultTheme` is the light one.
+import { DefaultTheme, type MD3Theme } from "react-native-paper";
 
 import { DARK_COLORS, LIGHT_COLORS } from "./colors";
 import { DARK_TONES, LIGHT_TONES, type Tones } from "./tones";
@@ -25,7 +27,7 @@ declare module "styled-components/native" {
 }
 
 export const LIGHT_APP_THEME: AppTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   ...TOKENS,
   fonts: FONTS,
   colors: LIGHT_COLORS,
@@ -33,9 +35,9 @@ export const LIGHT_APP_THEME: AppTheme = {
 };
 
 export const DARK_APP_THEME: AppTheme = {
-  ...MD3DarkTheme,
-  ...TOKENS,
-  fonts: FONTS,
+  ...LIGHT_APP_THEME,
+  dark: true,
+  mode: "adaptive",
   colors: DARK_COLORS,
   tones: DARK_TONES,
   lightVariant: LIGHT_APP_THEME,

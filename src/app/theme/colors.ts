@@ -1,10 +1,10 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { DefaultTheme, type MD3Theme } from "react-native-paper";
 
 type ColorScheme = MD3Theme["colors"];
 
 /** Material 3 roles for the seed colour #5358B8. */
 export const LIGHT_COLORS: ColorScheme = {
-  ...MD3LightTheme.colors,
+  ...DefaultTheme.colors,
   primary: "#4F54B4",
   onPrimary: "#FFFFFF",
   primaryContainer: "#E1E0FF",
@@ -44,7 +44,7 @@ export const LIGHT_COLORS: ColorScheme = {
 };
 
 export const DARK_COLORS: ColorScheme = {
-  ...MD3DarkTheme.colors,
+  ...DefaultTheme.colors,
   primary: "#BFC1FF",
   onPrimary: "#1E2283",
   primaryContainer: "#363B9A",
@@ -67,6 +67,8 @@ export const DARK_COLORS: ColorScheme = {
   onSurface: "#E5E1EC",
   surfaceVariant: "#31313C",
   onSurfaceVariant: "#C7C5D4",
+  surfaceDisabled: "rgba(230, 225, 229, 0.12)",
+  onSurfaceDisabled: "rgba(230, 225, 229, 0.38)",
   outline: "#918F9F",
   outlineVariant: "#3A3A46",
   inverseSurface: "#E5E1EC",
