@@ -68,6 +68,9 @@ def claim_pairing(*, child: Child, code: str, replace_tablet: bool) -> None:
     pairing = lock_claimable_pairing(code)
 
     tablet = pairing.calling_tablet
+    # Whoever sees the code on a running tablet, the child included, must not be able to move it.
+    if tablet is not None and tablet.child.household_id != child.household_id:
+        raise ApiError(ErrorCode.PAIRING_CODE_INVALID)
     if tablet is not None and tablet.child_id == child.id:
         set_tablet_mode(tablet=tablet, mode=TabletMode.PAIRED)
     else:

@@ -5,7 +5,7 @@ import pytest
 from households.models import Child, Household
 from tablets.models import Tablet
 from testing.bodies import DEVICE_INFO
-from testing.clients import ApiClient, create_tablet_client, get_error
+from testing.clients import ApiClient, create_parent_client, create_tablet_client, get_error
 from testing.factories import ChildFactory
 
 REPLACEMENT = {**DEVICE_INFO, "replaceTablet": True}
@@ -66,3 +66,13 @@ class TestParentTokenOnSingleModeTablet:
         owner_client.delete(path)
 
         assert owner_client.get("/me").status_code == 200
+
+
+def test_another_household_cannot_take_over_a_running_tablet(tablet_client: ApiClient) -> None:
+    other_child = ChildFactory.create()
+    code = tablet_client.post("/pairings", DEVICE_INFO).json()["code"]
+    body = {"code": code, "childId": str(other_child.id)}
+
+    response = create_parent_client(other_child.household.owner).post("/pairings/claim", body)
+
+    assert get_error(response) == (400, "pairingCodeInvalid")
