@@ -7,7 +7,8 @@ import { tabletSettingsAtom } from "../core/tablet/SettingsStore";
 import { useAccountQuery } from "./queries/account";
 import { createRecordAtom } from "./recordAtom";
 
-const selectedChildIdAtom = createRecordAtom<string | null>(
+/** The id of a child, or of a household, which stands for its first child. */
+const selectedIdAtom = createRecordAtom<string | null>(
   { key: "selectedChildId", version: 1, schema: Joi.string() },
   null,
 );
@@ -15,35 +16,43 @@ const selectedChildIdAtom = createRecordAtom<string | null>(
 export type SelectedChild = {
   /** Null until the account has loaded, and when the parent belongs to no household. */
   household: { id: string; membership: Membership } | null;
-  /** Null also when no household has a child. */
+  /** Null also when that household has no child. */
   child: ApiSchemas["ChildProfile"] | null;
   /** True on the child's own tablet, where the selection is fixed and works offline. */
   isLocal: boolean;
   /** Null without a parent's account, as on a paired tablet. */
   role: ApiSchemas["Role"] | null;
   selectChild: (childId: string) => void;
+  selectHousehold: (householdId: string) => void;
 };
 
 /** The child whom the parent screens show. An unknown stored id selects the first child. */
 export function useSelectedChild(): SelectedChild {
   const settings = useAtomValue(tabletSettingsAtom);
-  const [selectedChildId, saveSelectedChildId] = useAtom(selectedChildIdAtom);
+  const [selectedId, saveSelectedId] = useAtom(selectedIdAtom);
   const households = useAccountQuery().data?.households ?? [];
 
-  function selectChild(childId: string): void {
-    saveSelectedChildId(childId).catch(logError);
+  function selectId(id: string): void {
+    saveSelectedId(id).catch(logError);
   }
 
+  const actions = { selectChild: selectId, selectHousehold: selectId };
   if (settings) {
     const { householdId, membership, child } = settings;
     const role = households.find(({ id }) => id === householdId)?.role ?? null;
-    return { household: { id: householdId, membership }, child, isLocal: true, role, selectChild };
+    return { household: { id: householdId, membership }, child, isLocal: true, role, ...actions };
   }
-  if (selectedChildId === undefined) {
-    return { household: null, child: null, isLocal: false, role: null, selectChild };
+  if (selectedId === undefined) {
+    return { household: null, child: null, isLocal: false, role: null, ...actions };
   }
-  const children = households.flatMap((household) => household.children);
-  const child = children.find(({ id }) => id === selectedChildId) ?? children[0] ?? null;
-  const household = households.find(({ id }) => id === child?.householdId) ?? households[0] ?? null;
-  return { household, child, isLocal: false, role: household?.role ?? null, selectChild };
+  const selectedHousehold = households.find(({ id }) => id === selectedId);
+  const children =
+    selectedHousehold?.children ?? households.flatMap((household) => household.children);
+  const child = children.find(({ id }) => id === selectedId) ?? children[0] ?? null;
+  const household =
+    selectedHousehold ??
+    households.find(({ id }) => id === child?.householdId) ??
+    households[0] ??
+    null;
+  return { household, child, isLocal: false, role: household?.role ?? null, ...actions };
 }

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { signedInParentAtom } from "../../../src/core/account/ParentAccount";
 import type { ApiSchemas } from "../../../src/core/api/types";
-import { PARENT } from "../../support/builders";
+import { buildHousehold, PARENT } from "../../support/builders";
 import { fillField, pressControl } from "../../support/setupActions";
 import { startChildTablet, startParentPhone, type TestDevice } from "../../support/TestDevice";
 import { openTab } from "../child-overview/parentScreens";
@@ -167,6 +167,19 @@ describe("members and children", () => {
     await pressControl("Leave");
 
     expect(tablet.read(signedInParentAtom)).toBeNull();
+  });
+
+  it("switches to another household that has no child", async () => {
+    const device = await startParentPhone();
+    const otherHousehold = buildHousehold({ id: "other", name: "The Lees", children: [] });
+    stubAccount(device).households.push(otherHousehold);
+    await renderParentArea(device);
+    await openTab("Family");
+
+    await pressControl(/The Lees/);
+
+    expect(screen.getByRole("button", { name: /The Lees.*Free trial/ })).toBeOnTheScreen();
+    expect(screen.queryByText(/Age 6/)).toBeNull();
   });
 
   it("opens a child for editing", async () => {

@@ -13,6 +13,7 @@ import { HouseholdHeader } from "./HouseholdHeader";
 import { InviteCard } from "./InviteCard";
 import { InviteRow } from "./InviteRow";
 import { MemberList } from "./MemberList";
+import { OtherHouseholdList } from "./OtherHouseholdList";
 
 export type FamilyPageProps = {
   actions: AppBarAction[];
@@ -58,6 +59,7 @@ export function HouseholdPage(props: Props) {
       {family && <ErrorNotice error={familyQuery.error} onRetry={familyQuery.refetch} />}
       <HouseholdHeader household={household} onOpenMembership={onOpenMembership} />
       <ChildList household={household} onAddChild={onAddChild} onEditChild={onEditChild} />
+      <OtherHouseholdList />
     </Page>
   );
 }

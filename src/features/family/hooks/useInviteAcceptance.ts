@@ -7,7 +7,6 @@ import { useServices } from "../../../atoms/serviceAtoms";
 import { useSelectedChild } from "../../../atoms/useSelectedChild";
 import { type ParentCredentials, signedInParentAtom } from "../../../core/account/ParentAccount";
 import { getResponseData } from "../../../core/api/client";
-import type { ApiSchemas } from "../../../core/api/types";
 import { logError } from "../../../core/async/logError";
 
 /**
@@ -17,7 +16,7 @@ import { logError } from "../../../core/async/logError";
 export function useInviteAcceptance(token: string) {
   const { account } = useServices();
   const queryClient = useQueryClient();
-  const { isLocal: isChildTablet, selectChild } = useSelectedChild();
+  const { isLocal: isChildTablet, selectHousehold } = useSelectedChild();
   const signedInParent = useAtomValue(signedInParentAtom);
   const [credentials, setCredentials] = useState<ParentCredentials | null>(null);
 
@@ -30,15 +29,13 @@ export function useInviteAcceptance(token: string) {
     [account, credentials],
   );
 
-  async function openHousehold({ children: [firstChild] }: ApiSchemas["Household"]) {
+  async function openHousehold(householdId: string) {
     if (credentials && credentials.token !== account.getToken()) {
       await account.signOut();
       await account.signIn(credentials);
     }
     await account.markAsOwnDevice();
-    if (firstChild) {
-      selectChild(firstChild.id);
-    }
+    selectHousehold(householdId);
     await queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
   }
 
@@ -49,7 +46,7 @@ export function useInviteAcceptance(token: string) {
         api.POST("/api/v1/invites/accept", { body: { token } }),
       );
       if (!isChildTablet) {
-        await openHousehold(household);
+        await openHousehold(household.id);
       }
       return household;
     },
