@@ -204,6 +204,22 @@ describe("forgotten PIN", () => {
     ]);
   });
 
+  test.each([
+    ["two idle minutes", (device: TestDevice) => device.advance(2 * MINUTE_MS)],
+    [
+      "leaving the app",
+      (device: TestDevice) => device.dependencies.lifecycle.setInForeground(false),
+    ],
+  ])("stops offering a new PIN after %s", async (_description, abandonReset) => {
+    const device = await openGate();
+    await pressControl("Forgot the PIN?");
+    await signIn();
+
+    await runAndRender(() => abandonReset(device));
+
+    expect(screen.queryByText("Choose a new PIN")).toBeNull();
+  });
+
   test("refuses someone who is not in the household", async () => {
     const device = await openGate();
     device.server.handle("GET /me", () => ({ ...PARENT, households: [] }));

@@ -5,13 +5,12 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../../../atoms/serviceAtoms";
 import { useNow } from "../../../atoms/useNow";
 import { getErrorMessage } from "../../../core/api/getErrorMessage";
-import type { PinPurpose } from "../../../core/pin/ParentGate";
 import { PinLockout } from "./PinLockout";
 import { PinPad } from "./PinPad";
 
-type Props = { purpose: PinPurpose; onAccepted: () => Promise<void> };
+type Props = { message: string; onAccepted: () => void | Promise<void> };
 
-export function PinEntry({ purpose, onAccepted }: Props) {
+export function PinEntry({ message, onAccepted }: Props) {
   const { t } = useTranslation("pin");
   const { pinGuard } = useServices().tablet;
   useNow(millisecondsInSecond);
@@ -39,7 +38,7 @@ export function PinEntry({ purpose, onAccepted }: Props) {
   return (
     <PinPad
       title={t("entry.title")}
-      message={t(`entry.${purpose}`)}
+      message={message}
       error={getError()}
       isBusy={verification.isPending}
       onComplete={verification.mutate}

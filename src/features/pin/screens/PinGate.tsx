@@ -1,44 +1,27 @@
-import { millisecondsInMinute } from "date-fns/constants";
 import { useAtomValue } from "jotai";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../../atoms/serviceAtoms";
-import { Button } from "../../../components/Button";
-import { useHardwareBack } from "../../../components/hooks/useHardwareBack";
-import { Page } from "../../../components/Page";
-import { Fill } from "../../../components/Stack";
-import { EmptyState } from "../../../components/StatusViews";
+import { useSession } from "../../../atoms/tabletAtoms";
 import { parentGateAtom } from "../../../core/pin/ParentGate";
-import { hasPinAtom } from "../../../core/pin/PinGuard";
-import { PinEntry } from "../components/PinEntry";
-import { usePinGateDismissal } from "../hooks/usePinGateDismissal";
-import { PinResetScreen } from "./PinResetScreen";
+import { getLockKind } from "../../../core/session";
+import { PinPromptScreen } from "./PinPromptScreen";
 
-const ENTRY_IDLE_TIMEOUT_MS = 2 * millisecondsInMinute;
-/** The lifetime of an e-mailed code, which the parent may be reading on another device. */
-const RESET_IDLE_TIMEOUT_MS = 10 * millisecondsInMinute;
-
-/** Asks for the PIN, then does what the gate's `purpose` says. */
+/** Asks for the PIN, then does what the gate's `purpose` says. Closes when a lock starts or ends. */
 export function PinGate() {
-  const { t } = useTranslation(["pin", "common"]);
+  const { t } = useTranslation("pin");
   const { parentGate, tablet } = useServices();
   const gate = useAtomValue(parentGateAtom);
-  const hasPin = useAtomValue(hasPinAtom);
-  const [isResetting, setIsResetting] = useState(false);
-  const restartIdleTimer = usePinGateDismissal(
-    isResetting ? RESET_IDLE_TIMEOUT_MS : ENTRY_IDLE_TIMEOUT_MS,
-  );
   const purpose = gate.status === "pinEntry" ? gate.purpose : "parentArea";
-  useHardwareBack(goBack);
+  const lockKind = getLockKind(useSession());
+  const [initialLockKind] = useState(lockKind);
 
-  function goBack() {
-    if (isResetting) {
-      setIsResetting(false);
-    } else {
+  useEffect(() => {
+    if (lockKind !== initialLockKind) {
       parentGate.close();
     }
-  }
+  }, [lockKind, initialLockKind, parentGate]);
 
   async function handleAccepted() {
     if (purpose === "resume") {
@@ -50,27 +33,10 @@ export function PinGate() {
   }
 
   return (
-    <Fill onTouchStart={restartIdleTimer}>
-      {isResetting ? (
-        <PinResetScreen onBack={goBack} onDone={handleAccepted} />
-      ) : (
-        <Page
-          actions={[{ icon: "close", label: t("common:actions.cancel"), onPress: goBack }]}
-          footer={
-            <Button
-              variant={hasPin ? "text" : "primary"}
-              label={t(hasPin ? "entry.forgotten" : "notSet.action")}
-              onPress={() => setIsResetting(true)}
-            />
-          }
-        >
-          {hasPin ? (
-            <PinEntry purpose={purpose} onAccepted={handleAccepted} />
-          ) : (
-            <EmptyState title={t("notSet.title")} message={t("notSet.message")} />
-          )}
-        </Page>
-      )}
-    </Fill>
+    <PinPromptScreen
+      message={t(`entry.${purpose}`)}
+      onAccepted={handleAccepted}
+      onCancel={() => parentGate.close()}
+    />
   );
 }

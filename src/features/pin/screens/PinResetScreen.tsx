@@ -12,9 +12,9 @@ import type { ParentCredentials } from "../../../core/account/ParentAccount";
 import { getResponseData } from "../../../core/api/client";
 import { logError } from "../../../core/async/logError";
 import { SignInForm } from "../../sign-in";
-import { NewPinForm } from "../components/NewPinForm";
+import { PinResetForm } from "../components/PinResetForm";
 
-type Props = { onBack: () => void; onDone: () => Promise<void> };
+type Props = { onBack: () => void; onDone: () => void | Promise<void> };
 
 type ResetState =
   | { stage: "signIn" }
@@ -73,11 +73,7 @@ export function PinResetScreen({ onBack, onDone }: Props) {
         </EmptyState>
       )}
       {state.stage === "newPin" && (
-        <NewPinForm
-          title={t("newPin.replaceTitle")}
-          message={t("reset.newPinMessage")}
-          onSubmit={(pin) => resetPin(pin, state.parentToken)}
-        />
+        <PinResetForm onSubmit={(pin) => resetPin(pin, state.parentToken)} onAbandon={onBack} />
       )}
     </Page>
   );
