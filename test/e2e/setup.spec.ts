@@ -57,6 +57,7 @@ test("acceptance check 1: during setup a heads-up of 1 minute is rejected and no
 
   await expect(tablet.getByRole("alert").first()).toContainText("2");
   await tablet.device.restart();
+  await enterPin(tablet, PIN);
   await expect(tablet.getByRole("textbox", { name: "Heads-up" })).toHaveValue("5");
 });
 

@@ -2,13 +2,21 @@ import { screen } from "@testing-library/react-native";
 
 import { deviceRoleAtom } from "../../../src/atoms/tabletAtoms";
 import type { TabletConfig } from "../../../src/core/api/types";
+import { parentGateAtom } from "../../../src/core/pin/ParentGate";
 import { hashPin } from "../../../src/core/pin/pinHash";
 import { sessionAtom } from "../../../src/core/tablet/SessionStore";
 import { tabletSettingsAtom } from "../../../src/core/tablet/SettingsStore";
+import { scheduleDraftsAtom } from "../../../src/features/schedule/scheduleDraftsAtom";
 import { SetupNavigator } from "../../../src/navigation/SetupNavigator";
-import { CHILD_ID, PARENT, TEST_PIN } from "../../support/builders";
+import { CHILD_ID, MINUTE_MS, PARENT, TEST_PIN } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
-import { enterNewPin, fillField, pressControl, stubHardwareBack } from "../../support/setupActions";
+import {
+  enterNewPin,
+  enterPin,
+  fillField,
+  pressControl,
+  stubHardwareBack,
+} from "../../support/setupActions";
 import { startNewDevice, type TestDevice } from "../../support/TestDevice";
 
 const ALLOW_LABEL = "Allow: Breaks over other apps";
@@ -76,15 +84,58 @@ test("stores the communication app as always allowed", async () => {
   expect(device.dependencies.screenTime.allowedApps).toMatchObject([{ name: "Talker" }]);
 });
 
-test("resumes at the same step after a restart", async () => {
+test("resumes at the same step after a restart and the PIN", async () => {
   const device = await reachAppsStep();
   await screen.unmount();
   await device.restart();
 
   await renderOnDevice(device, <SetupNavigator />);
+  await enterPin(TEST_PIN);
 
   expect(screen.getByText(APPS_TITLE)).toBeOnTheScreen();
   expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 5, max: 7 });
+});
+
+test.each([
+  ["two idle minutes", (device: TestDevice) => device.advance(2 * MINUTE_MS)],
+  ["leaving the app", (device: TestDevice) => device.dependencies.lifecycle.setInForeground(false)],
+])("locks an unfinished setup after %s", async (_description, leaveSetup) => {
+  const device = await reachAppsStep();
+
+  await runAndRender(() => leaveSetup(device));
+
+  expect(screen.getByText("Enter the parent PIN")).toBeOnTheScreen();
+});
+
+test("closes the parent gate when the timers start", async () => {
+  const device = await reachAppsStep();
+  await pressControl(/No, continue/);
+  await pressControl("Save schedule");
+
+  await pressControl("Start now");
+
+  expect(device.read(parentGateAtom).status).toBe("closed");
+});
+
+test("keeps unsaved schedule edits after going back", async () => {
+  await reachAppsStep();
+  await pressControl(/No, continue/);
+  await fillField("Play for", "20");
+
+  await pressControl("Back");
+  await pressControl(/No, continue/);
+
+  expect(screen.getByLabelText("Play for")).toHaveDisplayValue("20");
+});
+
+test("leaves no schedule draft after saving", async () => {
+  const device = await reachAppsStep();
+  await pressControl(/No, continue/);
+  await fillField("Play for", "20");
+
+  await pressControl("Save schedule");
+
+  expect(device.read(scheduleDraftsAtom)[CHILD_ID]).toBeUndefined();
 });
 
 test("goes back one step on Android's back button", async () => {

@@ -103,3 +103,22 @@ test("keeps the address for correction", async () => {
 
   expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue("parnet@example.com");
 });
+
+test("signs in with a code from an earlier attempt without requesting another", async () => {
+  const { device } = await renderSignIn();
+  await fillField("E-mail address", " Parent@Example.COM ");
+
+  await pressControl("I already have a code");
+  await fillField("6-digit code", SIGN_IN_CODE);
+
+  expect(device.read(signedInParentAtom)?.email).toBe(PARENT.email);
+  expect(device.server.listRequests("POST /auth/codes")).toEqual([]);
+});
+
+test("needs an address before it takes an earlier code", async () => {
+  await renderSignIn();
+
+  await pressControl("I already have a code");
+
+  expect(screen.getByRole("alert")).toHaveTextContent("Please fill this in.");
+});

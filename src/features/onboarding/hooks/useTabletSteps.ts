@@ -1,8 +1,9 @@
 import Joi from "joi";
 import { useAtom, useAtomValue } from "jotai";
-import { useState } from "react";
+import { useEffect } from "react";
 
 import { createRecordAtom } from "../../../atoms/recordAtom";
+import { useServices } from "../../../atoms/serviceAtoms";
 import { useTabletSettings } from "../../../atoms/tabletAtoms";
 import { logError } from "../../../core/async/logError";
 import { hasPinAtom } from "../../../core/pin/PinGuard";
@@ -37,17 +38,30 @@ const setupProgressAtom = createRecordAtom<StoredProgress | null>(
   null,
 );
 
-/** The current step of the tablet's setup, which survives a restart. Null until it is loaded. */
+/**
+ * The current step of the tablet's setup, which survives a restart. Null until it is loaded.
+ * A new setup opens the parent gate, because a parent has just registered the tablet.
+ */
 export function useTabletSteps(): (StepProps & { step: TabletStep }) | null {
+  const { parentGate } = useServices();
   const { deviceId, mode } = useTabletSettings();
   const hasPin = useAtomValue(hasPinAtom);
-  const [initialSteps] = useState(() => listTabletSteps(mode, hasPin));
   const [stored, saveProgress] = useAtom(setupProgressAtom);
-  if (stored === undefined) {
+  const isNewSetup = stored !== undefined && stored?.deviceId !== deviceId;
+
+  useEffect(() => {
+    if (isNewSetup) {
+      parentGate.open();
+      saveProgress({ deviceId, steps: listTabletSteps(mode, hasPin), stepIndex: 0 }).catch(
+        logError,
+      );
+    }
+  }, [deviceId, hasPin, isNewSetup, mode, parentGate, saveProgress]);
+
+  if (!stored || isNewSetup) {
     return null;
   }
-  const { steps, stepIndex } =
-    stored?.deviceId === deviceId ? stored : { steps: initialSteps, stepIndex: 0 };
+  const { steps, stepIndex } = stored;
 
   function moveToStep(index: number) {
     saveProgress({ deviceId, steps, stepIndex: index }).catch(logError);

@@ -1,16 +1,21 @@
 import { FormikProvider } from "formik";
+import { useAtomValue } from "jotai";
 
 import { Button } from "../../../components/Button";
 import { Column } from "../../../components/Stack";
 import type { ChildSchedule } from "../../../core/api/types";
 import { useScheduleForm } from "../hooks/useScheduleForm";
+import { useStoredDraft } from "../hooks/useStoredDraft";
+import { applyDraft } from "../logic/scheduleChanges";
+import { scheduleDraftsAtom } from "../scheduleDraftsAtom";
 import { BedtimeCard } from "./BedtimeCard";
 import { LearningGroup } from "./LearningGroup";
 import { RhythmCard } from "./RhythmCard";
 import { SaveErrorMessage } from "./SaveErrorMessage";
 
 type Props = {
-  initialSchedule: ChildSchedule;
+  childId: string;
+  savedSchedule: ChildSchedule;
   age: number;
   submitLabel: string;
   /** Receives only valid schedules. The form shows a rejection and keeps its values. */
@@ -19,16 +24,31 @@ type Props = {
   isLearningLocked?: boolean;
 };
 
-/** The essential settings with their submit button, as the content of a `Page`. */
-export function ScheduleForm({ submitLabel, isLearningLocked = false, ...formOptions }: Props) {
-  const form = useScheduleForm(formOptions);
+/**
+ * The essential settings with their submit button, as the content of a `Page`. Unsaved edits are
+ * restored when it mounts again.
+ */
+export function ScheduleForm(props: Props) {
+  const { childId, savedSchedule, age, submitLabel, onSubmit, isLearningLocked = false } = props;
+  const draft = useAtomValue(scheduleDraftsAtom)[childId];
+  const form = useScheduleForm({
+    age,
+    initialSchedule: draft ? applyDraft(savedSchedule, draft) : savedSchedule,
+    onSubmit: submitSchedule,
+  });
+  const clearDraft = useStoredDraft(childId, savedSchedule, form.values);
+
+  async function submitSchedule(schedule: ChildSchedule) {
+    await onSubmit({ ...schedule, revision: savedSchedule.revision });
+    clearDraft();
+  }
 
   return (
     <FormikProvider value={form}>
       <Column>
         <RhythmCard />
         <BedtimeCard />
-        <LearningGroup age={formOptions.age} isLearningLocked={isLearningLocked} />
+        <LearningGroup age={age} isLearningLocked={isLearningLocked} />
         <SaveErrorMessage />
         <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
       </Column>

@@ -1,5 +1,5 @@
 import type { FormikProps } from "formik";
-import { useAtom } from "jotai";
+import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
 
 import { useSaveSchedule } from "../../../atoms/queries/schedule";
@@ -8,6 +8,7 @@ import type { ChildSchedule } from "../../../core/api/types";
 import { applyDraft, hasSameSettings } from "../logic/scheduleChanges";
 import { type ScheduleDraft, scheduleDraftsAtom } from "../scheduleDraftsAtom";
 import { useScheduleForm } from "./useScheduleForm";
+import { useStoredDraft } from "./useStoredDraft";
 
 type Options = {
   /** Must not change while the caller is mounted. */
@@ -36,7 +37,7 @@ export function useScheduleEditor({
   onSaved,
 }: Options): ScheduleEditorState {
   const saveSchedule = useSaveSchedule(childId);
-  const [drafts, setDrafts] = useAtom(scheduleDraftsAtom);
+  const drafts = useAtomValue(scheduleDraftsAtom);
   const [baseSchedule, setBaseSchedule] = useState(drafts[childId]?.baseSchedule ?? savedSchedule);
   const [rejectedDraft, setRejectedDraft] = useState<ScheduleDraft | null>(null);
   const form = useScheduleForm({
@@ -46,11 +47,7 @@ export function useScheduleEditor({
   });
   const { values, resetForm } = form;
   const hasChanges = !hasSameSettings(baseSchedule, values);
-
-  useEffect(() => {
-    const draft = hasChanges ? { baseSchedule, editedSchedule: values } : undefined;
-    setDrafts((previousDrafts) => ({ ...previousDrafts, [childId]: draft }));
-  }, [baseSchedule, childId, hasChanges, setDrafts, values]);
+  useStoredDraft(childId, baseSchedule, values);
 
   useEffect(() => {
     if (!hasChanges && baseSchedule !== savedSchedule) {

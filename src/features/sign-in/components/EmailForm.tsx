@@ -9,11 +9,16 @@ import { TextField } from "../../../components/forms/TextField";
 import { EMAIL_SCHEMA } from "../../../core/forms/fieldSchemas";
 import { useSchemaForm } from "../../../core/forms/useSchemaForm";
 
-type Props = { initialEmail: string; onCodeSent: (email: string) => void };
+type Props = {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+  /** For a code from an earlier attempt, which a relock or a restart interrupted. */
+  onUseExistingCode: (email: string) => void;
+};
 
 const EMAIL_FORM_SCHEMA = Joi.object({ email: EMAIL_SCHEMA });
 
-export function EmailForm({ initialEmail, onCodeSent }: Props) {
+export function EmailForm({ initialEmail, onCodeSent, onUseExistingCode }: Props) {
   const { t } = useTranslation(["setup", "common"]);
   const codeRequest = useRequestCodeMutation();
   const form = useSchemaForm({
@@ -21,6 +26,13 @@ export function EmailForm({ initialEmail, onCodeSent }: Props) {
     initialValues: { email: initialEmail },
     onSubmit: ({ email }) => codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) }),
   });
+
+  async function continueWithExistingCode() {
+    const errors = await form.setFieldTouched("email");
+    if (!errors?.email) {
+      onUseExistingCode(Joi.attempt(form.values.email, EMAIL_SCHEMA));
+    }
+  }
 
   return (
     <FormikProvider value={form}>
@@ -41,6 +53,12 @@ export function EmailForm({ initialEmail, onCodeSent }: Props) {
         label={codeRequest.isError ? t("common:actions.retry") : t("signIn.sendCode")}
         isLoading={codeRequest.isPending}
         onPress={form.submitForm}
+      />
+      <Button
+        variant="text"
+        label={t("signIn.useExistingCode")}
+        isDisabled={codeRequest.isPending}
+        onPress={continueWithExistingCode}
       />
     </FormikProvider>
   );

@@ -13,8 +13,11 @@ import type { ParentCredentials } from "../../../core/account/ParentAccount";
 import { createDigitCodeSchema } from "../../../core/forms/fieldSchemas";
 import { useSchemaForm } from "../../../core/forms/useSchemaForm";
 
+export type CodeSource = "sent" | "existing";
+
 type Props = {
   email: string;
+  codeSource: CodeSource;
   onSignedIn: (credentials: ParentCredentials) => Promise<void>;
   onChangeEmail: () => void;
 };
@@ -22,7 +25,7 @@ type Props = {
 const CODE_LENGTH = 6;
 const CODE_FORM_SCHEMA = Joi.object({ code: createDigitCodeSchema(CODE_LENGTH) });
 
-export function SignInCodeForm({ email, onSignedIn, onChangeEmail }: Props) {
+export function SignInCodeForm({ email, codeSource, onSignedIn, onChangeEmail }: Props) {
   const { t } = useTranslation("setup");
   const codeRequest = useRequestCodeMutation();
   const verification = useVerifyCodeMutation(onSignedIn);
@@ -44,7 +47,7 @@ export function SignInCodeForm({ email, onSignedIn, onChangeEmail }: Props) {
       <Notice
         tone="play"
         icon="email-outline"
-        message={t(codeRequest.isSuccess ? "signIn.newCodeSent" : "signIn.codeSent", { email })}
+        message={t(`signIn.codeNotice.${codeRequest.isSuccess ? "resent" : codeSource}`, { email })}
       />
       <CodeField name="code" label={t("signIn.codeLabel")} length={CODE_LENGTH} autoFocus />
       <ErrorNotice error={verification.error ?? codeRequest.error} />

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import type { ParentCredentials } from "../../../core/account/ParentAccount";
 import { EmailForm } from "./EmailForm";
-import { SignInCodeForm } from "./SignInCodeForm";
+import { type CodeSource, SignInCodeForm } from "./SignInCodeForm";
 
 type Props = {
   initialEmail?: string;
@@ -13,20 +13,25 @@ type Props = {
 /** Asks for an e-mail address, then for the one-time code sent to it. */
 export function SignInForm({ initialEmail = "", onSignedIn }: Props) {
   const [email, setEmail] = useState(initialEmail);
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [codeSource, setCodeSource] = useState<CodeSource | null>(null);
 
-  function handleCodeSent(recipient: string) {
+  function showCodeForm(recipient: string, source: CodeSource) {
     setEmail(recipient);
-    setIsCodeSent(true);
+    setCodeSource(source);
   }
 
-  return isCodeSent ? (
+  return codeSource ? (
     <SignInCodeForm
       email={email}
+      codeSource={codeSource}
       onSignedIn={onSignedIn}
-      onChangeEmail={() => setIsCodeSent(false)}
+      onChangeEmail={() => setCodeSource(null)}
     />
   ) : (
-    <EmailForm initialEmail={email} onCodeSent={handleCodeSent} />
+    <EmailForm
+      initialEmail={email}
+      onCodeSent={(recipient) => showCodeForm(recipient, "sent")}
+      onUseExistingCode={(recipient) => showCodeForm(recipient, "existing")}
+    />
   );
 }

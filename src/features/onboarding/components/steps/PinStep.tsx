@@ -12,11 +12,13 @@ import { SetupPage } from "../SetupPage";
 
 export function PinStep({ onNext, ...pageProps }: StepProps) {
   const { t } = useTranslation("setup");
-  const { tablet } = useServices();
+  const { parentGate, tablet } = useServices();
   const { nickname } = useTabletSettings().child;
   const [hadPin] = useState(useAtomValue(hasPinAtom));
 
   async function savePin(pin: string) {
+    // The gate may have closed while there was no PIN to ask for.
+    parentGate.open();
     await tablet.setPin(pin);
     onNext();
   }

@@ -17,10 +17,15 @@ import { SetupPage } from "../SetupPage";
 
 export function ReadyStep({ stepNumber, onBack }: StepProps) {
   const { t } = useTranslation("setup");
-  const { tablet } = useServices();
+  const { parentGate, tablet } = useServices();
   const { child, schedule } = useTabletSettings();
   const [isPractising, setIsPractising] = useState(false);
-  const completion = useMutation({ mutationFn: () => tablet.completeSetup() });
+  const completion = useMutation({
+    mutationFn: () => {
+      parentGate.close();
+      return tablet.completeSetup();
+    },
+  });
 
   if (isPractising) {
     return <SetupPracticeRun onClose={() => setIsPractising(false)} />;

@@ -20,7 +20,8 @@ export function ScheduleStep({ onNext, ...pageProps }: StepProps) {
   return (
     <SetupPage {...pageProps} title={t("schedule.title", { nickname: child.nickname })}>
       <ScheduleForm
-        initialSchedule={schedule}
+        childId={child.id}
+        savedSchedule={schedule}
         age={child.age}
         isLearningLocked={!membership.isActive}
         submitLabel={t("schedule.submit")}
