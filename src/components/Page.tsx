@@ -14,12 +14,13 @@ type Props = {
   hero?: ReactNode;
   /** A second column on wide screens; it follows `children` on narrow ones. */
   secondaryColumn?: ReactNode;
-  /** Pinned below the content and above the keyboard. */
+  /** Pinned above the keyboard, or after the content if large text leaves too little height. */
   footer?: ReactNode;
   children?: ReactNode;
 };
 
 const TWO_COLUMN_MIN_WIDTH = 840;
+const PINNED_FOOTER_MIN_HEIGHT = 440;
 const SINGLE_COLUMN_MAX_WIDTH = 640;
 const TWO_COLUMN_MAX_WIDTH = 1080;
 const SCROLL_CONTENT_STYLE = { flexGrow: 1 };
@@ -71,10 +72,12 @@ const Footer = styled(Centered)`
 /** The frame of every parent screen. Its navigator must hide the native header. */
 export function Page({ title, onBack, actions, hero, secondaryColumn, footer, children }: Props) {
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const isSplit = Boolean(secondaryColumn) && width / fontScale >= TWO_COLUMN_MIN_WIDTH;
   const maxWidth = isSplit ? TWO_COLUMN_MAX_WIDTH : SINGLE_COLUMN_MAX_WIDTH;
+  const isFooterPinned = height / fontScale >= PINNED_FOOTER_MIN_HEIGHT;
+  const footerBar = footer && <Footer $maxWidth={SINGLE_COLUMN_MAX_WIDTH}>{footer}</Footer>;
   const appBar = (title !== undefined || onBack || actions) && (
     <AppBar title={title} onBack={onBack} actions={actions} />
   );
@@ -105,8 +108,9 @@ export function Page({ title, onBack, actions, hero, secondaryColumn, footer, ch
               </ContentColumn>
             )}
           </Columns>
+          {!isFooterPinned && footerBar}
         </ScrollView>
-        {footer && <Footer $maxWidth={SINGLE_COLUMN_MAX_WIDTH}>{footer}</Footer>}
+        {isFooterPinned && footerBar}
       </SafeArea>
     </Root>
   );

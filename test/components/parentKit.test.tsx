@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, within } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { Text } from "react-native-paper";
 
@@ -59,6 +59,21 @@ describe("Page", () => {
 
     expect(screen.getByText("Second").parent?.parent).toHaveStyle({ flexDirection: flow });
   });
+
+  it.each([
+    [1, 0],
+    [2, 1],
+  ])(
+    "at a font scale of %d has %d footers in a small phone's scroll view",
+    async (scale, count) => {
+      await setWindowSize(360, 640, scale);
+
+      await renderThemed(<Page footer={<Text>Footer</Text>} />);
+
+      const [scrollView] = screen.container.queryAll(({ type }) => type === "RCTScrollView");
+      expect(within(scrollView!).queryAllByText("Footer")).toHaveLength(count);
+    },
+  );
 });
 
 it("makes only a list row with onPress a button", async () => {
@@ -127,6 +142,16 @@ describe("ConfirmDialog", () => {
     await pressButton(buttonName);
 
     expect(props[callbackName]).toHaveBeenCalledTimes(1);
+  });
+
+  it("fits into the height that the keyboard leaves", async () => {
+    await renderThemed(<ConfirmDialog {...createProps()} isVisible />);
+
+    await fireEvent(screen.getByTestId("dialog-area"), "layout", {
+      nativeEvent: { layout: { height: 332 } },
+    });
+
+    expect(screen.getByLabelText("Remove?")).toHaveStyle({ maxHeight: 300 });
   });
 
   it("renders nothing while it is hidden", async () => {

@@ -7,7 +7,10 @@ import { Column } from "../Stack";
 import { FieldMessage } from "./FieldMessage";
 import { useFormField } from "./useFormField";
 
-export type TextFieldProps = Omit<TextInputProps, "value" | "onBlur" | "onFocus"> & {
+export type TextFieldProps = Omit<
+  TextInputProps,
+  "value" | "onChangeText" | "onBlur" | "onFocus"
+> & {
   name: string;
   label: string;
   hint?: string;
@@ -41,18 +44,11 @@ export function TextField({
   label,
   hint,
   normalizeText = (text) => text,
-  onChangeText,
   ...inputProps
 }: TextFieldProps) {
   const theme = useTheme();
   const { value, error, setValue, markTouched } = useFormField<string | number>(name);
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleChangeText(text: string) {
-    const normalizedText = normalizeText(text);
-    setValue(normalizedText);
-    onChangeText?.(normalizedText);
-  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -74,7 +70,7 @@ export function TextField({
         cursorColor={theme.colors.primary}
         {...inputProps}
         value={String(value)}
-        onChangeText={handleChangeText}
+        onChangeText={(text) => setValue(normalizeText(text))}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         $borderColor={getBorderColor(theme, error !== undefined, isFocused)}

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { captureScreen } from "../support/captureScreen";
-import { expect, test } from "../support/fixtures";
+import { type DevicePage, expect, test } from "../support/fixtures";
 import {
   getField,
   openScheduleTab,
@@ -23,6 +23,13 @@ const BEDTIMES = {
 
 function captureParentScreen(page: Page, name: string): Promise<void> {
   return captureScreen(page, name, { audience: "parent" });
+}
+
+/** Reconnecting refetches every query on screen. */
+async function failRefetch(page: DevicePage, urlPattern: string): Promise<void> {
+  await page.route(urlPattern, (route) => route.abort());
+  await page.device.setOnline(false);
+  await page.device.setOnline(true);
 }
 
 test("schedule editing", async ({ phone, createHousehold }) => {
@@ -111,4 +118,30 @@ test("week", async ({ phone, tablet, seedPaired, advanceClock }) => {
   await pressButton(phone, "Earlier week");
   await expectHeading(phone, "That didn’t load");
   await captureParentScreen(phone, "week-offline");
+});
+
+test("schedule that is loading, then cannot be refreshed", async ({ phone, createHousehold }) => {
+  const household = await createHousehold({ nickname: "Maximiliana-Josephine Featherstonehaugh" });
+  await phone.route("**/children/*/schedule", () => undefined);
+  await phone.device.seedPhone(household);
+  await openScheduleTab(phone);
+  await captureParentScreen(phone, "schedule-loading");
+
+  await phone.unroute("**/children/*/schedule");
+  await phone.device.restart();
+  await openScheduleTab(phone);
+  await expect(getField(phone, "Play for")).toBeVisible();
+  await failRefetch(phone, "**/children/*/schedule");
+  await expect(phone.getByText(/last schedule that this phone received/)).toBeVisible();
+  await captureParentScreen(phone, "schedule-stale");
+});
+
+test("week that cannot be refreshed", async ({ phone, tablet, seedPaired }) => {
+  await seedPaired({ nickname: "Maximiliana-Josephine Featherstonehaugh" });
+  await reportPastDays(tablet, "2030-02-27T20:00:00Z");
+  await pressButton(phone, /This week/);
+  await expectHeading(phone, "Day by day");
+  await failRefetch(phone, "**/children/*/activity*");
+  await expect(phone.getByText(/could not be refreshed/)).toBeVisible();
+  await captureParentScreen(phone, "week-stale");
 });

@@ -3,10 +3,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { ApiError } from "../../../src/core/api/ApiError";
 import type { ChildSchedule } from "../../../src/core/api/types";
 import { ScheduleForm } from "../../../src/features/schedule";
-import { buildBedtimes, buildChildSchedule } from "../../support/builders";
+import { buildBedtimes, buildChildSchedule, CHILD_ID } from "../../support/builders";
 import { renderOnDevice } from "../../support/renderOnDevice";
 import { startNewDevice } from "../../support/TestDevice";
-import { enterText, pressControl } from "./formActions";
+import { setWindowSize } from "../../components/renderThemed";
+import { fillField, pressControl } from "../../support/setupActions";
 
 type Options = { schedule?: Partial<ChildSchedule>; age?: number; uses24HourClock?: boolean };
 
@@ -17,7 +18,8 @@ async function renderForm({ schedule, age = 6, uses24HourClock = false }: Option
   await renderOnDevice(
     device,
     <ScheduleForm
-      initialSchedule={buildChildSchedule(schedule)}
+      childId={CHILD_ID}
+      savedSchedule={buildChildSchedule(schedule)}
       age={age}
       submitLabel="Start"
       onSubmit={onSubmit}
@@ -30,7 +32,7 @@ describe("the break rhythm", () => {
   it("describes the values as they change", async () => {
     await renderForm();
 
-    await pressControl("button", "Increase Play for");
+    await pressControl("Increase Play for");
 
     expect(
       screen.getByText("Heads-up at 30 min, last warning at 34, break at 35."),
@@ -40,8 +42,8 @@ describe("the break rhythm", () => {
   it("accepts Arabic-Indic digits", async () => {
     const onSubmit = await renderForm();
 
-    await enterText("Play for", " ٤٥ ");
-    await pressControl("button", "Start");
+    await fillField("Play for", " ٤٥ ");
+    await pressControl("Start");
 
     expect(onSubmit).toHaveBeenCalledWith(buildChildSchedule({ playMinutes: 45 }));
   });
@@ -55,8 +57,8 @@ describe("the break rhythm", () => {
   ])("rejects %s of %j and names only that field", async (label, text, message) => {
     const onSubmit = await renderForm();
 
-    await enterText(label, text);
-    await pressControl("button", "Start");
+    await fillField(label, text);
+    await pressControl("Start");
 
     expect(screen.getByRole("alert", { name: message })).toBeOnTheScreen();
     expect(screen.getByText(`Nothing was saved. Please check “${label}”.`)).toBeOnTheScreen();
@@ -66,8 +68,8 @@ describe("the break rhythm", () => {
   it("rejects a heads-up as long as the play time", async () => {
     const onSubmit = await renderForm({ schedule: { headsUpMinutes: 10 } });
 
-    await enterText("Play for", "10");
-    await pressControl("button", "Start");
+    await fillField("Play for", "10");
+    await pressControl("Start");
 
     expect(screen.getByText("The heads-up must be shorter than the play time.")).toBeOnTheScreen();
     expect(onSubmit).not.toHaveBeenCalled();
@@ -78,12 +80,12 @@ describe("bedtime", () => {
   it("applies a typed time to the chosen days", async () => {
     const onSubmit = await renderForm();
 
-    await pressControl("button", "Friday bedtime, 8:00 PM");
-    await enterText("Hour", "9");
-    await enterText("Minute", "10");
-    await pressControl("checkbox", "Saturday");
-    await pressControl("button", "Set");
-    await pressControl("button", "Start");
+    await pressControl("Friday bedtime, 8:00 PM");
+    await fillField("Hour", "9");
+    await fillField("Minute", "10");
+    await pressControl("Saturday", "checkbox");
+    await pressControl("Set");
+    await pressControl("Start");
 
     const bedtimes = { ...buildBedtimes("20:00"), friday: "21:10", saturday: "21:10" };
     expect(onSubmit).toHaveBeenCalledWith(buildChildSchedule({ bedtimes }));
@@ -92,10 +94,10 @@ describe("bedtime", () => {
   it("steps every day's time on a 24-hour clock", async () => {
     await renderForm({ uses24HourClock: true });
 
-    await pressControl("button", "Monday bedtime, 20:00");
-    await pressControl("button", "Earlier");
-    await pressControl("checkbox", "All days");
-    await pressControl("button", "Set");
+    await pressControl("Monday bedtime, 20:00");
+    await pressControl("Earlier");
+    await pressControl("All days", "checkbox");
+    await pressControl("Set");
 
     expect(screen.getAllByRole("button", { name: /bedtime, 19:45$/ })).toHaveLength(7);
   });
@@ -103,10 +105,10 @@ describe("bedtime", () => {
   it("removes a day's bedtime even while the typed time is invalid", async () => {
     await renderForm();
 
-    await pressControl("button", /^Sunday bedtime/);
-    await enterText("Hour", "99");
-    await pressControl("radio", "No bedtime");
-    await pressControl("button", "Set");
+    await pressControl(/^Sunday bedtime/);
+    await fillField("Hour", "99");
+    await pressControl("No bedtime", "radio");
+    await pressControl("Set");
 
     expect(screen.getByRole("button", { name: "Sunday, no bedtime" })).toBeOnTheScreen();
   });
@@ -114,10 +116,10 @@ describe("bedtime", () => {
   it("offers the usual time for a day without a bedtime", async () => {
     await renderForm({ schedule: { bedtimes: { ...buildBedtimes("19:30"), monday: null } } });
 
-    await pressControl("button", "Monday, no bedtime");
-    await pressControl("radio", "At a time");
-    await pressControl("button", "Later");
-    await pressControl("button", "Set");
+    await pressControl("Monday, no bedtime");
+    await pressControl("At a time", "radio");
+    await pressControl("Later");
+    await pressControl("Set");
 
     expect(screen.getByRole("button", { name: "Monday bedtime, 7:45 PM" })).toBeOnTheScreen();
   });
@@ -125,9 +127,9 @@ describe("bedtime", () => {
   it("rejects an impossible time", async () => {
     await renderForm();
 
-    await pressControl("button", /^Monday bedtime/);
-    await enterText("Minute", "75");
-    await pressControl("button", "Set");
+    await pressControl(/^Monday bedtime/);
+    await fillField("Minute", "75");
+    await pressControl("Set");
 
     expect(screen.getByText("Enter an hour and minutes, like 7:30.")).toBeOnTheScreen();
   });
@@ -135,8 +137,8 @@ describe("bedtime", () => {
   it("rewrites a 24-hour entry for a 12-hour clock on blur", async () => {
     await renderForm();
 
-    await pressControl("button", /^Monday bedtime/);
-    await enterText("Hour", "21");
+    await pressControl(/^Monday bedtime/);
+    await fillField("Hour", "21");
     await fireEvent(screen.getByLabelText("Hour"), "blur");
 
     expect(screen.getByLabelText("Hour")).toHaveDisplayValue("9");
@@ -145,9 +147,9 @@ describe("bedtime", () => {
   it("requires a day", async () => {
     await renderForm();
 
-    await pressControl("button", /^Monday bedtime/);
-    await pressControl("checkbox", "Monday");
-    await pressControl("button", "Set");
+    await pressControl(/^Monday bedtime/);
+    await pressControl("Monday", "checkbox");
+    await pressControl("Set");
 
     expect(screen.getByText("Choose at least one day.")).toBeOnTheScreen();
   });
@@ -158,9 +160,9 @@ describe("bedtime", () => {
   ])("points out a bedtime of %s AM", async (hour, message) => {
     await renderForm();
 
-    await pressControl("button", /^Monday bedtime/);
-    await enterText("Hour", hour);
-    await pressControl("radio", "AM");
+    await pressControl(/^Monday bedtime/);
+    await fillField("Hour", hour);
+    await pressControl("AM", "radio");
 
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
@@ -168,9 +170,9 @@ describe("bedtime", () => {
   it("changes nothing on cancel", async () => {
     await renderForm();
 
-    await pressControl("button", /^Monday bedtime/);
-    await enterText("Hour", "9");
-    await pressControl("button", "Cancel");
+    await pressControl(/^Monday bedtime/);
+    await fillField("Hour", "9");
+    await pressControl("Cancel");
 
     expect(screen.getByRole("button", { name: "Monday bedtime, 8:00 PM" })).toBeOnTheScreen();
   });
@@ -189,8 +191,8 @@ describe("learning", () => {
       schedule: { activityTypes: ["wordsearch", "quiz"] },
     });
 
-    await pressControl("checkbox", "Quiz");
-    await pressControl("button", "Start");
+    await pressControl("Quiz", "checkbox");
+    await pressControl("Start");
 
     expect(screen.getByText(/None of the chosen activities suits age 4/)).toBeOnTheScreen();
     expect(onSubmit).not.toHaveBeenCalled();
@@ -199,7 +201,7 @@ describe("learning", () => {
   it("requires an activity type", async () => {
     await renderForm({ schedule: { activityTypes: ["quiz"] } });
 
-    await pressControl("checkbox", "Quiz");
+    await pressControl("Quiz", "checkbox");
 
     expect(screen.getByText(/Choose at least one activity/)).toBeOnTheScreen();
   });
@@ -207,8 +209,8 @@ describe("learning", () => {
   it("needs no activity type while learning is off", async () => {
     const onSubmit = await renderForm({ schedule: { activityTypes: [] } });
 
-    await pressControl("switch", "Learning during breaks");
-    await pressControl("button", "Start");
+    await pressControl("Learning during breaks", "switch");
+    await pressControl("Start");
 
     expect(onSubmit).toHaveBeenCalledWith(
       buildChildSchedule({ activityTypes: [], learningOn: false }),
@@ -223,7 +225,7 @@ describe("a rejected submission", () => {
       new ApiError("validationFailed", "invalid", 400, { headsUpMinutes: "notShorterThanPlay" }),
     );
 
-    await pressControl("button", "Start");
+    await pressControl("Start");
 
     expect(screen.getByLabelText("Heads-up")).toHaveProp(
       "accessibilityHint",
@@ -235,10 +237,25 @@ describe("a rejected submission", () => {
     const onSubmit = await renderForm();
     onSubmit.mockRejectedValue(new ApiError("networkError", "offline"));
 
-    await enterText("Play for", "45");
-    await pressControl("button", "Start");
+    await fillField("Play for", "45");
+    await pressControl("Start");
 
     expect(screen.getByRole("alert", { name: /cannot reach the server/ })).toBeOnTheScreen();
     expect(screen.getByLabelText("Play for")).toHaveDisplayValue("45");
   });
 });
+
+it.each([
+  [360, 1, "22%"],
+  [390, 1, "12%"],
+  [390, 2, "22%"],
+] as const)(
+  "at width %d and font scale %d gives a bedtime tile %s",
+  async (width, fontScale, flexBasis) => {
+    await setWindowSize(width, 800, fontScale);
+
+    await renderForm();
+
+    expect(screen.getByRole("button", { name: /^Monday bedtime/ })).toHaveStyle({ flexBasis });
+  },
+);

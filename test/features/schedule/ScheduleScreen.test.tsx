@@ -4,7 +4,7 @@ import { sessionAtom } from "../../../src/core/tablet/SessionStore";
 import { buildBedtimes, buildChildSchedule, buildMembership } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
 import { startChildTablet, type TestDevice } from "../../support/TestDevice";
-import { enterText, pressControl } from "./formActions";
+import { fillField, pressControl } from "../../support/setupActions";
 import {
   GET_SCHEDULE,
   PUT_SCHEDULE,
@@ -25,8 +25,8 @@ describe("on a phone", () => {
     const device = await startPhoneWithSchedule();
     const { onSaved } = await renderScheduleScreen(device);
 
-    await enterText("Play for", "45");
-    await pressControl("button", "Save");
+    await fillField("Play for", "45");
+    await pressControl("Save");
 
     expect(device.server.config.schedule).toEqual(
       buildChildSchedule({ playMinutes: 45, revision: 2 }),
@@ -39,10 +39,10 @@ describe("on a phone", () => {
     const device = await startPhoneWithSchedule();
     await renderScheduleScreen(device);
 
-    await enterText("Play for", "45");
-    await pressControl("button", "Save");
-    await enterText("Play for", "50");
-    await pressControl("button", "Save");
+    await fillField("Play for", "45");
+    await pressControl("Save");
+    await fillField("Play for", "50");
+    await pressControl("Save");
 
     expect(device.server.config.schedule).toMatchObject({ playMinutes: 50, revision: 3 });
   });
@@ -60,7 +60,7 @@ describe("on a phone", () => {
   it("keeps edits through a refetch", async () => {
     const device = await startPhoneWithSchedule();
     await renderScheduleScreen(device);
-    await enterText("Play for", "45");
+    await fillField("Play for", "45");
 
     saveOnOtherDevice(device, { breakMinutes: 10 });
     await refetchQueries(device);
@@ -71,10 +71,10 @@ describe("on a phone", () => {
   it("keeps edits after a failed save", async () => {
     const device = await startPhoneWithSchedule();
     const { onSaved } = await renderScheduleScreen(device);
-    await enterText("Play for", "45");
+    await fillField("Play for", "45");
     await runAndRender(() => device.setOnline(false));
 
-    await pressControl("button", "Save");
+    await pressControl("Save");
 
     expect(screen.getByRole("alert", { name: /cannot reach the server/ })).toBeOnTheScreen();
     expect(screen.getByLabelText("Play for")).toHaveDisplayValue("45");
@@ -87,7 +87,7 @@ describe("on a phone", () => {
     await renderScheduleScreen(device);
     device.server.handle(GET_SCHEDULE, () => buildChildSchedule());
 
-    await pressControl("button", "Try again");
+    await pressControl("Try again");
 
     expect(await screen.findByLabelText("Play for")).toHaveDisplayValue("30");
   });
@@ -107,9 +107,9 @@ describe("a revision conflict", () => {
   async function saveOverNewerRevision() {
     const device = await startPhoneWithSchedule();
     const { onSaved } = await renderScheduleScreen(device);
-    await enterText("Play for", "45");
+    await fillField("Play for", "45");
     saveOnOtherDevice(device, { breakMinutes: 10 });
-    await pressControl("button", "Save");
+    await pressControl("Save");
     return { device, onSaved };
   }
 
@@ -127,8 +127,8 @@ describe("a revision conflict", () => {
   it("can apply the rejected edits to the newer values", async () => {
     const { device } = await saveOverNewerRevision();
 
-    await pressControl("button", "Put my changes back");
-    await pressControl("button", "Save");
+    await pressControl("Put my changes back");
+    await pressControl("Save");
 
     expect(device.server.config.schedule).toMatchObject({ playMinutes: 45, breakMinutes: 10 });
   });
@@ -136,7 +136,7 @@ describe("a revision conflict", () => {
   it("can end with the newer values kept", async () => {
     const { device, onSaved } = await saveOverNewerRevision();
 
-    await pressControl("button", "Keep the newer schedule");
+    await pressControl("Keep the newer schedule");
 
     expect(device.server.listRequests(PUT_SCHEDULE)).toHaveLength(1);
     expect(onSaved).toHaveBeenCalledTimes(1);
@@ -145,11 +145,11 @@ describe("a revision conflict", () => {
   it("does not overwrite a newer schedule that arrived during editing", async () => {
     const device = await startPhoneWithSchedule();
     await renderScheduleScreen(device);
-    await enterText("Play for", "45");
+    await fillField("Play for", "45");
     saveOnOtherDevice(device, { breakMinutes: 10 });
     await refetchQueries(device);
 
-    await pressControl("button", "Save");
+    await pressControl("Save");
 
     expect(device.server.listRequests(PUT_SCHEDULE)).toEqual([]);
     expect(screen.getByLabelText("Break for")).toHaveDisplayValue("10");
@@ -162,8 +162,8 @@ describe("on the tablet", () => {
     await device.setOnline(false);
     await renderScheduleScreen(device);
 
-    await enterText("Play for", "45");
-    await pressControl("button", "Save");
+    await fillField("Play for", "45");
+    await pressControl("Save");
 
     expect(device.read(sessionAtom)?.schedule.playMinutes).toBe(45);
     expect(screen.getByText("Waiting to be sent")).toBeOnTheScreen();
@@ -173,12 +173,12 @@ describe("on the tablet", () => {
     const device = await startChildTablet();
     await device.setOnline(false);
     await renderScheduleScreen(device);
-    await enterText("Play for", "45");
-    await pressControl("button", "Save");
-    await enterText("Break for", "10");
+    await fillField("Play for", "45");
+    await pressControl("Save");
+    await fillField("Break for", "10");
     await runAndRender(() => device.setOnline(true));
 
-    await pressControl("button", "Save");
+    await pressControl("Save");
 
     expect(device.server.config.schedule).toMatchObject({ playMinutes: 45, breakMinutes: 10 });
   });
@@ -187,12 +187,12 @@ describe("on the tablet", () => {
     const device = await startChildTablet();
     await device.setOnline(false);
     await renderScheduleScreen(device);
-    await enterText("Play for", "45");
-    await pressControl("button", "Save");
+    await fillField("Play for", "45");
+    await pressControl("Save");
     saveOnOtherDevice(device, { playMinutes: 20 });
     await runAndRender(() => device.setOnline(true));
 
-    await pressControl("button", "Got it");
+    await pressControl("Got it");
 
     expect(screen.getByLabelText("Play for")).toHaveDisplayValue("20");
     expect(screen.queryByText("A change made here was replaced")).not.toBeOnTheScreen();
@@ -203,7 +203,7 @@ describe("unsaved edits", () => {
   it("survive an unmount", async () => {
     const device = await startChildTablet();
     const { unmount } = await renderScheduleScreen(device);
-    await enterText("Play for", "45");
+    await fillField("Play for", "45");
 
     await unmount();
     await renderScheduleScreen(device);
@@ -213,20 +213,20 @@ describe("unsaved edits", () => {
 
   it("stay when the discard question is declined", async () => {
     await renderScheduleScreen(await startChildTablet());
-    await enterText("Play for", "45");
+    await fillField("Play for", "45");
 
-    await pressControl("button", "Discard");
-    await pressControl("button", "Keep editing");
+    await pressControl("Discard");
+    await pressControl("Keep editing");
 
     expect(screen.getByLabelText("Play for")).toHaveDisplayValue("45");
   });
 
   it("are discarded after confirmation", async () => {
     await renderScheduleScreen(await startChildTablet());
-    await enterText("Play for", "45");
+    await fillField("Play for", "45");
 
-    await pressControl("button", "Discard");
-    await pressControl("button", "Discard changes");
+    await pressControl("Discard");
+    await pressControl("Discard changes");
 
     expect(screen.getByLabelText("Play for")).toHaveDisplayValue("30");
   });
@@ -239,7 +239,7 @@ describe("when a change applies", () => {
   ])("is explained for %s", async (label, text, message) => {
     await renderScheduleScreen(await startChildTablet());
 
-    await enterText(label, text);
+    await fillField(label, text);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
@@ -251,9 +251,9 @@ describe("when a change applies", () => {
     const schedule = { bedtimes: buildBedtimes("20:00") };
     await renderScheduleScreen(await startChildTablet({ startTime: "19:30:00", schedule }));
 
-    await pressControl("button", /^Monday bedtime/);
-    await enterText("Hour", hour);
-    await pressControl("button", "Set");
+    await pressControl(/^Monday bedtime/);
+    await fillField("Hour", hour);
+    await pressControl("Set");
 
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
@@ -264,7 +264,7 @@ describe("after a lapse", () => {
     const device = await startPhoneWithSchedule({ membership: LAPSED_MEMBERSHIP });
     const { onOpenMembership } = await renderScheduleScreen(device);
 
-    await pressControl("button", "See membership");
+    await pressControl("See membership");
 
     expect(onOpenMembership).toHaveBeenCalledTimes(1);
   });

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { CHILD_ID } from "../../support/builders";
 import { startChildTablet } from "../../support/TestDevice";
-import { pressControl } from "./formActions";
+import { pressControl } from "../../support/setupActions";
 import { renderScheduleScreen } from "./renderScheduleScreen";
 
 const NINE_YEAR_OLD = { id: CHILD_ID, nickname: "Mia", age: 9 };
@@ -12,11 +12,11 @@ describe("What comes next", () => {
     const device = await startChildTablet();
     await renderScheduleScreen(device);
 
-    await pressControl("button", /What comes next/);
-    await pressControl("checkbox", "Snack");
-    await pressControl("checkbox", "Pyjamas");
-    await pressControl("checkbox", "Teeth");
-    await pressControl("button", "Save");
+    await pressControl(/What comes next/);
+    await pressControl("Snack", "checkbox");
+    await pressControl("Pyjamas", "checkbox");
+    await pressControl("Teeth", "checkbox");
+    await pressControl("Save");
 
     expect(device.server.config.schedule).toMatchObject({
       nextActivityCards: ["snack"],
@@ -29,8 +29,8 @@ describe("What comes next", () => {
       await startChildTablet({ schedule: { bedtimeSteps: ["bath", "toilet", "teeth", "song"] } }),
     );
 
-    await pressControl("button", /What comes next/);
-    await pressControl("checkbox", "Pyjamas");
+    await pressControl(/What comes next/);
+    await pressControl("Pyjamas", "checkbox");
 
     expect(screen.getByRole("alert", { name: /up to 4/ })).toBeOnTheScreen();
     expect(screen.getByRole("checkbox", { name: "Pyjamas" })).not.toBeChecked();
@@ -43,9 +43,9 @@ describe("What comes next", () => {
       }),
     );
 
-    await pressControl("button", /What comes next/);
-    await pressControl("checkbox", "1. Bath");
-    await pressControl("button", "Back");
+    await pressControl(/What comes next/);
+    await pressControl("1. Bath", "checkbox");
+    await pressControl("Back");
 
     expect(screen.getByText("1 break card · 2 bedtime steps")).toBeOnTheScreen();
   });
@@ -62,18 +62,18 @@ describe("Comfort", () => {
     const device = await startChildTablet();
     await renderScheduleScreen(device);
 
-    await pressControl("button", /Comfort/);
-    await pressControl("switch", label);
-    await pressControl("button", "Save");
+    await pressControl(/Comfort/);
+    await pressControl(label, "switch");
+    await pressControl("Save");
 
     expect(device.server.config.schedule).toHaveProperty(fieldName, true);
   });
 
   it("previews a setting before it is saved", async () => {
     await renderScheduleScreen(await startChildTablet());
-    await pressControl("button", /Comfort/);
+    await pressControl(/Comfort/);
 
-    await pressControl("switch", "Hide the numbers");
+    await pressControl("Hide the numbers", "switch");
 
     expect(screen.getByRole("img", { name: "Preview of Mia’s screen" })).not.toHaveTextContent(
       /18/,
@@ -87,9 +87,9 @@ describe("Comfort", () => {
         config: { child: NINE_YEAR_OLD },
       }),
     );
-    await pressControl("button", /Comfort/);
+    await pressControl(/Comfort/);
 
-    await pressControl("button", "Go by age again");
+    await pressControl("Go by age again");
 
     expect(screen.getByRole("switch", { name: "Quieter look" })).toBeChecked();
   });
@@ -99,8 +99,8 @@ it("saves Ask for more time", async () => {
   const device = await startChildTablet();
   await renderScheduleScreen(device);
 
-  await pressControl("switch", "Ask for more time");
-  await pressControl("button", "Save");
+  await pressControl("Ask for more time", "switch");
+  await pressControl("Save");
 
   expect(device.server.config.schedule.timeRequestsOn).toBe(true);
 });

@@ -7,7 +7,7 @@ import { MAX_WEEKS_AGO } from "../../../src/features/week/logic/weekRange";
 import { buildChild, buildChildSchedule, CHILD_ID } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
 import { startChildTablet, startParentPhone, type TestDevice } from "../../support/TestDevice";
-import { pressControl } from "../schedule/formActions";
+import { pressControl } from "../../support/setupActions";
 import { buildActivity, buildEntry, buildLearningEvent } from "./activityBuilders";
 
 const GET_ACTIVITY = `GET /children/${CHILD_ID}/activity`;
@@ -60,18 +60,26 @@ it("opens on the latest day with activity", async () => {
 it("shows the details of a tapped day", async () => {
   await renderWeek(await startChildTablet());
 
-  await pressControl("button", /^Friday 26 February/);
+  await pressControl(/^Friday 26 February/);
 
   expect(screen.getByLabelText("Play time: 1 h 30 min")).toBeOnTheScreen();
   expect(screen.getByLabelText("Bedtime: 8:00 PM")).toBeOnTheScreen();
   expect(screen.getByText(TOPIC)).toBeOnTheScreen();
 });
 
+it("steps to the earlier day's details", async () => {
+  await renderWeek(await startChildTablet());
+
+  await pressControl("Earlier day");
+
+  expect(screen.getByRole("heading", { name: "Friday 26 February" })).toBeOnTheScreen();
+});
+
 it("shares a text summary", async () => {
   const device = await startChildTablet();
   await renderWeek(device);
 
-  await pressControl("button", "Share a summary");
+  await pressControl("Share a summary");
 
   expect(device.dependencies.shareSheet.sharedTexts).toEqual([
     `Mia’s week, 23 Feb – 1 Mar 2027
@@ -101,7 +109,7 @@ it("keeps the parent gate open while the share sheet covers the app", async () =
   device.services.parentGate.open();
   await renderWeek(device);
 
-  await pressControl("button", "Share a summary");
+  await pressControl("Share a summary");
 
   expect(device.read(parentGateAtom).status).toBe("open");
 });
@@ -111,7 +119,7 @@ it("reports a share sheet that fails", async () => {
   device.dependencies.shareSheet.shareText = () => Promise.reject(new Error("No activity found"));
   await renderWeek(device);
 
-  await pressControl("button", "Share a summary");
+  await pressControl("Share a summary");
 
   expect(screen.getByText(/could not be shared/)).toBeOnTheScreen();
 });
@@ -120,7 +128,7 @@ it("labels an iPad's play time as elapsed, on screen and in the summary", async 
   const device = await startChildTablet({ platform: "ios" });
   await renderWeek(device);
 
-  await pressControl("button", "Share a summary");
+  await pressControl("Share a summary");
 
   expect(screen.getByLabelText("Elapsed time: 2 h")).toBeOnTheScreen();
   expect(device.dependencies.shareSheet.sharedTexts[0]).toContain("1 h 30 min elapsed");
@@ -130,7 +138,7 @@ it("requests an earlier week with the tablet's token", async () => {
   const device = await startChildTablet();
   await renderWeek(device);
 
-  await pressControl("button", "Earlier week");
+  await pressControl("Earlier week");
 
   const { url, token } = device.server.listRequests(GET_ACTIVITY).at(-1)!;
   expect([url.searchParams.get("from"), token]).toEqual([
@@ -141,9 +149,9 @@ it("requests an earlier week with the tablet's token", async () => {
 
 it("returns to the current week and goes no later", async () => {
   await renderWeek(await startChildTablet());
-  await pressControl("button", "Earlier week");
+  await pressControl("Earlier week");
 
-  await pressControl("button", "Later week");
+  await pressControl("Later week");
 
   expect(screen.getByRole("button", { name: "Later week" })).toBeDisabled();
 });
@@ -152,7 +160,7 @@ it("goes no earlier than the retention period", async () => {
   await renderWeek(await startChildTablet(), buildActivity());
 
   for (let weeksAgo = 0; weeksAgo < MAX_WEEKS_AGO; weeksAgo += 1) {
-    await pressControl("button", "Earlier week");
+    await pressControl("Earlier week");
   }
 
   expect(screen.getByRole("button", { name: "Earlier week" })).toBeDisabled();
@@ -168,10 +176,10 @@ it("explains an empty week", async () => {
 it("marks a week that could not be refreshed", async () => {
   const device = await startChildTablet();
   await renderWeek(device);
-  await pressControl("button", "Earlier week");
+  await pressControl("Earlier week");
   await runAndRender(() => device.setOnline(false));
 
-  await pressControl("button", "Later week");
+  await pressControl("Later week");
 
   expect(await screen.findByText(/could not be refreshed/)).toBeOnTheScreen();
 });

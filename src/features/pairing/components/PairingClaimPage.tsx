@@ -68,6 +68,7 @@ export function PairingClaimPage(props: Props) {
           length={CODE_LENGTH}
           isAlphanumeric
           returnKeyType="done"
+          onSubmitEditing={allChildren.length === 1 ? form.submitForm : undefined}
         />
         <TabletAssignmentFeedback nickname={nickname} mutation={claim} />
         {allChildren.length > 1 && (

@@ -17,9 +17,11 @@ type Props = {
   onSelectWeekday?: (weekday: Weekday) => void;
 };
 
-type TileProps = { $isException: boolean; $fontScale: number };
+type TileProps = { $isException: boolean; $fontScale: number; $isSingleRow: boolean };
 
 const TILE_GAP = 3;
+/** In a narrower window, seven tiles would each be a target of less than 48 points. */
+const SINGLE_ROW_MIN_WINDOW_WIDTH = 388;
 
 const Strip = styled.View`
   flex-direction: row;
@@ -30,7 +32,8 @@ const Strip = styled.View`
 
 const tileLayout = css<TileProps>`
   flex-grow: 1;
-  flex-basis: ${({ $fontScale }) => 40 * $fontScale}px;
+  flex-basis: ${({ $isSingleRow }) => ($isSingleRow ? 12 : 22)}%;
+  min-width: ${({ $fontScale }) => 40 * $fontScale}px;
   min-height: 60px;
   padding: 8px 0;
   align-items: center;
@@ -56,7 +59,7 @@ const Time = styled(Text)`
 export function BedtimeStrip({ bedtimes, onSelectWeekday }: Props) {
   const { t } = useTranslation("schedule");
   const { uses24HourClock } = useServices().dependencies;
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const usualBedtime = getUsualBedtime(bedtimes);
 
   function renderTile(weekday: Weekday) {
@@ -71,6 +74,7 @@ export function BedtimeStrip({ bedtimes, onSelectWeekday }: Props) {
       }),
       $isException: bedtime !== usualBedtime,
       $fontScale: fontScale,
+      $isSingleRow: width / fontScale >= SINGLE_ROW_MIN_WINDOW_WIDTH,
     };
     const content = (
       <>

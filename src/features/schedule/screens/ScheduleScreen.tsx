@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useSchedule } from "../../../atoms/queries/schedule";
 import { useSelectedChild } from "../../../atoms/useSelectedChild";
 import type { AppBarAction } from "../../../components/AppBar";
-import { Notice } from "../../../components/Notice";
 import { Page } from "../../../components/Page";
 import { QueryStatus } from "../../../components/QueryStatus";
+import { RefetchErrorNotice } from "../../../components/RefetchErrorNotice";
 import { useShowSnackbar } from "../../../components/SnackbarHost";
 import type { ApiSchemas } from "../../../core/api/types";
 import { ReadOnlySchedule } from "../components/ReadOnlySchedule";
@@ -21,7 +21,7 @@ type Props = {
 };
 
 export function ScheduleScreen({ child, actions, onSaved, onOpenMembership }: Props) {
-  const { t } = useTranslation(["schedule", "common"]);
+  const { t } = useTranslation("schedule");
   const showSnackbar = useShowSnackbar();
   const { household, isLocal, role } = useSelectedChild();
   const { schedule, query } = useSchedule(child.id);
@@ -41,19 +41,11 @@ export function ScheduleScreen({ child, actions, onSaved, onOpenMembership }: Pr
     );
   }
 
-  const staleNotice = query.isError && (
-    <Notice
-      tone="warning"
-      icon="cloud-off-outline"
-      message={t("status.stale")}
-      action={{
-        label: t("common:actions.retry"),
-        onPress: query.refetch,
-        isLoading: query.isFetching,
-      }}
-    />
+  const notices = isLocal ? (
+    <TabletSyncNotices />
+  ) : (
+    <RefetchErrorNotice query={query} message={t("status.stale")} />
   );
-  const notices = isLocal ? <TabletSyncNotices /> : staleNotice;
 
   if (role === "coparent" && !isMembershipActive && !isLocal) {
     return (

@@ -3,7 +3,9 @@ import { Text } from "react-native-paper";
 
 import { Card } from "../../../components/Card";
 import { MutedText } from "../../../components/ColoredText";
+import type { IconName } from "../../../components/Icon";
 import { IconBadge } from "../../../components/IconBadge";
+import { IconButton } from "../../../components/IconButton";
 import { Fill, Row } from "../../../components/Stack";
 import { formatClockTime, formatHoursAndMinutes } from "../../../core/overview/formatTime";
 import { LearningTopicList } from "../../learning";
@@ -11,9 +13,15 @@ import type { DaySummary } from "../logic/weekSummary";
 import { formatDate, type WeekTextOptions } from "../logic/weekText";
 import { METRIC_STYLES, type MetricName } from "./metrics";
 
-type Props = { day: DaySummary; textOptions: WeekTextOptions };
+type Props = {
+  days: DaySummary[];
+  day: DaySummary;
+  onSelectDay: (day: DaySummary) => void;
+  textOptions: WeekTextOptions;
+};
 
-export function DayDetails({ day, textOptions }: Props) {
+/** Has its own day buttons, because the chart's columns are narrow targets on a small phone. */
+export function DayDetails({ days, day, onSelectDay, textOptions }: Props) {
   const { t } = useTranslation("week");
   const { timeZone, uses24HourClock, playContext } = textOptions;
   const bedtimeText =
@@ -33,8 +41,28 @@ export function DayDetails({ day, textOptions }: Props) {
     );
   }
 
+  function renderDayButton(icon: IconName, label: string, dayOffset: number) {
+    const adjacentDay = days[days.indexOf(day) + dayOffset];
+    return (
+      <IconButton
+        icon={icon}
+        label={label}
+        isDisabled={!adjacentDay}
+        onPress={() => onSelectDay(adjacentDay!)}
+      />
+    );
+  }
+
   return (
-    <Card title={formatDate(day.startMs, timeZone, "full")}>
+    <Card
+      title={formatDate(day.startMs, timeZone, "full")}
+      action={
+        <Row $gap="xs">
+          {renderDayButton("chevron-left", t("earlierDay"), -1)}
+          {renderDayButton("chevron-right", t("laterDay"), 1)}
+        </Row>
+      }
+    >
       {renderMetric(
         "playTime",
         t("playTime", { context: playContext }),
@@ -43,7 +71,9 @@ export function DayDetails({ day, textOptions }: Props) {
       {renderMetric("breaks", t("breaks"), day.breakCount)}
       {renderMetric("bedtime", t("bedtime"), bedtimeText)}
       {renderMetric("topics", t("topics"), day.topicCount)}
-      {day.topicCount > 0 && <LearningTopicList learningEvents={day.learningEvents} />}
+      {day.topicCount > 0 && (
+        <LearningTopicList key={day.startMs} learningEvents={day.learningEvents} />
+      )}
     </Card>
   );
 }

@@ -6,15 +6,15 @@ import { useActivityQuery } from "../../../atoms/queries/activity";
 import { useServices } from "../../../atoms/serviceAtoms";
 import { useNow } from "../../../atoms/useNow";
 import { MutedText } from "../../../components/ColoredText";
-import { Notice } from "../../../components/Notice";
 import { Page } from "../../../components/Page";
 import { QueryStatus } from "../../../components/QueryStatus";
+import { RefetchErrorNotice } from "../../../components/RefetchErrorNotice";
 import { EmptyState } from "../../../components/StatusViews";
 import type { ApiSchemas } from "../../../core/api/types";
 import { formatTimeZone } from "../../../core/overview/formatTime";
 import type { WeekContext } from "../hooks/useWeekContext";
 import { getWeekRange } from "../logic/weekRange";
-import { buildWeekSummary, isDayEmpty } from "../logic/weekSummary";
+import { buildWeekSummary, type DaySummary, isDayEmpty } from "../logic/weekSummary";
 import { buildShareText, formatWeekRange, type WeekTextOptions } from "../logic/weekText";
 import { DayDetails } from "./DayDetails";
 import { ShareButton } from "./ShareButton";
@@ -30,7 +30,7 @@ type Props = {
 };
 
 export function WeekReport({ child, context, ...pageProps }: Props) {
-  const { t } = useTranslation(["week", "common"]);
+  const { t } = useTranslation("week");
   const { clock, uses24HourClock } = useServices().dependencies;
   const [weeksAgo, setWeeksAgo] = useState(0);
   const [selectedDayStartMs, setSelectedDayStartMs] = useState<number | null>(null);
@@ -44,6 +44,10 @@ export function WeekReport({ child, context, ...pageProps }: Props) {
     playContext: isIpad ? "elapsed" : undefined,
   };
 
+  function selectDay({ startMs }: DaySummary) {
+    setSelectedDayStartMs(startMs);
+  }
+
   const header = (
     <>
       <WeekPager
@@ -51,18 +55,7 @@ export function WeekReport({ child, context, ...pageProps }: Props) {
         weeksAgo={weeksAgo}
         onChange={setWeeksAgo}
       />
-      {query.isRefetchError && (
-        <Notice
-          tone="warning"
-          icon="cloud-off-outline"
-          message={t("stale")}
-          action={{
-            label: t("common:actions.retry"),
-            onPress: query.refetch,
-            isLoading: query.isFetching,
-          }}
-        />
-      )}
+      <RefetchErrorNotice query={query} message={t("stale")} />
     </>
   );
 
@@ -89,7 +82,12 @@ export function WeekReport({ child, context, ...pageProps }: Props) {
       {...pageProps}
       secondaryColumn={
         <>
-          <DayDetails key={selectedDay.startMs} day={selectedDay} textOptions={textOptions} />
+          <DayDetails
+            days={week.days}
+            day={selectedDay}
+            onSelectDay={selectDay}
+            textOptions={textOptions}
+          />
           {timeZone !== clock.getTimeZone() && (
             <MutedText variant="bodyMedium" $isCentered>
               {t("timeZone", { city: formatTimeZone(timeZone) })}
@@ -104,7 +102,7 @@ export function WeekReport({ child, context, ...pageProps }: Props) {
       <WeekChart
         days={week.days}
         selectedDay={selectedDay}
-        onSelectDay={({ startMs }) => setSelectedDayStartMs(startMs)}
+        onSelectDay={selectDay}
         textOptions={textOptions}
       />
     </Page>
