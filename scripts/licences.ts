@@ -13,6 +13,10 @@ export type LicenceList = {
 /** Build tools and types that libraries declare as dependencies, but that no bundle contains. */
 const BUILD_TOOL_PATTERN =
   /^(@babel\/(?!runtime$)|babel-|@types\/|@?jest|metro-(?!runtime$)|@react-native\/(codegen|community-cli-plugin|gradle-plugin)$|(hermes-compiler|commander|yargs|ws|glob|tinyglobby|semver|react-devtools-core|convert-source-map|csstype)$)/;
+const FONTS = [
+  { name: "Nunito", licence: "OFL-1.1", fileName: "OFL.txt" },
+  { name: "Material Design Icons", licence: "Apache-2.0", fileName: "Apache-2.0.txt" },
+];
 const LICENCE_FILE_PATTERN = /^licen[cs]e(\.|-mit|$)/i;
 const COPYRIGHT_PATTERN = /^\s*(\(c\) |©|Copyright (?!\[|\{|notice|Holder|Statement))/;
 
@@ -73,19 +77,22 @@ export function buildLicenceList(rootDirectory: string): LicenceList {
   const sources = new Map<string, Source>();
   collectPackages(rootDirectory, sources);
   const libraries = [...sources.values()].sort((left, right) => (left.name < right.name ? -1 : 1));
-  const fontText = readFileSync(path.join(rootDirectory, "assets/fonts/OFL.txt"), "utf8");
-  const font: Source = { name: "Nunito", licence: "OFL-1.1", fileText: fontText };
+  const fonts = FONTS.map(({ fileName, ...font }): Source => ({
+    ...font,
+    fileText: readFileSync(path.join(rootDirectory, "assets/fonts", fileName), "utf8"),
+  }));
+  const allSources = [...fonts, ...libraries];
   const texts: string[] = [];
 
   /** For a package that ships no licence file: the same licence's text from another package. */
   function getStandardText(licence: string): string {
-    const fileText = libraries.find(
+    const fileText = allSources.find(
       (other) => other.licence === licence && other.fileText,
     )?.fileText;
     return fileText ? splitLicenceFile(fileText).text : `https://spdx.org/licenses/${licence}`;
   }
 
-  const packages = [font, ...libraries].map(({ name, licence, fileText }) => {
+  const packages = allSources.map(({ name, licence, fileText }) => {
     const { copyright, text } = splitLicenceFile(fileText ?? getStandardText(licence));
     const textIndex = texts.includes(text) ? texts.indexOf(text) : texts.push(text) - 1;
     return { name, licence, copyright, textIndex };

@@ -36,7 +36,8 @@ export function ParentNavigator() {
                 onBack={navigation.goBack}
                 onDone={({ id }) => {
                   selectChild(id);
-                  navigation.popTo("Tabs", { screen: "Today" });
+                  // A tablet keeps showing its own child, so the new one appears only under Family.
+                  navigation.popTo("Tabs", { screen: isLocal ? "Family" : "Today" });
                 }}
               />
             )}

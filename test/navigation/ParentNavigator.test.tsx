@@ -7,14 +7,26 @@ import {
   startPhoneScreens,
   startTabletScreens,
 } from "../features/child-overview/parentScreens";
-import { buildChild } from "../support/builders";
+import { renderParentArea, stubAccount } from "../features/family/familyStub";
+import { buildChild, buildHousehold, buildMembership, HOUSEHOLD_ID } from "../support/builders";
 import { runAndRender } from "../support/renderOnDevice";
+import { fillField, stubHardwareBack } from "../support/setupActions";
+import { startChildTablet } from "../support/TestDevice";
 
 it("returns to the child's screen from the tablet's tabs", async () => {
   const device = await startTabletScreens();
   await openTab("Schedule");
 
   await pressControl("button", "Back to Mia’s screen");
+
+  expect(device.read(parentGateAtom).status).toBe("closed");
+});
+
+it("returns to the child's screen with Android's back button", async () => {
+  const pressBack = stubHardwareBack();
+  const device = await startTabletScreens();
+
+  await pressBack();
 
   expect(device.read(parentGateAtom).status).toBe("closed");
 });
@@ -61,4 +73,51 @@ it("creates a household with the first child of a parent who has none", async ()
   await pressControl("button", "Add a child");
 
   expect(screen.getByLabelText(/Household/i)).toBeOnTheScreen();
+});
+
+it.each([
+  { row: /Parent PIN/, heading: "Parent PIN" },
+  { row: /Devices/, heading: "Devices" },
+  { row: /Name and age/, heading: "Child’s details" },
+])("leads from Settings to $row and back", async ({ row, heading }) => {
+  await startPhoneScreens();
+  await pressControl("button", "Settings");
+
+  await pressControl("button", row);
+  expect(screen.getByRole("heading", { name: heading })).toBeOnTheScreen();
+  await pressControl("button", "Back");
+
+  expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
+});
+
+it("leads from locked controls to the membership", async () => {
+  const membership = buildMembership({ plan: "monthly", status: "expired", isActive: false });
+  await startPhoneScreens({ households: [buildHousehold({ membership })] });
+
+  await pressControl("button", "See membership");
+
+  expect(screen.getByRole("heading", { name: "Your membership has ended" })).toBeOnTheScreen();
+});
+
+it("leads from the dashboard to the invite form's tab", async () => {
+  await startPhoneScreens();
+
+  await pressControl("button", /Invite a co-parent/);
+
+  expect(screen.getByRole("heading", { name: "Family" })).toBeOnTheScreen();
+});
+
+it("returns to Family after a child is added on a tablet", async () => {
+  const tablet = await startChildTablet();
+  stubAccount(tablet);
+  tablet.server.handle(`POST /households/${HOUSEHOLD_ID}/children`, ({ body }) => buildChild(body));
+  await renderParentArea(tablet);
+  await openTab("Family");
+  await pressControl("button", /Add a child/);
+
+  await fillField("Child’s first name or nickname", "Leo");
+  await pressControl("radio", "4 years old");
+  await pressControl("button", "Add child");
+
+  expect(screen.getByRole("heading", { name: "Family" })).toBeOnTheScreen();
 });

@@ -7,11 +7,15 @@ describe("assets/licences.json", () => {
     expect(licences).toEqual(buildLicenceList(process.cwd()));
   });
 
-  it("lists the font and every production dependency", () => {
+  it("lists the fonts and every production dependency", () => {
     const names = licences.packages.map(({ name }) => name);
 
     expect(names).toEqual(
-      expect.arrayContaining(["Nunito", ...Object.keys(manifest.dependencies)]),
+      expect.arrayContaining([
+        "Nunito",
+        "Material Design Icons",
+        ...Object.keys(manifest.dependencies),
+      ]),
     );
   });
 });

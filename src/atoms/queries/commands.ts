@@ -1,8 +1,10 @@
 import { type QueryClient, useQueryClient } from "@tanstack/react-query";
-import { atom, useAtomValue } from "jotai";
+import { useAtom } from "jotai";
+import { useEffect } from "react";
 import { v4 as createUuid } from "uuid";
 
 import { hasErrorCode } from "../../core/api/ApiError";
+import { getErrorMessage } from "../../core/api/getErrorMessage";
 import { logError } from "../../core/async/logError";
 import type { CommandRequest } from "../../core/overview/controls";
 import type { ChildOverview } from "../../core/overview/types";
@@ -10,14 +12,12 @@ import type { Services } from "../../core/services/createServices";
 import type { NewCommand } from "../../core/sync/commandQueue";
 import { tabletSettingsAtom } from "../../core/tablet/SettingsStore";
 import { useServices } from "../serviceAtoms";
+import { type UnsentCommand, unsentCommandsAtom } from "../unsentCommandsAtom";
 import { ACCOUNT_QUERY_KEY } from "./account";
 import { type FetchedDashboard, getDashboardQueryKey } from "./dashboard";
 
-/** A command that has not been accepted yet. `error` is null while it is being sent. */
-export type UnsentCommand = NewCommand & { childId: string; error: unknown };
-
 type CommandSender = {
-  /** Newest first. A failed one stays until it is retried or discarded. */
+  /** Newest first. A failed one stays, also after a restart, until it is retried or discarded. */
   unsentCommands: UnsentCommand[];
   sendCommand: (request: CommandRequest) => void;
   /** Repeats the id, so that a command whose response was lost is not applied twice. */
@@ -25,7 +25,9 @@ type CommandSender = {
   discardCommand: (commandId: string) => void;
 };
 
-const unsentCommandsAtom = atom<UnsentCommand[]>([]);
+function omitCommand(commands: UnsentCommand[], commandId: string): UnsentCommand[] {
+  return commands.filter(({ id }) => id !== commandId);
+}
 
 /** Queues `command` on the server and shows it without waiting for the dashboard's refetch. */
 export async function createRemoteCommand(
@@ -49,32 +51,38 @@ export async function createRemoteCommand(
 export function useCommandSender({ child, commands }: ChildOverview): CommandSender {
   const services = useServices();
   const queryClient = useQueryClient();
-  const { store, tablet } = services;
-  const unsentCommands = useAtomValue(unsentCommandsAtom).filter(
-    (unsent) => unsent.childId === child.id && !commands.some(({ id }) => id === unsent.id),
-  );
+  const { clock, store, tablet } = services;
+  const [allUnsentCommands, updateUnsentCommands] = useAtom(unsentCommandsAtom);
+  const isStored = ({ id }: UnsentCommand): boolean => commands.some((stored) => stored.id === id);
+  // The response to this command was lost, but the dashboard shows that the server has it.
+  const storedCommandId = allUnsentCommands.find(isStored)?.id;
+
+  useEffect(() => {
+    if (storedCommandId !== undefined) {
+      updateUnsentCommands((list) => omitCommand(list, storedCommandId));
+    }
+  }, [storedCommandId, updateUnsentCommands]);
 
   function discardCommand(commandId: string): void {
-    store.set(unsentCommandsAtom, (list) => list.filter(({ id }) => id !== commandId));
+    updateUnsentCommands((list) => omitCommand(list, commandId));
   }
 
-  function saveUnsentCommand(command: NewCommand, error: unknown): void {
-    discardCommand(command.id);
-    store.set(unsentCommandsAtom, (list) => [{ ...command, childId: child.id, error }, ...list]);
+  function saveUnsentCommand(command: UnsentCommand): void {
+    updateUnsentCommands((list) => [command, ...omitCommand(list, command.id)]);
   }
 
   async function submitCommand({ id, type, payload }: NewCommand): Promise<void> {
-    const command = { id, type, payload };
+    const attempt = { id, type, payload, childId: child.id, attemptedAtMs: clock.getNowMs() };
     try {
       if (store.get(tabletSettingsAtom)) {
         await tablet.runCommand(type, payload);
       } else {
-        saveUnsentCommand(command, null);
-        await createRemoteCommand(services, queryClient, child.id, command);
+        saveUnsentCommand({ ...attempt, status: "sending" });
+        await createRemoteCommand(services, queryClient, child.id, { id, type, payload });
       }
       discardCommand(id);
     } catch (error) {
-      saveUnsentCommand(command, error);
+      saveUnsentCommand({ ...attempt, status: "failed", errorMessage: getErrorMessage(error) });
       if (hasErrorCode(error, "membershipRequired")) {
         await queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
       }
@@ -86,7 +94,9 @@ export function useCommandSender({ child, commands }: ChildOverview): CommandSen
   }
 
   return {
-    unsentCommands,
+    unsentCommands: allUnsentCommands.filter(
+      (command) => command.childId === child.id && !isStored(command),
+    ),
     sendCommand: (request) => retryCommand({ ...request, id: createUuid() }),
     retryCommand,
     discardCommand,

@@ -31,6 +31,7 @@ export function buildLocalOverview(
     schedule,
     remoteTablet: null,
     contact: "online",
+    fetchedAtMs: null,
     session,
     entries: entries.map((entry) => ({
       ...entry,
@@ -51,6 +52,7 @@ export function buildRemoteOverview(
     schedule,
     remoteTablet: child.tablet,
     contact: getTabletContact(child.tablet, fetchedAtMs),
+    fetchedAtMs,
     session: parseReportedSession(session),
     entries: parseEntries(activity),
     learningEvents: activity.learningEvents,

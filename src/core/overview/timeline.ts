@@ -34,6 +34,11 @@ export function parseEntries(activity: ApiSchemas["Activity"]): OverviewEntry[] 
   }));
 }
 
+/** A session opens with a `screenOn` entry; any other `screenOn` follows a screen that was off. */
+export function isSessionStart(entry: ActivityEntry, previousEntry?: ActivityEntry): boolean {
+  return entry.kind === "screenOn" && previousEntry?.isScreenOn !== false;
+}
+
 function getSegmentKind({ state, isScreenOn }: ActivityEntry): SegmentKind {
   if (state === "bedtime") {
     return "bedtime";
@@ -59,8 +64,7 @@ function getSegmentEnd(
   if (!nextEntry) {
     return session ? nowMs : entry.at;
   }
-  // A screen that is on cannot come on: that entry starts the session of a replacement tablet.
-  return entry.isScreenOn && nextEntry.kind === "screenOn" ? entry.at : nextEntry.at;
+  return isSessionStart(nextEntry, entry) ? entry.at : nextEntry.at;
 }
 
 /** Derives what happened from `fromMs` up to, but not including, `toMs`. */

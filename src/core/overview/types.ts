@@ -27,6 +27,8 @@ export type ChildOverview = {
   /** The server's record of the tablet. Null on the tablet itself, and when there is none. */
   remoteTablet: ApiSchemas["Tablet"] | null;
   contact: TabletContact;
+  /** When the server supplied this overview. Null on the tablet, whose overview is always current. */
+  fetchedAtMs: number | null;
   /** As last reported; advance it to the present before showing it. */
   session: Session | null;
   /** Oldest first. Covers today and the entry before it. */

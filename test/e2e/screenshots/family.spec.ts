@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
 
 import { captureScreen } from "../support/captureScreen";
+import { captureWithText } from "../support/captureWithText";
 import {
+  acceptInviteAs,
   enterConfirmationCode,
   followInviteLink,
   openFamilyTab,
@@ -16,12 +18,6 @@ import {
   pressButton,
   signIn,
 } from "../support/setupActions";
-
-/** Waits until `text` is visible and scrolls to it first. */
-async function captureWithText(page: Page, name: string, text: string | RegExp): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-  await captureScreen(page, name, { audience: "parent" });
-}
 
 function goBack(page: Page): Promise<void> {
   return pressButton(page, /^Back$/);
@@ -90,7 +86,7 @@ test("membership", async ({ phone, server, createHousehold }) => {
   await pressButton(phone, "Start free trial");
   await captureWithText(phone, "membership-pending", /You pay through/);
   await phone.device.updateSettings({ billingOutcome: "trial" });
-  await captureWithText(phone, "membership-trial", /Your paid plan starts/);
+  await captureWithText(phone, "membership-trial", /The paid plan starts/);
   await phone.device.updateSettings({ billingOutcome: "active" });
   await server.setMembership(household.householdId, { plan: "yearly", status: "expired" });
   await captureWithText(phone, "membership-lapsed", /^Subscribe$/);
@@ -127,6 +123,40 @@ test("export and deletion", async ({ phone, inbox, createHousehold }) => {
   await pressButton(phone, "Delete account");
   await enterConfirmationCode(phone, inbox, household.email);
   await captureWithText(phone, "delete-account-code", "Send a new code");
+});
+
+test("an export that is pending, then fails", async ({ phone, createHousehold }) => {
+  const exportRecord = { id: "export", status: "pending", expiresAt: null };
+  await phone.route("**/exports", (route) => route.fulfill({ json: [exportRecord] }));
+  await phone.device.seedPhone(await createHousehold());
+  await openSetting(phone, "Export your data");
+  await captureWithText(phone, "export-pending", /Preparing/);
+  exportRecord.status = "failed";
+  await captureWithText(phone, "export-failed", "Prepare a file");
+});
+
+test("signing in and accepting an invite on a tablet", async ({
+  tablet,
+  phone,
+  inbox,
+  seedSingle,
+  createHousehold,
+}) => {
+  const email = createUniqueEmail();
+  await seedSingle();
+  await openParentArea(tablet);
+  await openSetting(tablet, "Sign out");
+  await pressButton(tablet, "Yes, sign out");
+  await pressButton(tablet, /^Sign in/);
+  await captureWithText(tablet, "settings-tablet-sign-in", "Send code");
+  await phone.device.seedPhone(await createHousehold());
+  await openFamilyTab(phone);
+  const link = await sendInvite(phone, inbox, email);
+  await tablet.device.restart();
+  await openParentArea(tablet);
+  await followInviteLink(tablet, link);
+  await acceptInviteAs(tablet, inbox, email);
+  await captureWithText(tablet, "invite-joined-on-tablet", /Nothing has changed on this tablet/);
 });
 
 test.describe("at bedtime", () => {

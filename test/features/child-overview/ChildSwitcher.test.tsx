@@ -7,9 +7,11 @@ import {
   buildSession,
   buildSessionReport,
   buildTablet,
+  openTab,
   preparePhone,
   pressControl,
   renderParentScreens,
+  restartScreens,
   startPhoneScreens,
 } from "./parentScreens";
 
@@ -49,13 +51,23 @@ it("points out a child who is asking for more time", async () => {
   expect(screen.getByRole("radio", { name: /Mia.*Asks for more time/ })).toBeOnTheScreen();
 });
 
+it("leads from a household without children to a child of another", async () => {
+  await startPhoneScreens({ households: [buildHousehold(), { ...OTHER_HOUSEHOLD, children: [] }] });
+  await openTab("Family");
+  await pressControl("button", /The Lees/);
+  await openTab("Today");
+  expect(screen.getByRole("heading", { name: "No children in The Lees yet" })).toBeOnTheScreen();
+
+  await pressControl("radio", /Mia/);
+
+  expect(screen.getByRole("heading", { name: "Mia’s day" })).toBeOnTheScreen();
+});
+
 it("remembers the selected child after a restart", async () => {
   const device = await startWithTwoHouseholds();
   await pressControl("radio", /Leo/);
 
-  await screen.unmount();
-  await device.restart();
-  await renderParentScreens(device);
+  await restartScreens(device);
 
   expect(screen.getByRole("heading", { name: "Leo’s day" })).toBeOnTheScreen();
 });

@@ -23,6 +23,7 @@ import {
 } from "../../support/TestDevice";
 
 export const DASHBOARD_ROUTE = `GET /children/${CHILD_ID}/dashboard`;
+export const COMMAND_ROUTE = `POST /children/${CHILD_ID}/commands`;
 
 export type PhoneOptions = {
   tablet?: Partial<ApiSchemas["Tablet"]>;
@@ -120,6 +121,18 @@ export async function openTab(name: string): Promise<void> {
   const nativeEvent = { layout: { width: 390, height: 80 } };
   await fireEvent(screen.getByTestId("bottom-navigation-bar"), "layout", { nativeEvent });
   await pressControl("button", name);
+}
+
+export async function openPhoneRemote(options?: PhoneOptions): Promise<TestDevice> {
+  const device = await startPhoneScreens(options);
+  await openTab("Remote");
+  return device;
+}
+
+export async function restartScreens(device: TestDevice): Promise<void> {
+  await screen.unmount();
+  await device.restart();
+  await renderParentScreens(device);
 }
 
 export async function publishChange(device: TestDevice): Promise<void> {

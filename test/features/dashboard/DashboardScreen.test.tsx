@@ -3,7 +3,13 @@ import { screen } from "@testing-library/react-native";
 import type { ApiSchemas } from "../../../src/core/api/types";
 import { reduceSession } from "../../../src/core/session";
 import { addNotice } from "../../../src/core/tablet/notices";
-import { buildChild, buildHousehold, MINUTE_MS, parseTestTime } from "../../support/builders";
+import {
+  buildChild,
+  buildHousehold,
+  buildMembership,
+  MINUTE_MS,
+  parseTestTime,
+} from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
 import {
   buildSession,
@@ -139,11 +145,42 @@ describe("today's activity", () => {
       ...["15:10", "15:20", "15:48"].map((wallTime) => buildEntry(wallTime)),
     ]);
     expect(screen.getByText("Tablet’s clock put forward 1 h")).toBeOnTheScreen();
-    expect(screen.queryByText("Tablet switched on")).toBeNull();
+    expect(screen.queryByText("Timer started")).toBeNull();
 
     await pressControl("button", "Show all 5");
 
-    expect(screen.getByText("Tablet switched on")).toBeOnTheScreen();
+    expect(screen.getByText("Timer started")).toBeOnTheScreen();
+  });
+
+  it("calls the first entry after setup the start of the timer", async () => {
+    await startTabletScreens();
+
+    expect(screen.getByText("Timer started")).toBeOnTheScreen();
+  });
+
+  it("says that a tablet woke up only after it slept", async () => {
+    await startWithEntries([
+      buildEntry("15:00", { kind: "screenOff", isScreenOn: false }),
+      buildEntry("15:48", { kind: "screenOn" }),
+    ]);
+
+    expect(screen.getByText("Tablet woke up")).toBeOnTheScreen();
+  });
+});
+
+describe("today's learning", () => {
+  it("explains that a lapsed membership has paused it", async () => {
+    const membership = buildMembership({ status: "expired", isActive: false });
+
+    await startPhoneScreens({ households: [buildHousehold({ membership })] });
+
+    expect(screen.getByText(/Learning in breaks needs a membership/)).toBeOnTheScreen();
+  });
+
+  it("explains that it is turned off", async () => {
+    await startTabletScreens({ schedule: { learningOn: false } });
+
+    expect(screen.getByText(/turned off in the schedule/)).toBeOnTheScreen();
   });
 
   it("drops yesterday's learning at midnight", async () => {
@@ -167,6 +204,16 @@ describe("notices", () => {
 
     expect(screen.getByText(/what it knew at 4:00 PM/)).toBeOnTheScreen();
     expect(screen.getByRole("heading", { name: "Playing" })).toBeOnTheScreen();
+  });
+
+  it("stops calling the tablet online once the data is outdated", async () => {
+    const device = await startPhoneScreens();
+    device.server.handle(DASHBOARD_ROUTE, () => new Promise(() => undefined));
+
+    await runAndRender(() => device.advance(MINUTE_MS));
+
+    expect(screen.queryByText("Tablet online")).toBeNull();
+    expect(screen.getByText("Last seen 4:00 PM")).toBeOnTheScreen();
   });
 
   it("reports a revoked permission on the phone", async () => {

@@ -10,6 +10,7 @@ import {
   ISSUED_TOKEN,
   pressControl,
   signIn,
+  stubHardwareBack,
   stubSignIn,
 } from "../../support/setupActions";
 import { StubError } from "../../support/StubServer";
@@ -108,6 +109,16 @@ describe("on a parent's device", () => {
       isOwnDevice: true,
     });
     expect(listRevokedTokens(device)).toEqual(["parent-token"]);
+  });
+
+  it("returns from switching account with Android's back button", async () => {
+    const pressBack = stubHardwareBack();
+    await openInvite(stubInvite(await startParentPhone()));
+    await pressControl("Switch account");
+
+    await pressBack();
+
+    expect(screen.getByRole("button", { name: "Accept invite" })).toBeOnTheScreen();
   });
 
   it("keeps the account when the invite is closed after another sign-in", async () => {

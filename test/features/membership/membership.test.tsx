@@ -233,6 +233,12 @@ describe("the status", () => {
     expect(device.dependencies.billing.openedSettingsCount).toBe(1);
   });
 
+  it("leads to the store's payment details after a lapse", async () => {
+    await renderMembership(await startPhone("active", { membership: LAPSED_MEMBERSHIP }));
+
+    expect(screen.getByRole("button", { name: "Manage subscription" })).toBeEnabled();
+  });
+
   it("is read-only for a co-parent", async () => {
     await renderMembership(await startPhone("trial", { role: "coparent" }));
 

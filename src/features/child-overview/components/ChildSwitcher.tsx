@@ -5,12 +5,13 @@ import { Text } from "react-native-paper";
 import styled from "styled-components/native";
 
 import { useAccountQuery } from "../../../atoms/queries/account";
+import { listChildren } from "../../../atoms/queries/children";
 import { type FetchedChildSummary, useChildSummaries } from "../../../atoms/queries/dashboard";
 import { useNow } from "../../../atoms/useNow";
 import { useSelectedChild } from "../../../atoms/useSelectedChild";
 import { MutedText } from "../../../components/ColoredText";
 import { IconBadge } from "../../../components/IconBadge";
-import { PressableSurface } from "../../../components/PressableSurface";
+import { RadioCard } from "../../../components/RadioCard";
 import { Fill, Row } from "../../../components/Stack";
 import type { ApiSchemas } from "../../../core/api/types";
 import { getChildStatus, getTabletContact } from "../../../core/overview/childStatus";
@@ -33,20 +34,13 @@ const Options = styled(Row)`
   align-items: stretch;
 `;
 
-const Option = styled(PressableSurface)<{ $isSelected: boolean; $fontScale: number }>`
+const Option = styled(RadioCard)<{ $fontScale: number }>`
   flex-grow: 1;
   flex-shrink: 1;
   flex-basis: ${({ $fontScale }) => MIN_OPTION_WIDTH * $fontScale}px;
   min-height: 60px;
   padding: 8px;
-  flex-direction: row;
-  align-items: center;
   gap: ${({ theme }) => theme.spacing.sm}px;
-  border-radius: ${({ theme }) => theme.shape.medium}px;
-  border-width: 2px;
-  border-color: ${({ theme, $isSelected }) =>
-    $isSelected ? theme.colors.primary : theme.colors.outlineVariant};
-  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
 function ChildOption({ child, householdName, summary }: OptionProps) {
@@ -57,7 +51,6 @@ function ChildOption({ child, householdName, summary }: OptionProps) {
   const session = parseReportedSession(summary?.session ?? null);
   const contact = summary && getTabletContact(summary.child.tablet, summary.fetchedAtMs);
   const status = session && contact && getChildStatus(session, contact, nowMs);
-  const isSelected = child.id === selectedChild?.id;
 
   function describeStatus(): string {
     if (!status) {
@@ -77,10 +70,8 @@ function ChildOption({ child, householdName, summary }: OptionProps) {
 
   return (
     <Option
-      role="radio"
-      aria-checked={isSelected}
+      isSelected={child.id === selectedChild?.id}
       onPress={() => selectChild(child.id)}
-      $isSelected={isSelected}
       $fontScale={fontScale}
     >
       <IconBadge
@@ -122,11 +113,11 @@ function ChildOptions({ households }: { households: ApiSchemas["Household"][] })
   );
 }
 
-/** Every child's state at a glance. Renders nothing on a tablet or with one child. */
+/** Every child's state at a glance. Renders nothing on a tablet, or with no other child to select. */
 export function ChildSwitcher() {
-  const { isLocal } = useSelectedChild();
-  const households = useAccountQuery().data?.households ?? [];
-  const childCount = households.flatMap(({ children }) => children).length;
+  const { child, isLocal } = useSelectedChild();
+  const account = useAccountQuery().data;
+  const hasOtherChild = listChildren(account).some(({ id }) => id !== child?.id);
 
-  return !isLocal && childCount > 1 && <ChildOptions households={households} />;
+  return !isLocal && account && hasOtherChild && <ChildOptions households={account.households} />;
 }

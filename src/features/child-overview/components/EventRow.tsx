@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Text } from "react-native-paper";
 
 import { MutedText } from "../../../components/ColoredText";
+import { useIsTextLarge } from "../../../components/hooks/useIsTextLarge";
 import type { IconName } from "../../../components/Icon";
 import { IconBadge } from "../../../components/IconBadge";
 import { Fill, Row } from "../../../components/Stack";
@@ -18,6 +19,8 @@ type Props = {
 
 /** A compact row of a card's history list, which a screen reader reads as one item. */
 export function EventRow({ icon, tone, title, descriptions, trailing }: Props) {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <Row accessible>
       <IconBadge icon={icon} tone={tone} size={36} />
@@ -28,8 +31,9 @@ export function EventRow({ icon, tone, title, descriptions, trailing }: Props) {
             {description}
           </MutedText>
         ))}
+        {isTextLarge && trailing}
       </Fill>
-      {trailing}
+      {!isTextLarge && trailing}
     </Row>
   );
 }

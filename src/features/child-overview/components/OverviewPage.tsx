@@ -1,16 +1,14 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useMemo } from "react";
+import { Fragment, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type FetchedDashboard, useDashboardQuery } from "../../../atoms/queries/dashboard";
 import { useServices } from "../../../atoms/serviceAtoms";
 import { useSelectedChild } from "../../../atoms/useSelectedChild";
 import type { AppBarAction } from "../../../components/AppBar";
-import { Button } from "../../../components/Button";
 import { Notice } from "../../../components/Notice";
 import { Page } from "../../../components/Page";
-import { EmptyState, ErrorState, LoadingState } from "../../../components/StatusViews";
-import { getErrorMessage } from "../../../core/api/getErrorMessage";
+import { QueryStatus } from "../../../components/QueryStatus";
 import { buildLocalOverview, buildRemoteOverview } from "../../../core/overview/buildOverview";
 import { formatTimeZone, isSameLocalTime } from "../../../core/overview/formatTime";
 import type { ChildOverview } from "../../../core/overview/types";
@@ -20,8 +18,9 @@ import { tabletSettingsAtom } from "../../../core/tablet/SettingsStore";
 import { useTimeFormatter } from "../hooks/useTimeFormatter";
 import type { ActiveOverview } from "../types";
 import { ChildSwitcher } from "./ChildSwitcher";
+import { NoSessionState } from "./NoSessionState";
 
-export type OverviewPageSlots = { primary: ReactNode; secondary: ReactNode };
+type OverviewPageSlots = { primary: ReactNode; secondary: ReactNode };
 
 type Props = {
   childId: string;
@@ -56,14 +55,14 @@ function LocalPage(props: Props) {
 }
 
 function RemotePage(props: Props) {
-  const { data, error, refetch, isPending } = useDashboardQuery(props.childId);
+  const query = useDashboardQuery(props.childId);
+  const { data } = query;
   const overview = useMemo(() => data && buildRemoteOverview(data, data.fetchedAtMs), [data]);
 
   return (
     <PageFrame {...props} overview={overview}>
-      {isPending && <LoadingState />}
-      {error && data && <StaleDataNotice dashboard={data} onRetry={refetch} />}
-      {error && !data && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
+      {!data && <QueryStatus query={query} />}
+      {data && query.isError && <StaleDataNotice dashboard={data} onRetry={query.refetch} />}
     </PageFrame>
   );
 }
@@ -73,11 +72,16 @@ function PageFrame(props: FrameProps) {
   const slots = overview?.session && renderContent({ ...overview, session: overview.session });
 
   return (
-    <Page title={title} actions={actions} secondaryColumn={slots?.secondary}>
+    <Page
+      title={title}
+      actions={actions}
+      secondaryColumn={slots && <Fragment key={props.childId}>{slots.secondary}</Fragment>}
+    >
       <ChildSwitcher />
       {children}
       {slots && <TimeZoneLabel timeZone={overview.schedule.timeZone} />}
-      {slots?.primary}
+      {/* The key discards the state that belongs to the previous child. */}
+      <Fragment key={props.childId}>{slots?.primary}</Fragment>
       {overview && !slots && (
         <>
           <NoSessionState overview={overview} onPairTablet={props.onPairTablet} />
@@ -111,19 +115,5 @@ function TimeZoneLabel({ timeZone }: { timeZone: string }) {
     !isSameLocalTime(timeZone, dependencies.clock.getTimeZone(), clock.getNowMs()) && (
       <Notice icon="earth" message={t("timeZone.label", { zone: formatTimeZone(timeZone) })} />
     )
-  );
-}
-
-function NoSessionState(props: { overview: ChildOverview; onPairTablet: () => void }) {
-  const { t } = useTranslation("dashboard");
-  const { child, remoteTablet } = props.overview;
-  const name = child.nickname;
-
-  return remoteTablet ? (
-    <EmptyState title={t("noSession.title")} message={t("noSession.message", { name })} />
-  ) : (
-    <EmptyState title={t("noTablet.title", { name })} message={t("noTablet.message")}>
-      <Button icon="tablet" label={t("pairTablet")} onPress={props.onPairTablet} />
-    </EmptyState>
   );
 }

@@ -9,7 +9,7 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { MutedText } from "../../../components/ColoredText";
 import { Column } from "../../../components/Stack";
-import { buildTimeline } from "../../../core/overview/timeline";
+import { buildTimeline, isSessionStart } from "../../../core/overview/timeline";
 import type { ChildOverview, OverviewEntry } from "../../../core/overview/types";
 import { getLocalDayStart } from "../../../core/session";
 import { EventRow, useActorName, useTimeFormatter } from "../../child-overview";
@@ -35,7 +35,15 @@ export function ActivityCard({ overview }: Props) {
   const getActorName = useActorName();
   const nowMs = useNow(REFRESH_INTERVAL_MS);
   const dayStartMs = getLocalDayStart(nowMs, schedule.timeZone);
-  const todayEntries = entries.filter(({ at }) => at >= dayStartMs).reverse();
+  const todayEntries = entries
+    .map((entry, index) => ({
+      ...entry,
+      title: isSessionStart(entry, entries[index - 1])
+        ? t("entries.sessionStart")
+        : getEntryTitle(t, entry, formatTime),
+    }))
+    .filter(({ at }) => at >= dayStartMs)
+    .reverse();
   const collapsedEntries = todayEntries.filter(
     (entry, index) => index < COLLAPSED_ENTRY_COUNT || needsAttention(entry),
   );
@@ -56,7 +64,7 @@ export function ActivityCard({ overview }: Props) {
             <View key={entry.id} role="listitem">
               <EventRow
                 {...ENTRY_APPEARANCES[entry.kind]}
-                title={getEntryTitle(t, entry, formatTime)}
+                title={entry.title}
                 descriptions={entry.actor ? [getActorName(entry.actor)] : []}
                 trailing={<MutedText variant="labelMedium">{formatTime(entry.at)}</MutedText>}
               />

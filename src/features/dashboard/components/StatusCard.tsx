@@ -12,6 +12,7 @@ import {
   type ActiveOverview,
   IconLabel,
   STATUS_APPEARANCES,
+  useChangeAnnouncement,
   useChildStatus,
   useTimeFormatter,
 } from "../../child-overview";
@@ -22,6 +23,8 @@ type Props = { overview: ActiveOverview };
 
 const DISC_SIZE = 112;
 const MIN_SUMMARY_WIDTH = 150;
+/** Older data, as after a return from the background, does not show that the tablet is online. */
+const MAX_CURRENT_DATA_AGE_MS = 45_000;
 
 const Emblem = styled.View`
   width: ${DISC_SIZE}px;
@@ -68,9 +71,13 @@ export function StatusCard({ overview }: Props) {
   const isControllable = useRemoteLock(overview) === null;
   const { tone } = STATUS_APPEARANCES[status.kind];
   const color = useTheme().tones[tone].onContainer;
-  const { contact, remoteTablet } = overview;
+  const { contact, fetchedAtMs, remoteTablet } = overview;
+  const dataAgeMs = fetchedAtMs === null ? 0 : status.session.updatedAt - fetchedAtMs;
+  const isOnline = contact === "online" && dataAgeMs <= MAX_CURRENT_DATA_AGE_MS;
   const details = listStatusDetails(t, status, formatTime);
   const state = t(`status.${status.phase}`);
+  const headline = t(`status.${status.kind}`);
+  useChangeAnnouncement(headline);
 
   return (
     <Card tone={tone}>
@@ -83,7 +90,7 @@ export function StatusCard({ overview }: Props) {
             </ColoredText>
           )}
           <ColoredText role="heading" variant="headlineSmall" $color={color}>
-            {t(`status.${status.kind}`)}
+            {headline}
           </ColoredText>
           {(contact === "offline" ? [t("details.expectedState", { state })] : details).map(
             (line) => (
@@ -92,7 +99,7 @@ export function StatusCard({ overview }: Props) {
               </ColoredText>
             ),
           )}
-          {remoteTablet && contact !== "online" && (
+          {remoteTablet && !isOnline && (
             <IconLabel
               icon="history"
               color={color}
@@ -102,7 +109,7 @@ export function StatusCard({ overview }: Props) {
           <ConnectionLabel
             overview={overview}
             color={color}
-            fallbackLabel={remoteTablet && contact === "online" ? t("tabletOnline") : null}
+            fallbackLabel={remoteTablet && isOnline ? t("tabletOnline") : null}
           />
         </Summary>
       </Row>

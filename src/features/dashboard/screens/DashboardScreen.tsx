@@ -64,7 +64,7 @@ function StatusColumn({ overview, links }: ColumnProps) {
 function DetailColumn({ overview, links }: ColumnProps) {
   return (
     <>
-      <LearningCard overview={overview} />
+      <LearningCard overview={overview} onOpenMembership={links.onOpenMembership} />
       {overview.remoteTablet ? (
         <ProtectionCard tablet={overview.remoteTablet} />
       ) : (

@@ -1,14 +1,13 @@
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { useLeaveHouseholdMutation } from "../../../atoms/queries/family";
 import { useServices } from "../../../atoms/serviceAtoms";
+import { useSelectedChild } from "../../../atoms/useSelectedChild";
 import { ConfirmedActionRow } from "../../../components/ConfirmedActionRow";
 import { ListGroup } from "../../../components/ListGroup";
 import { Notice } from "../../../components/Notice";
 import { useShowSnackbar } from "../../../components/SnackbarHost";
 import type { ApiSchemas } from "../../../core/api/types";
-import { tabletSettingsAtom } from "../../../core/tablet/SettingsStore";
 
 type Props = { household: ApiSchemas["Household"] };
 
@@ -16,7 +15,7 @@ export function CoparentOptions({ household: { id, name, membership } }: Props) 
   const { t } = useTranslation("family");
   const { account } = useServices();
   const showSnackbar = useShowSnackbar();
-  const isChildTablet = useAtomValue(tabletSettingsAtom) !== null;
+  const { isLocal: isChildTablet } = useSelectedChild();
   const leaving = useLeaveHouseholdMutation(id);
 
   async function leaveHousehold() {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { ErrorNotice } from "../../../components/ErrorNotice";
 import { Hero } from "../../../components/Hero";
+import { useHardwareBack } from "../../../components/hooks/useHardwareBack";
 import { ListGroup } from "../../../components/ListGroup";
 import { ListRow } from "../../../components/ListRow";
 import { Notice } from "../../../components/Notice";
@@ -28,6 +29,8 @@ export function InviteDecisionPage(props: Props) {
   const [isSwitchingAccount, setIsSwitchingAccount] = useState(false);
   const isMismatch = hasErrorCode(acceptance.error, "inviteEmailMismatch");
   const hero = <Hero title={t("accept.title", preview)} message={t("accept.message", preview)} />;
+  const goBack = isSwitchingAccount ? () => setIsSwitchingAccount(false) : onClose;
+  useHardwareBack(goBack);
 
   async function handleSignedIn(credentials: ParentCredentials) {
     setCredentials(credentials);
@@ -42,8 +45,9 @@ export function InviteDecisionPage(props: Props) {
 
   if (email === undefined || isSwitchingAccount) {
     return (
-      <Page hero={hero} onBack={isSwitchingAccount ? () => setIsSwitchingAccount(false) : onClose}>
+      <Page hero={hero} onBack={goBack}>
         <Notice tone="play" icon="account-key-outline" message={t("accept.signIn", preview)} />
+        {isChildTablet && <Notice icon="cellphone" message={t("accept.signInOnTablet")} />}
         <SignInForm onSignedIn={handleSignedIn} />
       </Page>
     );

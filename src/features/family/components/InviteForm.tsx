@@ -37,6 +37,7 @@ export function InviteForm({ householdId }: Props) {
         label={t("invite.emailLabel")}
         inputMode="email"
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
         returnKeyType="send"
         onSubmitEditing={form.submitForm}

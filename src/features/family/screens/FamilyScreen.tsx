@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { useAccountQuery } from "../../../atoms/queries/account";
@@ -8,15 +7,14 @@ import { Button } from "../../../components/Button";
 import { Page } from "../../../components/Page";
 import { QueryStatus } from "../../../components/QueryStatus";
 import { EmptyState } from "../../../components/StatusViews";
-import { tabletSettingsAtom } from "../../../core/tablet/SettingsStore";
 import { type FamilyPageProps, HouseholdPage } from "../components/HouseholdPage";
 
 /** Its tab exists only while a parent is signed in. */
 export function FamilyScreen(props: FamilyPageProps) {
   const { t } = useTranslation("family");
   const accountQuery = useAccountQuery();
-  const household = useHousehold(useSelectedChild().household?.id);
-  const isChildTablet = useAtomValue(tabletSettingsAtom) !== null;
+  const { household: selectedHousehold, isLocal: isChildTablet } = useSelectedChild();
+  const household = useHousehold(selectedHousehold?.id);
 
   if (household) {
     return <HouseholdPage key={household.id} household={household} {...props} />;

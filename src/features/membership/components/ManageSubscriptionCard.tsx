@@ -8,7 +8,9 @@ import { MutedText } from "../../../components/ColoredText";
 import { Notice } from "../../../components/Notice";
 import { useStoreName } from "../hooks/useStoreName";
 
-export function ManageSubscriptionCard() {
+type Props = { isActive: boolean };
+
+export function ManageSubscriptionCard({ isActive }: Props) {
   const { t } = useTranslation("membership");
   const { dependencies } = useServices();
   const store = useStoreName();
@@ -18,7 +20,9 @@ export function ManageSubscriptionCard() {
 
   return (
     <Card title={t("manage.title")}>
-      <MutedText variant="bodyMedium">{t("manage.message")}</MutedText>
+      <MutedText variant="bodyMedium">
+        {t(isActive ? "manage.active" : "manage.ended", { store })}
+      </MutedText>
       {opening.isError && <Notice tone="error" message={t("outcomes.unreachable", { store })} />}
       <Button
         variant="secondary"

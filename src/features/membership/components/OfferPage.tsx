@@ -14,6 +14,7 @@ import { useMembershipSummary } from "../hooks/useMembershipSummary";
 import { useStoreName } from "../hooks/useStoreName";
 import { BenefitList } from "./BenefitList";
 import { LegalLinks } from "./LegalLinks";
+import { ManageSubscriptionCard } from "./ManageSubscriptionCard";
 import { PlanPicker } from "./PlanPicker";
 import { StoreActionNotice } from "./StoreActionNotice";
 
@@ -78,6 +79,7 @@ export function OfferPage({ householdId, membership, onBack, onSkip }: Props) {
       )}
       {plan && <PlanPicker plans={plans} selectedId={plan.id} onSelect={setSelectedId} />}
       <BenefitList />
+      {membership.plan !== "none" && <ManageSubscriptionCard isActive={false} />}
       <Button
         variant="secondary"
         label={t("offer.restore")}

@@ -4,23 +4,16 @@ import styled, { useTheme } from "styled-components/native";
 
 import { ColoredText, MutedText } from "../../../components/ColoredText";
 import { Icon } from "../../../components/Icon";
-import { PressableSurface } from "../../../components/PressableSurface";
+import { RadioCard } from "../../../components/RadioCard";
 import { Column, Fill, Row } from "../../../components/Stack";
 import type { Plan, PlanId } from "../../../core/billing/types";
 import { getYearlySavingPercent } from "../logic/planComparison";
 
 type Props = { plans: Plan[]; selectedId: PlanId; onSelect: (planId: PlanId) => void };
 
-const Option = styled(PressableSurface)<{ $isSelected: boolean }>`
-  flex-direction: row;
-  align-items: center;
+const Option = styled(RadioCard)`
   gap: ${({ theme }) => theme.spacing.md}px;
   padding: 12px 16px;
-  border-radius: ${({ theme }) => theme.shape.card}px;
-  border-width: 2px;
-  border-color: ${({ theme, $isSelected }) =>
-    $isSelected ? theme.colors.primary : theme.colors.outlineVariant};
-  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
 const SavingBadge = styled.View`
@@ -37,13 +30,7 @@ export function PlanPicker({ plans, selectedId, onSelect }: Props) {
   return (
     <Column $gap="sm" role="radiogroup" aria-label={t("plans.label")}>
       {plans.map(({ id, displayPrice }) => (
-        <Option
-          key={id}
-          role="radio"
-          aria-checked={id === selectedId}
-          onPress={() => onSelect(id)}
-          $isSelected={id === selectedId}
-        >
+        <Option key={id} isSelected={id === selectedId} onPress={() => onSelect(id)}>
           <Icon
             name={id === selectedId ? "radiobox-marked" : "radiobox-blank"}
             color={colors.primary}

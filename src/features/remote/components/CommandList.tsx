@@ -17,7 +17,9 @@ export function CommandList({ overview, commands }: Props) {
   const { t } = useTranslation("remote");
   const color = useTheme().tones.neutral.color;
   const { formatTime } = useTimeFormatter(overview.schedule.timeZone);
-  const sendingCommands = useCommandSender(overview).unsentCommands.filter(({ error }) => !error);
+  const sendingCommands = useCommandSender(overview).unsentCommands.filter(
+    ({ status }) => status === "sending",
+  );
 
   if (sendingCommands.length === 0 && commands.length === 0) {
     return <MutedText variant="bodyMedium">{t("recent.empty")}</MutedText>;

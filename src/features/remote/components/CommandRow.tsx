@@ -1,8 +1,6 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
-import { useAnnouncement } from "../../../components/hooks/useAnnouncement";
 import type { IconName } from "../../../components/Icon";
 import type { ToneName } from "../../../components/toneTypes";
 import type { ChildOverview, OverviewCommand } from "../../../core/overview/types";
@@ -25,10 +23,6 @@ export function CommandRow({ overview, command }: Props) {
   const { formatTime, formatPastTime } = useTimeFormatter(overview.schedule.timeZone);
   const { type, status, failureReason, actor, createdAtMs } = command;
   const { icon, tone } = STATUS_APPEARANCES[status];
-  const title = getCommandTitle(t, command, formatTime);
-  const statusLabel = t(`statuses.${status}`);
-  const isLatest = command.id === overview.commands[0]?.id;
-  useAnnouncement(useIsFocused() && isLatest ? `${title}: ${statusLabel}` : undefined);
 
   const descriptions = [`${getActorName(actor)}, ${formatPastTime(createdAtMs)}`];
   if (failureReason) {
@@ -40,9 +34,9 @@ export function CommandRow({ overview, command }: Props) {
   return (
     <EventRow
       {...COMMAND_APPEARANCES[type]}
-      title={title}
+      title={getCommandTitle(t, command, formatTime)}
       descriptions={descriptions}
-      trailing={<IconLabel icon={icon} color={tones[tone].color} label={statusLabel} />}
+      trailing={<IconLabel icon={icon} color={tones[tone].color} label={t(`statuses.${status}`)} />}
     />
   );
 }

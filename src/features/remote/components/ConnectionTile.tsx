@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useConnectionCheck } from "../../../atoms/queries/connectionCheck";
-import { useAnnouncement } from "../../../components/hooks/useAnnouncement";
 import type { ChildOverview } from "../../../core/overview/types";
+import { useChangeAnnouncement } from "../../child-overview";
 import { useConnectionText } from "../hooks/useConnectionText";
 import { ControlTile } from "./ControlTile";
 
@@ -13,7 +13,7 @@ export function ConnectionTile({ overview }: Props) {
   const { check, isRunning, startCheck } = useConnectionCheck(overview);
   const resultText = useConnectionText(check, overview);
   const isFailed = check?.result === "notReachable" || check?.result === "serverNotReachable";
-  useAnnouncement(resultText ?? undefined);
+  useChangeAnnouncement(resultText, `${check?.id} ${check?.result}`);
 
   return (
     <ControlTile

@@ -1,7 +1,7 @@
-import { useWindowDimensions } from "react-native";
 import styled, { useTheme } from "styled-components/native";
 
 import { ColoredText } from "../../../components/ColoredText";
+import { useIsTextLarge } from "../../../components/hooks/useIsTextLarge";
 import { Icon, type IconName } from "../../../components/Icon";
 import { PressableSurface } from "../../../components/PressableSurface";
 import { Row } from "../../../components/Stack";
@@ -17,8 +17,6 @@ type Props = {
   isBusy?: boolean;
   onPress: () => void;
 };
-
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 export const TileGrid = styled(Row)`
   flex-wrap: wrap;
@@ -40,7 +38,7 @@ const Tile = styled(PressableSurface)<{ $fill: string | null; $isFullWidth: bool
 export function ControlTile(props: Props) {
   const { icon, tone, title, description, disabledText, isBusy = false, onPress } = props;
   const { colors, tones } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const color = disabledText ? colors.onSurfaceVariant : tones[tone].onContainer;
 
   return (
@@ -49,7 +47,7 @@ export function ControlTile(props: Props) {
       disabled={Boolean(disabledText) || isBusy}
       onPress={() => onPress()}
       $fill={disabledText ? null : tones[tone].container}
-      $isFullWidth={fontScale >= SINGLE_COLUMN_FONT_SCALE}
+      $isFullWidth={isTextLarge}
     >
       <Icon name={icon} size={28} color={disabledText ? colors.outline : color} />
       <ColoredText variant="titleMedium" $color={color}>

@@ -5,6 +5,7 @@ import { useNow } from "../../../atoms/useNow";
 import { Card } from "../../../components/Card";
 import { isCommandUnfinished } from "../../../core/overview/controls";
 import type { ChildOverview } from "../../../core/overview/types";
+import { useCommandAnnouncement } from "../hooks/useCommandAnnouncement";
 import { CommandList } from "./CommandList";
 import { UnsentCommandAlerts } from "./UnsentCommandAlerts";
 
@@ -16,7 +17,9 @@ const REFRESH_INTERVAL_MS = 10 * millisecondsInSecond;
 /** Feedback for the quick actions: every waiting command, and the latest outcome for a minute. */
 export function LatestCommands({ overview }: Props) {
   const nowMs = useNow(REFRESH_INTERVAL_MS);
-  const isSending = useCommandSender(overview).unsentCommands.some(({ error }) => !error);
+  const isSending = useCommandSender(overview).unsentCommands.some(
+    ({ status }) => status === "sending",
+  );
   const commands = overview.commands
     .filter(({ type }) => type !== "ping")
     .filter(
@@ -24,6 +27,7 @@ export function LatestCommands({ overview }: Props) {
         isCommandUnfinished(command) ||
         (index === 0 && !isSending && nowMs - command.createdAtMs < OUTCOME_VISIBLE_MS),
     );
+  useCommandAnnouncement(overview);
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import styled, { useTheme } from "styled-components/native";
+import { useTheme } from "styled-components/native";
 
 import { Button } from "../../../components/Button";
 import { ColoredText } from "../../../components/ColoredText";
@@ -10,13 +10,9 @@ import type { ChildOverview } from "../../../core/overview/types";
 import { STATUS_APPEARANCES } from "../../child-overview";
 import { useControls } from "../hooks/useControls";
 import { COMMAND_APPEARANCES } from "../logic/describeCommand";
+import { ButtonSlot } from "./ButtonSlot";
 
 type Props = { overview: ChildOverview; status: ChildStatus };
-
-const Slot = styled.View`
-  flex-grow: 1;
-  max-width: 100%;
-`;
 
 function getMainCommandType({ session }: ChildStatus): "resume" | "restoreBreaks" | "startBreak" {
   if (session.lock) {
@@ -40,7 +36,7 @@ export function QuickActions({ overview, status }: Props) {
   return (
     <>
       <Row $gap="sm" $isWrapping>
-        <Slot>
+        <ButtonSlot>
           <Button
             variant={tone === "bedtime" ? "surface" : "primary"}
             tone={buttonTone}
@@ -49,16 +45,16 @@ export function QuickActions({ overview, status }: Props) {
             isDisabled={mainControl.disabledText !== null}
             onPress={mainControl.send}
           />
-        </Slot>
+        </ButtonSlot>
         {addTime.disabledText === null && (
-          <Slot>
+          <ButtonSlot>
             <Button
               variant="surface"
               tone={buttonTone}
               label={t(`quickAdd.${subject}`)}
               onPress={addTime.send}
             />
-          </Slot>
+          </ButtonSlot>
         )}
       </Row>
       {mainControl.disabledText !== null && (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Card";
 import { isCommandUnfinished } from "../../../core/overview/controls";
 import type { ChildOverview } from "../../../core/overview/types";
+import { useCommandAnnouncement } from "../hooks/useCommandAnnouncement";
 import { CommandList } from "./CommandList";
 
 type Props = { overview: ChildOverview };
@@ -14,6 +15,7 @@ export function RecentCommandsCard({ overview }: Props) {
   const commands = overview.commands.filter(
     (command, index) => index < RECENT_COMMAND_COUNT || isCommandUnfinished(command),
   );
+  useCommandAnnouncement(overview);
 
   return (
     <Card title={t("recent.title")}>

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import styled, { useTheme } from "styled-components/native";
 
 import { Card } from "../../../components/Card";
@@ -16,7 +17,7 @@ type Props = { overview: ChildOverview; status: ChildStatus };
 
 const MAX_FONT_SCALE = 1.3;
 /** A longer value, such as "1 h 37 min", needs a smaller size on a narrow phone. */
-const MAX_LARGE_VALUE_LENGTH = 7;
+const MAX_LARGE_VALUE_LENGTH = 6;
 
 const RoundButton = styled(PressableSurface)<{ $isDimmed: boolean }>`
   width: 64px;
@@ -30,6 +31,7 @@ const RoundButton = styled(PressableSurface)<{ $isDimmed: boolean }>`
 
 export function TimeAdjuster({ overview, status }: Props) {
   const { t } = useTranslation("remote");
+  const { fontScale } = useWindowDimensions();
   const getControl = useControls(overview, status);
   const { countdown, phase, session } = status;
   const { tone } = STATUS_APPEARANCES[phase];
@@ -75,6 +77,7 @@ export function TimeAdjuster({ overview, status }: Props) {
   }
 
   const { value, caption } = getLabels();
+  const isValueLong = value.length * fontScale > MAX_LARGE_VALUE_LENGTH;
   const disabledText = countdown && controls.removeTime.disabledText;
 
   return (
@@ -83,7 +86,7 @@ export function TimeAdjuster({ overview, status }: Props) {
         {renderButton("removeTime")}
         <Fill accessible role="timer" aria-live="off" aria-label={`${value} ${caption}`}>
           <ColoredText
-            variant={value.length > MAX_LARGE_VALUE_LENGTH ? "headlineMedium" : "displaySmall"}
+            variant={isValueLong ? "headlineMedium" : "displaySmall"}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             $color={onContainer}
             $isCentered

@@ -5,8 +5,9 @@ import { useCommandSender } from "../../../atoms/queries/commands";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { ColoredText } from "../../../components/ColoredText";
-import { Fill, Row } from "../../../components/Stack";
-import { type ActiveOverview, useChildStatus } from "../../child-overview";
+import { Row } from "../../../components/Stack";
+import { type ActiveOverview, useChangeAnnouncement, useChildStatus } from "../../child-overview";
+import { ButtonSlot } from "./ButtonSlot";
 
 type Props = { overview: ActiveOverview };
 
@@ -19,30 +20,33 @@ export function TimeRequestCard({ overview }: Props) {
   const isAnswered = [...unsentCommands, ...overview.commands].some(
     ({ payload }) => payload.requestId === timeRequest?.id,
   );
+  const isPending = timeRequest?.status === "pending" && !isAnswered;
+  const title = t("title", { name: overview.child.nickname });
+  useChangeAnnouncement(isPending ? title : null);
 
-  if (timeRequest?.status !== "pending" || isAnswered) {
+  if (!isPending) {
     return null;
   }
   const sendAnswer = (isApproved: boolean): void =>
     sendCommand({ type: "answerTimeRequest", payload: { requestId: timeRequest.id, isApproved } });
 
   return (
-    <Card tone="warning" title={t("title", { name: overview.child.nickname })}>
+    <Card tone="warning" title={title}>
       <ColoredText variant="bodyMedium" $color={tones.warning.onContainer}>
         {t("message")}
       </ColoredText>
-      <Row $gap="sm">
-        <Fill>
+      <Row $gap="sm" $isWrapping>
+        <ButtonSlot>
           <Button tone="warning" label={t("approve")} onPress={() => sendAnswer(true)} />
-        </Fill>
-        <Fill>
+        </ButtonSlot>
+        <ButtonSlot>
           <Button
             variant="surface"
             tone="warning"
             label={t("decline")}
             onPress={() => sendAnswer(false)}
           />
-        </Fill>
+        </ButtonSlot>
       </Row>
     </Card>
   );

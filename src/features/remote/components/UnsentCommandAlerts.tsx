@@ -5,11 +5,9 @@ import { useCommandSender } from "../../../atoms/queries/commands";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { ColoredText } from "../../../components/ColoredText";
-import { useAnnouncement } from "../../../components/hooks/useAnnouncement";
 import { Row } from "../../../components/Stack";
-import { getErrorMessage } from "../../../core/api/getErrorMessage";
 import type { ChildOverview } from "../../../core/overview/types";
-import { useTimeFormatter } from "../../child-overview";
+import { useChangeAnnouncement, useTimeFormatter } from "../../child-overview";
 import { getCommandTitle } from "../logic/describeCommand";
 
 type Props = { overview: ChildOverview };
@@ -17,20 +15,23 @@ type Props = { overview: ChildOverview };
 export function UnsentCommandAlerts({ overview }: Props) {
   const { t } = useTranslation("remote");
   const color = useTheme().tones.error.onContainer;
-  const { formatTime } = useTimeFormatter(overview.schedule.timeZone);
+  const { formatTime, formatPastTime } = useTimeFormatter(overview.schedule.timeZone);
   const { unsentCommands, retryCommand, discardCommand } = useCommandSender(overview);
   const alerts = unsentCommands
-    .filter(({ error }) => error)
+    .filter(({ status }) => status !== "sending")
     .map((command) => ({
       command,
       title: t("unsent.title", { command: getCommandTitle(t, command, formatTime) }),
     }));
-  useAnnouncement(alerts[0]?.title);
+  useChangeAnnouncement(alerts[0]?.title ?? null, alerts[0]?.command.id);
 
   return alerts.map(({ command, title }) => (
     <Card key={command.id} tone="error" title={title}>
       <ColoredText role="alert" variant="bodyMedium" $color={color}>
-        {getErrorMessage(command.error)}
+        {t("unsent.message", {
+          time: formatPastTime(command.attemptedAtMs),
+          reason: command.errorMessage ?? t("unsent.interrupted"),
+        })}
       </ColoredText>
       <Row $gap="sm" $isWrapping>
         <Button tone="error" label={t("unsent.retry")} onPress={() => retryCommand(command)} />

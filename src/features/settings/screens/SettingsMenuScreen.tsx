@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { DeletionTarget } from "../../../atoms/queries/privacy";
 import { Page } from "../../../components/Page";
 import { signedInParentAtom } from "../../../core/account/ParentAccount";
+import { ChildSwitcher } from "../../child-overview";
 import { AboutGroup } from "../components/AboutGroup";
 import { AccountGroup } from "../components/AccountGroup";
 import { ChildGroup } from "../components/ChildGroup";
@@ -34,6 +35,7 @@ export function SettingsMenuScreen({ onBack, onOpen, onDelete }: Props) {
       }
     >
       <AccountGroup onOpen={onOpen} />
+      <ChildSwitcher />
       <ChildGroup onOpen={onOpen} />
     </Page>
   );
