@@ -137,6 +137,7 @@ RATE_LIMITS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
     # A request that queues a task fails at once while Redis is down.
     "max_retries": 0,
     # The task of a killed worker runs again after this time. It exceeds every retry delay.

@@ -63,3 +63,18 @@ test("a queued e-mail survives a Redis restart", async ({ deployment, household:
 
   expect(await signInWithMailedCode(phone, "queued@example.com")).toBeTruthy();
 });
+
+test("a request that queues an e-mail fails when Redis stops answering", async ({
+  deployment,
+  household,
+}) => {
+  const { phone, tablet, childId } = household;
+  deployment.redis.suspend();
+
+  const error = await tablet.services.tablet
+    .resetPin("1357", childId, phone.services.account.getToken()!)
+    .catch((reason) => reason);
+  await deployment.redis.crash();
+
+  expect(error).toMatchObject({ code: "serviceUnavailable" });
+});

@@ -19,8 +19,8 @@ export class Household {
   readonly tablet = new Device(API_URL);
   /** The id of every activity entry and learning event that the tablet has recorded. */
   readonly recordedEventIds = new Set<string>();
+  readonly childId = randomUUID();
   private readonly id = randomUUID();
-  private readonly childId = randomUUID();
 
   constructor(
     private readonly deployment: Deployment,

@@ -47,6 +47,11 @@ export class ServiceProcess {
     }
   }
 
+  /** The process keeps its connections but stops answering, until it is crashed. */
+  suspend(): void {
+    this.process?.kill("SIGSTOP");
+  }
+
   waitForOutput(pattern: RegExp): Promise<void> {
     return expect.poll(() => this.output, { intervals: [100] }).toMatch(pattern);
   }

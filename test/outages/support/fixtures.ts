@@ -13,7 +13,7 @@ const DEPLOYMENT_TIMEOUT_MS = 180_000;
 export const test = baseTest.extend<TestFixtures, { deployment: Deployment }>({
   deployment: [
     // Playwright requires a destructuring pattern here.
-    // eslint-disable-next-line no-empty-pattern
+
     async ({}, provide) => {
       const deployment = new Deployment();
       try {
