@@ -80,6 +80,10 @@ def device_token(household: Household, stored_ids: dict[str, object]) -> str:
 
 def check_response(case: Any, token: str, stored_ids: dict[str, object]) -> None:
     case.path_parameters = {name: str(stored_ids[name]) for name in case.path_parameters}
+    if isinstance(case.body, dict):
+        # A random zone or id would stop every request at validation.
+        valid_values = {"timeZone": "Europe/London", "childId": str(stored_ids["childId"])}
+        case.body |= {name: value for name, value in valid_values.items() if name in case.body}
     case.call_and_validate(headers={"Authorization": f"Bearer {token}"}, checks=CHECKS)
 
 

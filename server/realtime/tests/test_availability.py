@@ -13,4 +13,5 @@ async def test_refuses_a_handshake_and_keeps_no_queue_while_redis_is_down(
 
     is_accepted, _ = await communicator.connect(RECEIVE_TIMEOUT_SECONDS)
 
-    assert (is_accepted, channel_layers[DEFAULT_CHANNEL_LAYER].channels) == (False, {})
+    queues = channel_layers[DEFAULT_CHANNEL_LAYER].channels  # type: ignore[attr-defined]
+    assert (is_accepted, queues) == (False, {})
