@@ -98,7 +98,9 @@ class KeepaliveLoop:
 
     async def send_keepalives(self) -> None:
         identities = dict(self.identities)
-        messages = await database_sync_to_async(build_messages)(identities.values())
+        # Every consumer's dispatch waits for the shared thread, so these queries use another.
+        build_in_thread = database_sync_to_async(build_messages, thread_sensitive=False)
+        messages = await build_in_thread(identities.values())
         for index, (socket, identity) in enumerate(identities.items(), start=1):
             if identity.id in messages:
                 await socket.send_message(messages[identity.id])
