@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import styled, { useTheme } from "styled-components/native";
 
 import { ColoredText } from "./ColoredText";
-import { Fill, Row } from "./Stack";
+import { TitleRow } from "./TitleRow";
 import type { ToneName } from "./toneTypes";
 
 type Props = {
@@ -34,14 +34,11 @@ export function Card({ title, action, tone, children }: Props) {
   return (
     <PaddedSurface $tone={tone}>
       {title !== undefined && (
-        <Row>
-          <Fill>
-            <ColoredText role="heading" variant="titleMedium" $color={titleColor}>
-              {title}
-            </ColoredText>
-          </Fill>
-          {action}
-        </Row>
+        <TitleRow trailing={action}>
+          <ColoredText role="heading" variant="titleMedium" $color={titleColor}>
+            {title}
+          </ColoredText>
+        </TitleRow>
       )}
       {children}
     </PaddedSurface>

@@ -96,6 +96,14 @@ it("names a card with a heading", async () => {
   expect(screen.getByRole("heading", { name: "Bedtime" })).toHaveStyle({ color: "#D5D6F5" });
 });
 
+it("reserves twice the width for a card's title at 200% text", async () => {
+  await setWindowSize(360, 640, 2);
+
+  await renderThemed(<Card title="Bedtime" action={<Text>Edit</Text>} />);
+
+  expect(screen.getByRole("heading").parent).toHaveStyle({ flexBasis: 208 });
+});
+
 it("announces an error notice", async () => {
   const action = { label: "Try again", onPress: jest.fn() };
 

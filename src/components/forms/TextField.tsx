@@ -25,6 +25,7 @@ const Input = styled.TextInput<{ $borderColor: string; $isEmphasized: boolean }>
   border-width: ${({ $isEmphasized }) => ($isEmphasized ? 2 : 1)}px;
   border-color: ${({ $borderColor }) => $borderColor};
   border-radius: ${({ theme }) => theme.shape.medium}px;
+  outline-style: solid;
   outline-width: 0;
   background-color: ${({ theme }) => theme.colors.surface};
   color: ${({ theme }) => theme.colors.onSurface};

@@ -1,13 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { Page } from "../../../src/components/Page";
 import { ApiError } from "../../../src/core/api/ApiError";
 import type { ChildSchedule } from "../../../src/core/api/types";
 import { ScheduleForm } from "../../../src/features/schedule";
+import { setWindowSize } from "../../components/renderThemed";
 import { buildBedtimes, buildChildSchedule, CHILD_ID } from "../../support/builders";
 import { renderOnDevice } from "../../support/renderOnDevice";
-import { startNewDevice } from "../../support/TestDevice";
-import { setWindowSize } from "../../components/renderThemed";
 import { fillField, pressControl } from "../../support/setupActions";
+import { startNewDevice } from "../../support/TestDevice";
 
 type Options = { schedule?: Partial<ChildSchedule>; age?: number; uses24HourClock?: boolean };
 
@@ -23,6 +24,7 @@ async function renderForm({ schedule, age = 6, uses24HourClock = false }: Option
       age={age}
       submitLabel="Start"
       onSubmit={onSubmit}
+      renderPage={(pageProps) => <Page {...pageProps} />}
     />,
   );
   return onSubmit;

@@ -3,8 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { sessionAtom } from "../../../src/core/tablet/SessionStore";
 import { buildBedtimes, buildChildSchedule, buildMembership } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
-import { startChildTablet, type TestDevice } from "../../support/TestDevice";
 import { fillField, pressControl } from "../../support/setupActions";
+import { startChildTablet, type TestDevice } from "../../support/TestDevice";
 import {
   GET_SCHEDULE,
   PUT_SCHEDULE,

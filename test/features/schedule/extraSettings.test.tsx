@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { CHILD_ID } from "../../support/builders";
-import { startChildTablet } from "../../support/TestDevice";
 import { pressControl } from "../../support/setupActions";
+import { startChildTablet } from "../../support/TestDevice";
 import { renderScheduleScreen } from "./renderScheduleScreen";
 
 const NINE_YEAR_OLD = { id: CHILD_ID, nickname: "Mia", age: 9 };

@@ -6,8 +6,8 @@ import { WeekScreen } from "../../../src/features/week";
 import { MAX_WEEKS_AGO } from "../../../src/features/week/logic/weekRange";
 import { buildChild, buildChildSchedule, CHILD_ID } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
-import { startChildTablet, startParentPhone, type TestDevice } from "../../support/TestDevice";
 import { pressControl } from "../../support/setupActions";
+import { startChildTablet, startParentPhone, type TestDevice } from "../../support/TestDevice";
 import { buildActivity, buildEntry, buildLearningEvent } from "./activityBuilders";
 
 const GET_ACTIVITY = `GET /children/${CHILD_ID}/activity`;

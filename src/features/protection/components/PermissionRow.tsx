@@ -8,7 +8,8 @@ import { MutedText } from "../../../components/ColoredText";
 import { ErrorNotice } from "../../../components/ErrorNotice";
 import type { IconName } from "../../../components/Icon";
 import { IconBadge } from "../../../components/IconBadge";
-import { Column, Fill, Row } from "../../../components/Stack";
+import { Column } from "../../../components/Stack";
+import { TitleRow } from "../../../components/TitleRow";
 import type {
   PermissionStatus,
   ScreenTimePermission,
@@ -31,11 +32,7 @@ const PERMISSION_ICONS: Record<ScreenTimePermission, IconName> = {
 };
 
 const Container = styled(Column)`
-  padding: 12px 16px 16px;
-`;
-
-const Heading = styled(Row)`
-  min-height: ${({ theme }) => theme.touchTarget.parent}px;
+  padding: 16px;
 `;
 
 function getReasonKey(permission: ScreenTimePermission, platform: ScreenTimeStatus["platform"]) {
@@ -53,27 +50,30 @@ export function PermissionRow({ permission, status, onAnswered }: Props) {
   const title = t(`permissions.${permission}.title`);
 
   return (
-    <Container $gap="xs">
-      <Heading>
-        <IconBadge icon={PERMISSION_ICONS[permission]} />
-        <Fill>
-          <Text variant="titleSmall">{title}</Text>
-        </Fill>
-        {status === "denied" ? (
-          <Button
-            variant={permission === "authorisation" ? "primary" : "secondary"}
-            label={t("allow")}
-            accessibilityLabel={t("allowLabel", { title })}
-            isLoading={request.isPending}
-            onPress={() =>
-              request.mutate(permission, { onSettled: () => onAnswered?.(permission) })
-            }
-          />
-        ) : (
-          <PermissionStatusLabel status={status} />
-        )}
-      </Heading>
-      <MutedText variant="bodyMedium">{t(getReasonKey(permission, platform))}</MutedText>
+    <Container $gap="sm">
+      <TitleRow
+        leading={<IconBadge icon={PERMISSION_ICONS[permission]} />}
+        trailing={
+          status === "denied" ? (
+            <Button
+              variant={permission === "authorisation" ? "primary" : "secondary"}
+              label={t("allow")}
+              accessibilityLabel={t("allowLabel", { title })}
+              isLoading={request.isPending}
+              onPress={() =>
+                request.mutate(permission, { onSettled: () => onAnswered?.(permission) })
+              }
+            />
+          ) : (
+            <PermissionStatusLabel status={status} />
+          )
+        }
+      >
+        <Text variant="titleSmall">{title}</Text>
+      </TitleRow>
+      {status !== "unsupported" && (
+        <MutedText variant="bodyMedium">{t(getReasonKey(permission, platform))}</MutedText>
+      )}
       <ErrorNotice error={request.error} />
     </Container>
   );

@@ -2,6 +2,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import styled from "styled-components/native";
 
 import type { ComfortSettings } from "../../../atoms/tabletAtoms";
+import { ChildThemeScope } from "../../../components/child/ChildThemeScope";
 import { CountdownDisc } from "../../../components/countdown/CountdownDisc";
 import { Scene } from "../../../components/scene/Scene";
 import { ComfortRobot, getSceneDetail } from "../../child-shell";
@@ -25,19 +26,21 @@ const Stage = styled.View`
 export function ComfortPreview({ label, settings }: Props) {
   return (
     <Frame accessible role="img" aria-label={label}>
-      <Scene variant="play" detail={getSceneDetail(settings)}>
-        <Stage>
-          <ComfortRobot pose="wave" size={120} settings={settings} />
-          <CountdownDisc
-            remainingMs={18 * millisecondsInMinute}
-            totalMs={30 * millisecondsInMinute}
-            isRunning={false}
-            size={112}
-            areDigitsHidden={settings.areDigitsHidden}
-            icon="gamepad-variant"
-          />
-        </Stage>
-      </Scene>
+      <ChildThemeScope>
+        <Scene variant="play" detail={getSceneDetail(settings)}>
+          <Stage>
+            <ComfortRobot pose="wave" size={120} settings={settings} />
+            <CountdownDisc
+              remainingMs={18 * millisecondsInMinute}
+              totalMs={30 * millisecondsInMinute}
+              isRunning={false}
+              size={112}
+              areDigitsHidden={settings.areDigitsHidden}
+              icon="gamepad-variant"
+            />
+          </Stage>
+        </Scene>
+      </ChildThemeScope>
     </Frame>
   );
 }

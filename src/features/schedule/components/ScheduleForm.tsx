@@ -1,8 +1,8 @@
 import { FormikProvider } from "formik";
 import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
 
 import { Button } from "../../../components/Button";
-import { Column } from "../../../components/Stack";
 import type { ChildSchedule } from "../../../core/api/types";
 import { useScheduleForm } from "../hooks/useScheduleForm";
 import { useStoredDraft } from "../hooks/useStoredDraft";
@@ -22,12 +22,15 @@ type Props = {
   onSubmit: (schedule: ChildSchedule) => void | Promise<unknown>;
   /** Explains that learning needs a membership. The settings stay editable. */
   isLearningLocked?: boolean;
+  /** Places the form's parts in a `Page`. */
+  renderPage: (pageProps: {
+    children: ReactNode;
+    secondaryColumn: ReactNode;
+    footer: ReactNode;
+  }) => ReactNode;
 };
 
-/**
- * The essential settings with their submit button, as the content of a `Page`. Unsaved edits are
- * restored when it mounts again.
- */
+/** The essential settings. Unsaved edits are restored when it mounts again. */
 export function ScheduleForm(props: Props) {
   const { childId, savedSchedule, age, submitLabel, onSubmit, isLearningLocked = false } = props;
   const draft = useAtomValue(scheduleDraftsAtom)[childId];
@@ -45,13 +48,21 @@ export function ScheduleForm(props: Props) {
 
   return (
     <FormikProvider value={form}>
-      <Column>
-        <RhythmCard />
-        <BedtimeCard />
-        <LearningGroup age={age} isLearningLocked={isLearningLocked} />
-        <SaveErrorMessage />
-        <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
-      </Column>
+      {props.renderPage({
+        children: (
+          <>
+            <RhythmCard />
+            <BedtimeCard />
+          </>
+        ),
+        secondaryColumn: <LearningGroup age={age} isLearningLocked={isLearningLocked} />,
+        footer: (
+          <>
+            <SaveErrorMessage />
+            <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
+          </>
+        ),
+      })}
     </FormikProvider>
   );
 }

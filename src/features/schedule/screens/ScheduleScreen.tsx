@@ -8,6 +8,7 @@ import { QueryStatus } from "../../../components/QueryStatus";
 import { RefetchErrorNotice } from "../../../components/RefetchErrorNotice";
 import { useShowSnackbar } from "../../../components/SnackbarHost";
 import type { ApiSchemas } from "../../../core/api/types";
+import { ChildSwitcher } from "../../child-overview";
 import { ReadOnlySchedule } from "../components/ReadOnlySchedule";
 import { ScheduleEditor } from "../components/ScheduleEditor";
 import { TabletSyncNotices } from "../components/TabletSyncNotices";
@@ -36,15 +37,21 @@ export function ScheduleScreen({ child, actions, onSaved, onOpenMembership }: Pr
   if (!schedule) {
     return (
       <Page title={title} actions={actions}>
+        <ChildSwitcher />
         <QueryStatus query={query} />
       </Page>
     );
   }
 
-  const notices = isLocal ? (
-    <TabletSyncNotices />
-  ) : (
-    <RefetchErrorNotice query={query} message={t("status.stale")} />
+  const notices = (
+    <>
+      <ChildSwitcher />
+      {isLocal ? (
+        <TabletSyncNotices />
+      ) : (
+        <RefetchErrorNotice query={query} message={t("status.stale")} />
+      )}
+    </>
   );
 
   if (role === "coparent" && !isMembershipActive && !isLocal) {

@@ -18,15 +18,20 @@ export function ScheduleStep({ onNext, ...pageProps }: StepProps) {
   }
 
   return (
-    <SetupPage {...pageProps} title={t("schedule.title", { nickname: child.nickname })}>
-      <ScheduleForm
-        childId={child.id}
-        savedSchedule={schedule}
-        age={child.age}
-        isLearningLocked={!membership.isActive}
-        submitLabel={t("schedule.submit")}
-        onSubmit={saveSchedule}
-      />
-    </SetupPage>
+    <ScheduleForm
+      childId={child.id}
+      savedSchedule={schedule}
+      age={child.age}
+      isLearningLocked={!membership.isActive}
+      submitLabel={t("schedule.submit")}
+      onSubmit={saveSchedule}
+      renderPage={(formParts) => (
+        <SetupPage
+          {...pageProps}
+          {...formParts}
+          title={t("schedule.title", { nickname: child.nickname })}
+        />
+      )}
+    />
   );
 }
