@@ -1,3 +1,4 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock(
@@ -6,3 +7,16 @@ jest.mock(
 );
 
 setUpTests();
+
+// The query cache's persister delays its last write by up to a second, which would keep a worker
+// alive after its final test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => unrefTimer(setTimeout(callback, delayMs)),
+  clearTimeout: (timerId) => clearTimeout(timerId),
+  setInterval: (callback, delayMs) => unrefTimer(setInterval(callback, delayMs)),
+  clearInterval: (timerId) => clearInterval(timerId),
+});
+
+function unrefTimer(timer: unknown): number {
+  return Number((timer as NodeJS.Timeout).unref());
+}
