@@ -14,6 +14,7 @@ from privacy.emails import build_household_deletion_email
 from privacy.models import Export
 from realtime.publishing import notify_parents
 from tablets.models import Tablet
+from tablets.services import record_removals
 
 
 @transaction.atomic
@@ -62,5 +63,5 @@ def delete_children(child_ids: list[UUID]) -> None:
     """Wait for writers first: a row that one inserted during the cascade would abort it."""
     children = Child.objects.filter(pk__in=child_ids)
     list(children.select_for_update(no_key=True))
-    list(Tablet.objects.filter(child__in=child_ids).select_for_update(no_key=True))
+    record_removals(Tablet.objects.filter(child__in=child_ids).select_for_update(no_key=True))
     children.delete()

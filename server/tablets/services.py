@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
@@ -11,7 +12,7 @@ from households.notices import email_parents
 from realtime.publishing import notify_parents
 from tablets.config import notify_config_changed
 from tablets.emails import build_revocation_email
-from tablets.models import Tablet, TabletMode
+from tablets.models import RemovedTablet, Tablet, TabletMode
 
 
 def lock_tablet(tablet_id: UUID) -> Tablet:
@@ -56,10 +57,18 @@ def remove_tablet(*, child_id: UUID) -> None:
     notify_parents(household_id=child.household_id, child_id=child.id)
 
 
+def record_removals(tablets: Iterable[Tablet]) -> None:
+    """Call it in the transaction that deletes `tablets`; without it they keep their locks."""
+    RemovedTablet.objects.bulk_create(
+        (RemovedTablet(pk=tablet.id) for tablet in tablets), ignore_conflicts=True
+    )
+
+
 def delete_tablet(child: Child, *, retained_token: ParentToken | None = None) -> None:
     """Also revoke the parent token on the tablet, which may be lost and never sign out itself."""
     # The lock waits for a report in progress, whose new rows the cascade would otherwise miss.
     for tablet in Tablet.objects.select_for_update().filter(child=child):
+        record_removals([tablet])
         tablet.delete()
         token = tablet.registration_token
         if token and token != retained_token:

@@ -5,6 +5,7 @@ from pytest_django import Settings
 from time_machine import TimeMachineFixture
 
 from accounts.models import ParentToken
+from privacy.deletion import delete_household
 from tablets.models import Tablet
 from testing.clients import ApiClient, get_error
 from testing.clock import START_TIME
@@ -51,7 +52,7 @@ def test_device_token_does_not_expire(
 
 
 def test_reports_a_removed_tablet(tablet: Tablet, tablet_client: ApiClient) -> None:
-    tablet.child.household.delete()
+    delete_household(tablet.child.household_id)
 
     assert get_error(tablet_client.get("/tablet/commands")) == (401, "deviceRemoved")
 

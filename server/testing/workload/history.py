@@ -1,6 +1,7 @@
 """Generates history inside PostgreSQL, because a load test needs a million rows in seconds."""
 
 from collections.abc import Collection
+from typing import Any
 from uuid import UUID
 
 from django.db import connection
@@ -50,7 +51,7 @@ INSERT_COMMANDS = """
 def insert_history(tablet_ids: Collection[UUID], *, day_count: int) -> None:
     """Give each tablet's child the same amount of history on today and the preceding days."""
     now = get_current_time()
-    parameters = {
+    parameters: dict[str, Any] = {
         "tablet_ids": list(tablet_ids),
         "day_count": day_count,
         "now": now,
