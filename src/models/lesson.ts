@@ -74,6 +74,6 @@ export type LessonContent = LessonPractice & {
   /** Follows any answer, so it states the fact without saying "yes" or "no". */
   explanation: string;
   wrapUp: string;
-  /** A page that supports the lesson's facts. For maintainers; never displayed. */
-  sourceUrl?: string;
+  /** Pages that support the lesson's facts. For maintainers; never displayed. */
+  sourceUrls: string[];
 };

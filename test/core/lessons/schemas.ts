@@ -94,9 +94,9 @@ export const lessonSchema = Joi.object({
   correctIndex,
   explanation,
   wrapUp: Joi.string().max(130),
-  sourceUrl: Joi.string()
-    .uri({ scheme: ["http", "https"] })
-    .optional(),
+  sourceUrls: Joi.array()
+    .items(Joi.string().uri({ scheme: ["http", "https"] }))
+    .min(1),
 }).prefs({ presence: "required", convert: false });
 
 const coordinate = Joi.number();
