@@ -3,6 +3,7 @@ import { BackHandler, Dimensions } from "react-native";
 
 import { recentEventsAtom } from "../../../src/core/tablet/EventLog";
 import { ActivityScreen } from "../../../src/features/learning";
+import type { LessonContent } from "../../../src/models/lesson";
 import { ChildNavigator } from "../../../src/navigation/ChildNavigator";
 import { buildMembership, MINUTE_MS } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
@@ -22,6 +23,10 @@ const DEFAULT_WINDOW = Dimensions.get("window");
 
 function listLearningEvents(device: TestDevice) {
   return device.read(recentEventsAtom).learningEvents;
+}
+
+function getWrongChoice({ choices, correctIndex }: LessonContent): string {
+  return choices[(correctIndex + 1) % choices.length]!;
 }
 
 async function openCheckQuestion() {
@@ -50,11 +55,18 @@ describe("finishing", () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
-  test("a wrong answer gets the explanation and still counts as learning", async () => {
+  test("a wrong answer gets the explanation", async () => {
+    const { lesson } = await openCheckQuestion();
+
+    await pressButton(getWrongChoice(lesson));
+
+    expect(screen.getByText(lesson.explanation)).toBeOnTheScreen();
+  });
+
+  test("a wrong answer still counts as learning", async () => {
     const { device, lesson } = await openCheckQuestion();
 
-    await pressButton(lesson.choices[(lesson.correctIndex + 1) % lesson.choices.length]!);
-    expect(screen.getByText(lesson.explanation)).toBeOnTheScreen();
+    await pressButton(getWrongChoice(lesson));
     await pressButton("Next");
 
     expect(listLearningEvents(device)).toMatchObject([{ lessonId: lesson.id, correct: false }]);
@@ -178,6 +190,20 @@ describe("voice", () => {
     expect(
       device.dependencies.speech.listTexts().filter((text) => text.includes(lesson.tip)),
     ).toHaveLength(2);
+  });
+
+  test("the tip ends with the instruction for the next step", async () => {
+    const { device } = await openActivity({ practiceType: "dots" });
+
+    expect(device.dependencies.speech.listTexts().at(-1)).toMatch(/Tap the arrow\.$/);
+  });
+
+  test("a phone shows the robot when the voice is off", async () => {
+    Dimensions.set({ window: { width: 360, height: 640, scale: 1, fontScale: 1 } });
+
+    await openActivity({ practiceType: "quiz", schedule: { voiceOn: false } });
+
+    expect(screen.getByRole("img", { name: /^Pim/ })).toBeOnTheScreen();
   });
 
   test("nothing is spoken or offered for replay when the voice is off", async () => {

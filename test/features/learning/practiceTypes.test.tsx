@@ -66,11 +66,18 @@ describe("jigsaw", () => {
     expect(screen.getByText("It fits! 3 more pieces.")).toBeOnTheScreen();
   });
 
-  test("asking for help shows a hint, and asking again places the piece", async () => {
+  test("asking for help shows a hint", async () => {
     await openPractice({ practiceType: "jigsaw", age: 3 });
 
     await pressButton("Help me");
+
     expect(screen.getByText("Try the space with the dashed line.")).toBeOnTheScreen();
+  });
+
+  test("asking for help twice places the piece", async () => {
+    await openPractice({ practiceType: "jigsaw", age: 3 });
+
+    await pressButton("Help me");
     await pressButton("Help me");
 
     expect(listButtonLabels(/^Space in/)).toHaveLength(3);
@@ -150,7 +157,7 @@ describe("word search", () => {
   test("dragging along a word finds it", async () => {
     await openPractice({ practiceType: "wordsearch" });
     const { word, startIndex, endIndex } = locateHiddenWord();
-    const cellSize = (getWordSearchLayout(PLAY_AREA, "beside", 23).card.width - BOARD_PADDING) / 6;
+    const cellSize = (getWordSearchLayout(PLAY_AREA, "beside", 34).card.width - BOARD_PADDING) / 6;
     const getCellCenter = (index: number) => ({
       x: ((index % 6) + 0.5) * cellSize,
       y: (Math.floor(index / 6) + 0.5) * cellSize,

@@ -4,6 +4,7 @@ import styled, { useTheme } from "styled-components/native";
 
 import { comfortSettingsAtom } from "../../../atoms/tabletAtoms";
 import { Icon } from "../../../components/Icon";
+import { CLOUD_PATH } from "../../../components/scene/sceneShapes";
 import { ILLUSTRATION_HEIGHT, ILLUSTRATION_WIDTH } from "../../../models/illustration";
 import type { LessonContent } from "../../../models/lesson";
 import { SUBJECT_TONES } from "./subjectTones";
@@ -11,8 +12,6 @@ import { SUBJECT_TONES } from "./subjectTones";
 type Props = { lesson: LessonContent; width: number };
 
 const ICON_WIDTH_FRACTION = 0.36;
-
-const CLOUD_PATH = "M0 0a13 13 0 0 1 2-26a19 19 0 0 1 36-4a15 15 0 0 1 6 30Z";
 
 const Frame = styled.View<{ $background: string }>`
   align-items: center;
@@ -42,8 +41,8 @@ export function LessonEmblem({ lesson, width }: Props) {
           <G fill={colors.surface}>
             <Path d="M0 236Q90 196 210 244T400 226V300H0Z" fill={tone.fill} opacity={0.16} />
             <Path d="M0 276Q120 296 230 266T400 268V300H0Z" fill={tone.fill} opacity={0.2} />
-            <Path d={CLOUD_PATH} transform="translate(30 82)" />
-            <Path d={CLOUD_PATH} transform="translate(334 124) scale(0.8)" />
+            <Path d={CLOUD_PATH} transform="translate(20 48) scale(0.66)" />
+            <Path d={CLOUD_PATH} transform="translate(330 98) scale(0.52)" />
             <Circle cx={200} cy={150} r={120} opacity={0.4} />
           </G>
         )}

@@ -11,6 +11,7 @@ import type { RobotPose } from "../../../components/robot/Robot";
 import { ComfortRobot } from "../../child-shell";
 import { useActivityLayout } from "../hooks/useActivityLayout";
 import { joinSentences } from "../logic/speechText";
+import { RobotReplayButton } from "./RobotReplayButton";
 
 type StepAction = { kind: "next" | "finish" | "help"; onPress: () => void };
 
@@ -43,7 +44,7 @@ const Container = styled.View<{ $isRow: boolean; $gap: number }>`
   gap: ${({ $gap }) => $gap}px;
 `;
 
-const Stage = styled(FadeIn)`
+const PlayArea = styled(FadeIn)`
   flex: 1;
   z-index: 1;
 `;
@@ -81,16 +82,30 @@ export function StepLayout({
   const { t } = useTranslation(["activity", "common"]);
   const { isCompact, isPhone, isShort, gap, maxBubbleHeight } = useActivityLayout();
   const { isVoiceOn, replay } = useRobotSpeech(joinSentences(spokenTexts));
+  const onReplay = isVoiceOn ? replay : undefined;
 
-  const robot = !isPhone && <ComfortRobot pose={robotPose} size={isCompact ? 88 : 112} />;
+  const robot = isPhone ? (
+    <RobotReplayButton pose={robotPose} onReplay={onReplay} />
+  ) : (
+    <ComfortRobot pose={robotPose} size={isCompact ? 88 : 112} />
+  );
   const bubble = (
     <BubbleScroll $maxHeight={maxBubbleHeight}>
       <SpeechBubble
         text={message}
         tone="break"
-        onReplay={isVoiceOn && !isShort ? replay : undefined}
+        onReplay={isPhone || isShort ? undefined : onReplay}
       />
     </BubbleScroll>
+  );
+  const replayButton = onReplay && (
+    <ChildButton
+      isIconOnly
+      variant="secondary"
+      icon="volume-high"
+      label={t("common:replaySpeech")}
+      onPress={onReplay}
+    />
   );
   const actionButton = action && (
     <ChildButton
@@ -104,22 +119,14 @@ export function StepLayout({
 
   return (
     <Container $isRow={isShort} $gap={gap}>
-      <Stage>{children}</Stage>
+      <PlayArea>{children}</PlayArea>
       {isShort ? (
         <Sidebar $isPhone={isPhone}>
-          {robot}
+          {!isPhone && robot}
           {bubble}
           {sidebarContent}
           <SidebarButtons>
-            {isVoiceOn && (
-              <ChildButton
-                isIconOnly
-                variant="secondary"
-                icon="volume-high"
-                label={t("common:replaySpeech")}
-                onPress={replay}
-              />
-            )}
+            {isPhone ? robot : replayButton}
             {actionButton}
           </SidebarButtons>
         </Sidebar>

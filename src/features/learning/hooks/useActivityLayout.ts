@@ -10,6 +10,8 @@ type ActivityLayout = {
   isShort: boolean;
   /** A phone in either orientation. */
   isPhone: boolean;
+  /** A tablet in portrait, where answers are larger to fill the height. */
+  isTall: boolean;
   /** The spacing between regions, in points. */
   gap: number;
   /** The type variant for answers and explanations. */
@@ -29,6 +31,7 @@ export function useActivityLayout(): ActivityLayout {
     isCompact,
     isShort,
     isPhone,
+    isTall: !isPhone && !isLandscape,
     gap: isPhone ? 8 : 16,
     textVariant: isPhone ? "titleMedium" : tabletTextVariant,
     maxBubbleHeight: isShort ? height : height / 4,

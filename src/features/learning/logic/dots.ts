@@ -1,8 +1,8 @@
 import {
   type AssistanceState,
   INITIAL_ASSISTANCE,
+  recordFailedAttempt,
   recordHelpRequest,
-  recordMiss,
   recordSuccess,
 } from "./assistance";
 
@@ -38,7 +38,7 @@ export function reduceDots(state: DotsState, action: DotsAction): DotsState {
     case "visitDot":
       return action.visitIndex === state.visitCount ? recordSuccess(visitNextDot(state)) : state;
     case "miss":
-      return recordMiss(state, visitNextDot);
+      return recordFailedAttempt(state, visitNextDot);
     case "requestHelp":
       return recordHelpRequest(state, visitNextDot);
   }

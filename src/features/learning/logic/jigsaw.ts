@@ -2,8 +2,8 @@ import type { Point } from "../../../models/illustration";
 import {
   type AssistanceState,
   INITIAL_ASSISTANCE,
+  recordFailedAttempt,
   recordHelpRequest,
-  recordMiss,
   recordSuccess,
 } from "./assistance";
 import { getCenter } from "./geometry";
@@ -40,14 +40,14 @@ export function createJigsaw(age: number, seed: number): JigsawState {
   return { ...INITIAL_ASSISTANCE, pieces, trayStacks, selectedIndex: null };
 }
 
-export function listLoosePieces(state: JigsawState): JigsawPiece[] {
+export function listUnplacedPieces(state: JigsawState): JigsawPiece[] {
   return state.trayStacks.flat();
 }
 
 /** Returns the selected piece, or the first one in the tray when none is selected. */
 export function getActivePiece(state: JigsawState): JigsawPiece | undefined {
-  const loosePieces = listLoosePieces(state);
-  return loosePieces.find(({ index }) => index === state.selectedIndex) ?? loosePieces[0];
+  const unplacedPieces = listUnplacedPieces(state);
+  return unplacedPieces.find(({ index }) => index === state.selectedIndex) ?? unplacedPieces[0];
 }
 
 export function isWithinSnapRange(piece: JigsawPiece, center: Point): boolean {
@@ -67,12 +67,14 @@ function placeActivePiece(state: JigsawState): JigsawState {
 }
 
 function tryPlacement(state: JigsawState, isCorrect: boolean): JigsawState {
-  return isCorrect ? recordSuccess(placeActivePiece(state)) : recordMiss(state, placeActivePiece);
+  return isCorrect
+    ? recordSuccess(placeActivePiece(state))
+    : recordFailedAttempt(state, placeActivePiece);
 }
 
 function selectPiece(state: JigsawState, pieceIndex: number): JigsawState {
-  const isLoose = listLoosePieces(state).some(({ index }) => index === pieceIndex);
-  return isLoose ? { ...state, selectedIndex: pieceIndex } : state;
+  const isUnplaced = listUnplacedPieces(state).some(({ index }) => index === pieceIndex);
+  return isUnplaced ? { ...state, selectedIndex: pieceIndex } : state;
 }
 
 export function reduceJigsaw(state: JigsawState, action: JigsawAction): JigsawState {

@@ -2,8 +2,8 @@ import type { QuizQuestion } from "../../../models/lesson";
 import {
   type AssistanceState,
   INITIAL_ASSISTANCE,
+  recordFailedAttempt,
   recordHelpRequest,
-  recordMiss,
   recordSuccess,
 } from "./assistance";
 
@@ -30,5 +30,5 @@ export function reduceQuizRound(state: QuizState, action: QuizAction): QuizState
   if (action.choiceIndex === state.question.correctIndex)
     return recordSuccess(solveQuestion(state));
   const rejectedIndexes = [...state.rejectedIndexes, action.choiceIndex];
-  return recordMiss({ ...state, rejectedIndexes }, solveQuestion);
+  return recordFailedAttempt({ ...state, rejectedIndexes }, solveQuestion);
 }

@@ -1,8 +1,8 @@
 import {
   type AssistanceState,
   INITIAL_ASSISTANCE,
+  recordFailedAttempt,
   recordHelpRequest,
-  recordMiss,
   recordSuccess,
 } from "./assistance";
 import { reverseText } from "./blockedWords";
@@ -43,7 +43,7 @@ function revealNextWord(state: WordSearchState): WordSearchState {
 function submitRange(state: WordSearchState, range: CellRange): WordSearchState {
   const text = readCells(state.grid, listRangeCells(range));
   const match = listHiddenWords(state).find(({ word }) => [text, reverseText(text)].includes(word));
-  if (!match) return recordMiss(state, revealNextWord);
+  if (!match) return recordFailedAttempt(state, revealNextWord);
   const foundWords = [...state.foundWords, { word: match.word, ...range }];
   return recordSuccess({ ...state, foundWords, selection: null });
 }
@@ -59,7 +59,7 @@ function tapCell(state: WordSearchState, cell: Cell): WordSearchState {
   const isPartialWord =
     text !== "" &&
     listHiddenWords(state).some(({ word }) => word !== text && word.startsWith(text));
-  // After a miss the tapped cell starts the next selection.
+  // After a failed attempt the tapped cell starts the next selection.
   return isPartialWord
     ? { ...state, selection: range }
     : submitRange({ ...state, selection: newSelection }, range);

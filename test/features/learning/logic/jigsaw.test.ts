@@ -1,6 +1,6 @@
 import {
-  AUTO_SOLVE_MISS_COUNT,
-  HINT_MISS_COUNT,
+  AUTO_SOLVE_ATTEMPT_COUNT,
+  HINT_ATTEMPT_COUNT,
   isHintVisible,
 } from "../../../../src/features/learning/logic/assistance";
 import { getCenter } from "../../../../src/features/learning/logic/geometry";
@@ -8,7 +8,7 @@ import {
   createJigsaw,
   getActivePiece,
   type JigsawState,
-  listLoosePieces,
+  listUnplacedPieces,
   reduceJigsaw,
 } from "../../../../src/features/learning/logic/jigsaw";
 import {
@@ -19,9 +19,9 @@ import {
 const initialState = createJigsaw(8, 1);
 const activePiece = getActivePiece(initialState)!;
 
-function missRepeatedly(missCount: number): JigsawState {
+function missRepeatedly(failedAttemptCount: number): JigsawState {
   const slotIndex = (activePiece.index + 1) % initialState.pieces.length;
-  return Array.from({ length: missCount }).reduce<JigsawState>(
+  return Array.from({ length: failedAttemptCount }).reduce<JigsawState>(
     (state) => reduceJigsaw(state, { type: "selectSlot", slotIndex }),
     initialState,
   );
@@ -71,11 +71,11 @@ describe("cut", () => {
 
 describe("moves", () => {
   test("a piece dropped near its slot snaps into position", () => {
-    expect(listLoosePieces(dropWithOffset(0.4))).not.toContain(activePiece);
+    expect(listUnplacedPieces(dropWithOffset(0.4))).not.toContain(activePiece);
   });
 
   test("a piece dropped on another slot returns to the tray", () => {
-    expect(listLoosePieces(dropWithOffset(1))).toContain(activePiece);
+    expect(listUnplacedPieces(dropWithOffset(1))).toContain(activePiece);
   });
 
   test("dropping a piece that is already on the board changes nothing", () => {
@@ -86,15 +86,15 @@ describe("moves", () => {
   });
 
   test("a hint appears only after repeated misses", () => {
-    expect(isHintVisible(missRepeatedly(HINT_MISS_COUNT - 1))).toBe(false);
-    expect(isHintVisible(missRepeatedly(HINT_MISS_COUNT))).toBe(true);
+    expect(isHintVisible(missRepeatedly(HINT_ATTEMPT_COUNT - 1))).toBe(false);
+    expect(isHintVisible(missRepeatedly(HINT_ATTEMPT_COUNT))).toBe(true);
   });
 
   test("the robot places a piece that keeps being missed", () => {
-    const state = missRepeatedly(AUTO_SOLVE_MISS_COUNT);
+    const state = missRepeatedly(AUTO_SOLVE_ATTEMPT_COUNT);
 
-    expect(listLoosePieces(state)).not.toContain(activePiece);
-    expect(state).toMatchObject({ lastResult: "assisted", missCount: 0 });
+    expect(listUnplacedPieces(state)).not.toContain(activePiece);
+    expect(state).toMatchObject({ lastResult: "assisted", failedAttemptCount: 0 });
   });
 });
 

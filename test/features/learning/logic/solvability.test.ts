@@ -7,7 +7,7 @@ import {
 import { getCenter } from "../../../../src/features/learning/logic/geometry";
 import {
   createJigsaw,
-  listLoosePieces,
+  listUnplacedPieces,
   reduceJigsaw,
 } from "../../../../src/features/learning/logic/jigsaw";
 import { createQuizRound, reduceQuizRound } from "../../../../src/features/learning/logic/quiz";
@@ -54,13 +54,13 @@ function solveWordSearch(options: Parameters<typeof createWordSearch>[0]) {
 test.each(listCases("jigsaw"))("jigsaw $lesson.id can be solved at age $age", ({ age }) => {
   const initialState = createJigsaw(age, age);
 
-  const finalState = listLoosePieces(initialState).reduce(
+  const finalState = listUnplacedPieces(initialState).reduce(
     (state, piece) =>
       reduceJigsaw(state, { type: "dropPiece", piece, center: getCenter(piece.bounds) }),
     initialState,
   );
 
-  expect(listLoosePieces(finalState)).toEqual([]);
+  expect(listUnplacedPieces(finalState)).toEqual([]);
 });
 
 test.each(listCases("dots"))("dots $lesson.id can be solved at age $age", ({ lesson }) => {

@@ -109,12 +109,12 @@ describe("moves", () => {
   });
 
   test("tapping the selected letter again clears it without a miss", () => {
-    expect(tapCells([1, 1], [1, 1])).toMatchObject({ selection: null, missCount: 0 });
+    expect(tapCells([1, 1], [1, 1])).toMatchObject({ selection: null, failedAttemptCount: 0 });
   });
 
   test("a tap outside any line is a miss and starts a new selection", () => {
     expect(tapCells([0, 0], [1, 2])).toMatchObject({
-      missCount: 1,
+      failedAttemptCount: 1,
       selection: { start: { row: 1, column: 2 } },
     });
   });

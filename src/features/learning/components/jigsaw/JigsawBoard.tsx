@@ -17,7 +17,7 @@ import {
   getActivePiece,
   type JigsawAction,
   type JigsawState,
-  listLoosePieces,
+  listUnplacedPieces,
 } from "../../logic/jigsaw";
 import { getJigsawLayout, getPiecePose } from "../../logic/jigsawLayout";
 import { PictureReveal } from "../PictureReveal";
@@ -41,7 +41,7 @@ const Container = styled(Animated.View)`
 
 export function JigsawBoard({ area, illustration, state, dispatch }: Props) {
   const { t } = useTranslation("activity");
-  const loosePieces = listLoosePieces(state);
+  const unplacedPieces = listUnplacedPieces(state);
   const activePiece = getActivePiece(state);
   const padding = getBoardPadding(area);
   const layout = getJigsawLayout(area, padding);
@@ -49,7 +49,7 @@ export function JigsawBoard({ area, illustration, state, dispatch }: Props) {
   const scale = board.width / ILLUSTRATION_WIDTH;
 
   // Once the tray is empty, the finished picture moves to the centre of the play area.
-  const isComplete = loosePieces.length === 0;
+  const isComplete = unplacedPieces.length === 0;
   const offsetX = isComplete ? area.width / 2 - getCenter(board).x : 0;
   const offsetY = isComplete ? area.height / 2 - getCenter(board).y : 0;
   const duration = useTransitionDuration(useTheme().fadeDurationMs);
@@ -70,21 +70,20 @@ export function JigsawBoard({ area, illustration, state, dispatch }: Props) {
       />
       <JigsawSlots
         frame={board}
-        pieces={state.pieces.filter((piece) => loosePieces.includes(piece))}
+        pieces={state.pieces.filter((piece) => unplacedPieces.includes(piece))}
         hintedPiece={isHintVisible(state) ? activePiece : undefined}
         onSelect={(slotIndex) => dispatch({ type: "selectSlot", slotIndex })}
       />
       {state.pieces.map((piece) => {
         const stackIndex = state.trayStacks.findIndex(([topPiece]) => topPiece === piece);
-        const isPlaced = !loosePieces.includes(piece);
+        const isPlaced = !unplacedPieces.includes(piece);
         if (!isPlaced && stackIndex < 0) return null;
 
         const isActive = piece === activePiece;
         const position = { row: piece.row + 1, column: piece.column + 1 };
         return (
           <DraggablePiece
-            // A resize remounts the piece, so that it does not animate from its old position.
-            key={`${piece.index} ${area.width} ${area.height}`}
+            key={piece.index}
             size={scaleRectangle(piece.bounds, scale)}
             restPose={getPiecePose(piece, board, layout.traySlots[stackIndex])}
             isPlaced={isPlaced}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { getIllustration } from "../../../../core/lessons";
 import type { JigsawPracticeData } from "../../../../models/lesson";
-import { createJigsaw, listLoosePieces, reduceJigsaw } from "../../logic/jigsaw";
+import { createJigsaw, listUnplacedPieces, reduceJigsaw } from "../../logic/jigsaw";
 import { createSeed } from "../../logic/random";
 import { MeasuredArea } from "../MeasuredArea";
 import { PracticeLayout } from "../PracticeLayout";
@@ -15,7 +15,7 @@ export function JigsawPractice({ data, age, onNext }: Props) {
   const { t } = useTranslation("activity");
   const [state, dispatch] = useReducer(reduceJigsaw, null, () => createJigsaw(age, createSeed()));
   const illustration = getIllustration(data.illustrationId);
-  const count = listLoosePieces(state).length;
+  const count = listUnplacedPieces(state).length;
   const isComplete = count === 0;
 
   return (
@@ -28,7 +28,14 @@ export function JigsawPractice({ data, age, onNext }: Props) {
     >
       <MeasuredArea>
         {(area) => (
-          <JigsawBoard area={area} illustration={illustration} state={state} dispatch={dispatch} />
+          <JigsawBoard
+            // A resize remounts the board, so that nothing animates from its old position.
+            key={`${area.width} ${area.height}`}
+            area={area}
+            illustration={illustration}
+            state={state}
+            dispatch={dispatch}
+          />
         )}
       </MeasuredArea>
     </PracticeLayout>

@@ -25,6 +25,7 @@ type Props = {
 };
 
 const RETURN_DURATION_MS = 240;
+const TALL_PICTURE_SCALE = 1.3;
 
 const Container = styled(Animated.View)<{ $isListItem: boolean }>`
   flex-grow: 1;
@@ -62,7 +63,7 @@ const CheckMark = styled.View`
 export function ChoiceCard({ choice, status, isListItem, isDraggable, onSelect }: Props) {
   const { t } = useTranslation("activity");
   const { colors, tones } = useTheme();
-  const { isCompact, isPhone, gap, textVariant } = useActivityLayout();
+  const { isCompact, isPhone, isTall, gap, textVariant } = useActivityLayout();
   const duration = useTransitionDuration(RETURN_DURATION_MS);
   const [centerY, setCenterY] = useState(0);
   const offsetX = useSharedValue(0);
@@ -92,7 +93,7 @@ export function ChoiceCard({ choice, status, isListItem, isDraggable, onSelect }
     correct: t("question.correctChoiceLabel", { label }),
     hinted: t("question.hintedChoiceLabel", { label }),
   };
-  const tabletPictureSize = isCompact ? 104 : 152;
+  const tabletPictureSize = (isCompact ? 104 : 152) * (isTall ? TALL_PICTURE_SCALE : 1);
   const tilePictureSize = isPhone ? 76 : tabletPictureSize;
 
   return (

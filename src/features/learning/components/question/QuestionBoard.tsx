@@ -20,17 +20,17 @@ type Props = {
 /** The longest labels, in characters at 100% text size, that suit three tiles in a row. */
 const MAX_TILE_LABEL_LENGTHS = { phone: 10, tablet: 24 };
 
-const Choices = styled.View<{ $isList: boolean; $gap: number }>`
+const Choices = styled.View<{ $isList: boolean; $gap: number; $minHeight: number }>`
   flex-direction: ${({ $isList }) => ($isList ? "column" : "row")};
   gap: ${({ $gap }) => $gap}px;
   margin-top: ${({ $gap }) => $gap}px;
-  min-height: ${({ $gap, $isList }) => ($isList ? 0 : $gap * 14)}px;
+  min-height: ${({ $minHeight }) => $minHeight}px;
 `;
 
 export function QuestionBoard(props: Props) {
   const { question, caption, isRevealed, isHintVisible = false, rejectedIndexes = [] } = props;
   const { fontScale } = useChildLayout();
-  const { isPhone, gap } = useActivityLayout();
+  const { isPhone, isTall, gap } = useActivityLayout();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   // When the content overflows, a vertical drag must scroll it instead of moving a card.
@@ -54,7 +54,7 @@ export function QuestionBoard(props: Props) {
       onContentSizeChange={(_width, height) => setContentHeight(height)}
     >
       <QuestionCard question={question} caption={caption} isRevealed={isRevealed} />
-      <Choices $isList={isList} $gap={gap}>
+      <Choices $isList={isList} $gap={gap} $minHeight={gap * (isTall ? 22 : 14)}>
         {question.choices.map((choice, index) => {
           // On a phone, the explanation takes the space of the other choices.
           const isHidden = isPhone && isList && isRevealed && index !== question.correctIndex;

@@ -17,7 +17,7 @@ export function TipStep({ lesson, onNext }: Props) {
   return (
     <StepLayout
       message={message}
-      spokenTexts={[message, lesson.topic, lesson.tip]}
+      spokenTexts={[lesson.topic, lesson.tip, message]}
       robotPose="wave"
       action={{ kind: "next", onPress: onNext }}
     >

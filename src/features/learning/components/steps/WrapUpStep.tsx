@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { IconBadge } from "../../../../components/IconBadge";
 import { Row } from "../../../../components/Stack";
 import type { LessonContent } from "../../../../models/lesson";
+import { useWordingContext } from "../../../child-shell";
 import { useActivityLayout } from "../../hooks/useActivityLayout";
 import { LessonCard } from "../LessonCard";
 import { LessonText } from "../LessonText";
@@ -14,7 +15,7 @@ export function WrapUpStep({ lesson, onFinish }: Props) {
   const { t } = useTranslation("activity");
   const badgeSize = useActivityLayout().isPhone ? 32 : 48;
   const title = t("wrapUp.title");
-  const message = t("wrapUp.prompt");
+  const message = t("wrapUp.prompt", { context: useWordingContext() });
   const { practiceData } = lesson;
   const illustrationId = "illustrationId" in practiceData ? practiceData.illustrationId : undefined;
 

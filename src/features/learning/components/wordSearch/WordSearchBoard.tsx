@@ -10,10 +10,13 @@ import { WordList } from "./WordList";
 
 type Props = { area: Size; state: WordSearchState; dispatch: Dispatch<WordSearchAction> };
 
+const PHONE_FONT_SIZE = 16;
+const TABLET_FONT_SIZES = { beside: 34, above: 26 };
+
 export function WordSearchBoard({ area, state, dispatch }: Props) {
   const { isPhone, isShort } = useActivityLayout();
-  const fontSize = isPhone ? 15 : 23;
   const inlinePosition = area.width > area.height * 1.3 ? "beside" : "above";
+  const fontSize = isPhone ? PHONE_FONT_SIZE : TABLET_FONT_SIZES[inlinePosition];
   // In a short window the list is in the sidebar.
   const listPosition = isShort ? "none" : inlinePosition;
   const { card, padding, wordList } = getWordSearchLayout(area, listPosition, fontSize);

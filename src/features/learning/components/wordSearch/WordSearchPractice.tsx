@@ -43,7 +43,7 @@ export function WordSearchPractice({ data, age, onNext }: Props) {
       isComplete={!nextWord}
       onHelp={() => dispatch({ type: "requestHelp" })}
       onNext={onNext}
-      sidebarContent={<WordList state={state} isVertical={false} fontSize={isPhone ? 14 : 19} />}
+      sidebarContent={<WordList state={state} isVertical={false} fontSize={isPhone ? 14 : 22} />}
     >
       <MeasuredArea>
         {(area) => <WordSearchBoard area={area} state={state} dispatch={dispatch} />}
