@@ -74,6 +74,20 @@ describe("when the Break screen fails to render", () => {
     expect(device.read(parentGateAtom).status).toBe("pinEntry");
   });
 
+  it("the robot says so aloud", async () => {
+    const device = await startFailingBreak();
+
+    expect(device.dependencies.speech.listTexts().at(-1)).toMatch(/ask a grown-up/);
+  });
+
+  it("Android's back button does not leave the lock", async () => {
+    const pressBackButton = spyOnBackButton();
+
+    await startFailingBreak();
+
+    expect(pressBackButton()).toBe(true);
+  });
+
   it("the next state shows its own screen", async () => {
     const device = await startFailingBreak();
 

@@ -10,7 +10,13 @@ import { useChildLayout } from "./useChildLayout";
 
 export type StepName = "play" | "warning" | "break" | "parent" | "bedtime";
 
-type Props = { currentStep: StepName; sequence?: keyof typeof SEQUENCES; tone: ToneName };
+type Props = {
+  currentStep: StepName;
+  sequence?: keyof typeof SEQUENCES;
+  tone: ToneName;
+  /** The i18next context of the step labels. */
+  wordingContext?: string;
+};
 
 const SEQUENCES = {
   break: ["play", "warning", "break", "parent"],
@@ -54,7 +60,8 @@ const Arrow = styled.View`
 `;
 
 /** The fixed order of steps. Finished steps show a tick, so colour is not the only cue. */
-export const StepStrip = memo(function StepStrip({ currentStep, sequence = "break", tone }: Props) {
+export const StepStrip = memo(function StepStrip(props: Props) {
+  const { currentStep, sequence = "break", tone, wordingContext: context } = props;
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { isCompact } = useChildLayout();
@@ -70,7 +77,7 @@ export const StepStrip = memo(function StepStrip({ currentStep, sequence = "brea
       aria-label={t("steps.position", {
         number: currentIndex + 1,
         total: steps.length,
-        label: t(`steps.${currentStep}`),
+        label: t(`steps.${currentStep}`, { context }),
       })}
       $isCompact={isCompact}
     >
@@ -97,7 +104,7 @@ export const StepStrip = memo(function StepStrip({ currentStep, sequence = "brea
                 $color={isCurrent ? color : colors.onSurfaceVariant}
                 $isCentered
               >
-                {t(`steps.${step}`)}
+                {t(`steps.${step}`, { context })}
               </ColoredText>
             </Step>
           </Fragment>

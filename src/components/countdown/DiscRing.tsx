@@ -43,7 +43,7 @@ const HalfClip = styled.View<{ $side: Side; $radius: number }>`
   overflow: hidden;
 `;
 
-const Rotor = styled(Animated.View)<{ $side: Side; $radius: number }>`
+const RotatingLayer = styled(Animated.View)<{ $side: Side; $radius: number }>`
   position: absolute;
   ${({ $side }) => $side}: 0;
   width: ${({ $radius }) => $radius * 2}px;
@@ -52,6 +52,16 @@ const Rotor = styled(Animated.View)<{ $side: Side; $radius: number }>`
 
 const FullDisc = styled(Track)<{ $side: Side }>`
   ${({ $side }) => $side}: 0;
+`;
+
+/** Covers the anti-aliased edge at six o'clock, where the two halves meet. */
+const SeamCover = styled(Animated.View)<{ $radius: number; $color: string }>`
+  position: absolute;
+  bottom: 0;
+  left: ${({ $radius }) => $radius - 1}px;
+  width: 2px;
+  height: ${({ $radius }) => $radius}px;
+  background-color: ${({ $color }) => $color};
 `;
 
 function HalfDisc({ side, fraction, radius, color }: HalfDiscProps) {
@@ -66,11 +76,11 @@ function HalfDisc({ side, fraction, radius, color }: HalfDiscProps) {
 
   return (
     <HalfClip $side={side} $radius={radius}>
-      <Rotor $side={side} $radius={radius} style={rotation}>
+      <RotatingLayer $side={side} $radius={radius} style={rotation}>
         <HalfClip $side={side} $radius={radius}>
           <FullDisc $side={side} $radius={radius} $color={color} />
         </HalfClip>
-      </Rotor>
+      </RotatingLayer>
     </HalfClip>
   );
 }
@@ -83,6 +93,7 @@ export function DiscRing({ remainingMs, totalMs, timeScale, radius, color, track
   const isMotionReduced = useIsMotionReduced();
   const currentFraction = totalMs > 0 ? Math.min(1, remainingMs / totalMs) : 0;
   const fraction = useSharedValue(currentFraction);
+  const seamStyle = useAnimatedStyle(() => ({ opacity: fraction.get() > 0.5 ? 1 : 0 }));
 
   useEffect(() => {
     fraction.set(currentFraction);
@@ -102,6 +113,7 @@ export function DiscRing({ remainingMs, totalMs, timeScale, radius, color, track
     <Track $radius={radius} $color={trackColor}>
       <HalfDisc side="left" fraction={fraction} radius={radius} color={color} />
       <HalfDisc side="right" fraction={fraction} radius={radius} color={color} />
+      <SeamCover $radius={radius} $color={color} style={seamStyle} />
     </Track>
   );
 }

@@ -7,6 +7,7 @@ import { postCommand } from "../support/postCommand";
 const EVENING = "2030-03-05T19:40:00Z";
 /** The robot's fly-in is longer than the fade that `captureScreen` waits for. */
 const FLY_IN_MARGIN_MS = 700;
+const LONG_NAME = "Maximiliana-Alexandrina Wolkenstein";
 const CARDS = ["snack", "blocks", "outside", "story", "drawing", "pet"] as const;
 
 async function captureChildScreen(page: Page, name: string): Promise<void> {
@@ -56,7 +57,7 @@ test("break", async ({ tablet, seedPaired, advanceClock, advanceToNext }) => {
 
 test("every option on", async ({ tablet, seedSingle, advanceToNext }) => {
   await seedSingle({
-    nickname: "Maximiliana-Alexandrina Wolkenstein",
+    nickname: LONG_NAME,
     schedule: { timeRequestsOn: true, nextActivityCards: [...CARDS] },
   });
   await allowSampleApp(tablet);
@@ -95,8 +96,24 @@ test("practice run", async ({ tablet, seedSingle }) => {
   await tablet.getByRole("button", { name: "Try it together" }).click();
   await captureChildScreen(tablet, "child-practice-play");
 
-  await tablet.getByRole("button", { name: "Next" }).click({ clickCount: 4, delay: 200 });
+  await expect(async () => {
+    await tablet.getByRole("button", { name: "Next" }).click();
+    await expect(tablet.getByRole("button", { name: "Resume" })).toBeVisible({ timeout: 1000 });
+  }).toPass();
   await captureChildScreen(tablet, "child-practice-waiting");
+});
+
+test("a child screen that fails to render", async ({ tablet, seedSingle, advanceClock }) => {
+  await seedSingle({ schedule: { playMinutes: 30, breakMinutes: 5 } });
+  await allowSampleApp(tablet);
+  await tablet.device.evaluate(({ dependencies }) => {
+    dependencies.screenTime.setKeepAwake = () => {
+      throw new Error("setKeepAwake failed");
+    };
+  });
+  await advanceClock(35);
+  await expect(tablet.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureChildScreen(tablet, "child-render-error");
 });
 
 test.describe("in the evening", () => {
@@ -112,7 +129,10 @@ test.describe("in the evening", () => {
   });
 
   test("bedtime steps", async ({ tablet, seedSingle, advanceToNext }) => {
-    await seedSingle({ schedule: { bedtimeSteps: ["teeth", "pyjamas", "story", "lightsOut"] } });
+    await seedSingle({
+      nickname: LONG_NAME,
+      schedule: { bedtimeSteps: ["teeth", "pyjamas", "story", "lightsOut"] },
+    });
     await allowSampleApp(tablet);
     await advanceToNext("warning");
     await captureChildScreen(tablet, "child-bedtime-warning");

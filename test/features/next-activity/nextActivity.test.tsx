@@ -51,3 +51,43 @@ it("shows the bedtime steps from the first bedtime warning", async () => {
 
   expect(screen.getByRole("img", { name: "1. Bath" })).toBeOnTheScreen();
 });
+
+describe("for a child who cannot read", () => {
+  it("asks aloud for a card after the heads-up banner", async () => {
+    const device = await startWithCards();
+    await advanceMinutes(device, 25);
+
+    await advanceMinutes(device, 0.2);
+
+    expect(device.dependencies.speech.listTexts().slice(-2)).toEqual([
+      expect.stringMatching(/^Break in 5 minutes/),
+      expect.stringMatching(/Tap a picture/),
+    ]);
+  });
+
+  it("asks aloud for a card when the break opens without one", async () => {
+    const device = await startWithCards();
+
+    await advanceMinutes(device, 30);
+
+    expect(device.dependencies.speech.listTexts().at(-1)).toMatch(/Tap a picture/);
+  });
+
+  it("names the card that the child taps on Child Home", async () => {
+    const device = await startWithCards();
+
+    await pressButton("Blocks");
+
+    expect(device.dependencies.speech.listTexts().at(-1)).toMatch(/^You chose blocks/);
+  });
+
+  it("speaks the bedtime steps after the bedtime banner", async () => {
+    const schedule = { bedtimeSteps: ["bath" as const, "story" as const] };
+    const device = await startChildScreens({ startTime: "19:40:00", schedule });
+    await advanceMinutes(device, 5);
+
+    await advanceMinutes(device, 0.2);
+
+    expect(device.dependencies.speech.listTexts().at(-1)).toMatch(/First bath, then story/);
+  });
+});

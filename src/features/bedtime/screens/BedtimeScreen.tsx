@@ -18,6 +18,7 @@ import {
   ParentButton,
   ResumePinButton,
   useBlockBackButton,
+  useWordingContext,
 } from "../../child-shell";
 import { BedtimeSteps, useBedtimeStepsSummary } from "../../next-activity";
 import { SleepingRobot } from "../components/SleepingRobot";
@@ -40,7 +41,7 @@ export function BedtimeScreen() {
   const isNight = !isBedtimeMorning(useSession(), useNow(millisecondsInMinute));
   const period = isNight ? "night" : "morning";
   const title = t(`bedtime.${period}.title`, { name: child.nickname });
-  const body = t(`bedtime.${period}.body`);
+  const body = t(`bedtime.${period}.body`, { context: useWordingContext() });
   const stepsSummary = useBedtimeStepsSummary();
   const { isVoiceOn, replay } = useRobotSpeech(
     `${title}. ${body} ${isNight ? stepsSummary : ""}`.trim(),

@@ -15,6 +15,8 @@ import {
 
 type Props = { message: string; onClose: () => void; children: ReactNode };
 
+const ROBOT_SIZE_FRACTION = 0.22;
+
 const Body = styled.View`
   flex-grow: 1;
   justify-content: center;
@@ -23,7 +25,8 @@ const Body = styled.View`
 /** The frame of the breathing guide and the ideas. The break's countdown stays visible. */
 export function OffScreenLayout({ message, onClose, children }: Props) {
   const { t } = useTranslation("child");
-  const { isCompact } = useChildLayout();
+  const { width, height } = useChildLayout();
+  const robotSize = Math.min(width, height) * ROBOT_SIZE_FRACTION;
 
   return (
     <ChildFrame
@@ -46,7 +49,7 @@ export function OffScreenLayout({ message, onClose, children }: Props) {
     >
       <Body>{children}</Body>
       <Row $gap="sm">
-        <ComfortRobot size={isCompact ? 76 : 148} />
+        <ComfortRobot size={robotSize} />
         <RobotMessage text={message} tone="break" />
       </Row>
     </ChildFrame>

@@ -11,7 +11,7 @@ const ENCOURAGEMENTS = ["stretch", "drink", "window"] as const;
 export function useEncouragement(): string {
   const { t } = useTranslation("child");
   const { lock, timeRequest } = useSession();
-  const { summary } = useNextActivity();
+  const { cards, summary } = useNextActivity();
   const context = useWordingContext();
 
   if (summary) {
@@ -19,6 +19,9 @@ export function useEncouragement(): string {
   }
   if (timeRequest && timeRequest.status !== "approved") {
     return t("break.afterTimeRequest");
+  }
+  if (cards.length > 0) {
+    return t("break.chooseCard");
   }
   const startMinute = Math.floor((lock?.startedAt ?? 0) / millisecondsInMinute);
   const suggestion = ENCOURAGEMENTS[startMinute % ENCOURAGEMENTS.length]!;

@@ -12,7 +12,7 @@ type Props = { onClose: () => void };
 const IDEAS = ["stretch", "drink", "window", "music"] as const;
 const BOARD_GAP = 16;
 const BOARD_MARGIN = 28;
-const MAX_CARD_SIZE = 240;
+const MAX_CARD_SIZE = 300;
 
 const Board = styled(ChildCard)<{ $width: number }>`
   width: ${({ $width }) => $width}px;

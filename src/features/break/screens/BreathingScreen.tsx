@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FittedSquare, useTimeout } from "../../child-shell";
-import { BreathingCircle } from "../components/BreathingCircle";
+import { FittedSquare, useTimeout, useWordingContext } from "../../child-shell";
+import { BreathingFlower } from "../components/BreathingFlower";
 import { OffScreenLayout } from "../components/OffScreenLayout";
 
 type Props = { onClose: () => void };
@@ -15,17 +15,23 @@ const PHASES = {
 
 export function BreathingScreen({ onClose }: Props) {
   const { t } = useTranslation("child");
+  const context = useWordingContext();
   const [phase, setPhase] = useState<keyof typeof PHASES>("ready");
   const { durationMs, nextPhase } = PHASES[phase];
   useTimeout(() => setPhase(nextPhase), durationMs, phase);
 
   return (
-    <OffScreenLayout message={t(`breathing.${phase}`)} onClose={onClose}>
+    <OffScreenLayout message={t(`breathing.${phase}`, { context })} onClose={onClose}>
       <FittedSquare
         minSize={160}
-        maxSize={520}
+        maxSize={640}
         renderContent={(size) => (
-          <BreathingCircle size={size} isExpanded={phase === "inhale"} durationMs={durationMs} />
+          <BreathingFlower
+            size={size}
+            isExpanded={phase === "inhale"}
+            durationMs={durationMs}
+            hasFace={context !== "quiet"}
+          />
         )}
       />
     </OffScreenLayout>

@@ -8,7 +8,7 @@ import { Row } from "../../../components/Stack";
 import { logError } from "../../../core/async/logError";
 import { canRequestTime } from "../../../core/session";
 import { BedtimeSteps, NextActivityPanel } from "../../next-activity";
-import { getNextStop } from "../logic/homeState";
+import { getNextLockKind } from "../logic/nextLockKind";
 
 const CenteredRow = styled(Row)`
   justify-content: center;
@@ -20,7 +20,7 @@ export function HomeExtras() {
   const { tablet } = useServices();
   const session = useSession();
   const { nextActivityCards, bedtimeSteps } = useTabletSettings().schedule;
-  const hasCards = getNextStop(session) === "break" && nextActivityCards.length > 0;
+  const hasCards = getNextLockKind(session) === "break" && nextActivityCards.length > 0;
   const hasSteps = session.state === "bedtimeWarning" && bedtimeSteps.length > 0;
   const hasTimeRequest = canRequestTime(session);
 

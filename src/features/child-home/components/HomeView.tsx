@@ -4,13 +4,13 @@ import type { LockKind } from "../../../core/session";
 import { ChildStage, type StageSlots } from "../../child-shell";
 
 type Props = StageSlots & {
-  nextStop: LockKind;
+  nextLockKind: LockKind;
   isWarning: boolean;
-  /** Without it the bubble names the coming stop, silently, because the banner is speaking. */
+  /** Without it the bubble names the next lock, silently, because the banner is speaking. */
   message?: string;
 };
 
-export function HomeView({ nextStop, isWarning, message, ...slots }: Props) {
+export function HomeView({ nextLockKind, isWarning, message, ...slots }: Props) {
   const { t } = useTranslation("child");
 
   return (
@@ -18,9 +18,9 @@ export function HomeView({ nextStop, isWarning, message, ...slots }: Props) {
       {...slots}
       tone={isWarning ? "warning" : "play"}
       robotPose={isWarning ? "idle" : "wave"}
-      message={message ?? t(`home.warning.${nextStop}`)}
+      message={message ?? t(`home.warning.${nextLockKind}`)}
       isMessageSilent={message === undefined}
-      steps={{ sequence: nextStop, currentStep: isWarning ? "warning" : "play" }}
+      steps={{ sequence: nextLockKind, currentStep: isWarning ? "warning" : "play" }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
-import { useSession, useTabletSettings } from "../../../atoms/tabletAtoms";
+import { useSession } from "../../../atoms/tabletAtoms";
 import { useChildLayout } from "../../../components/child/useChildLayout";
 import { ColoredText } from "../../../components/ColoredText";
 import {
@@ -15,7 +15,8 @@ import { TodayLearningCard } from "../../learning";
 import { WeatherBadge } from "../../weather";
 import { HomeExtras } from "../components/HomeExtras";
 import { HomeView } from "../components/HomeView";
-import { getHomeMessage, getNextStop } from "../logic/homeState";
+import { useHomeMessage } from "../hooks/useHomeMessage";
+import { getNextLockKind } from "../logic/nextLockKind";
 
 type Props = { onStartPractice: () => void };
 
@@ -26,7 +27,7 @@ export function ChildHomeScreen({ onStartPractice }: Props) {
   const { colors } = useTheme();
   const { width, fontScale, isCompact } = useChildLayout();
   const session = useSession();
-  const { child } = useTabletSettings();
+  const message = useHomeMessage();
   const context = useWordingContext();
   const isWarning = session.state !== "playing";
 
@@ -45,9 +46,9 @@ export function ChildHomeScreen({ onStartPractice }: Props) {
 
   return (
     <HomeView
-      nextStop={getNextStop(session)}
+      nextLockKind={getNextLockKind(session)}
       isWarning={isWarning}
-      message={getHomeMessage(session, { name: child.nickname, context }, t)}
+      message={message}
       renderDisc={renderDisc}
       topBarStart={<WeatherBadge />}
       topBarEnd={

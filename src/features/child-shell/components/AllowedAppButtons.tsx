@@ -8,6 +8,7 @@ import { useShowSnackbar } from "../../../components/SnackbarHost";
 import { logError } from "../../../core/async/logError";
 import type { AllowedApp } from "../../../core/platform/screenTime";
 import { useAllowedApps } from "../hooks/useAllowedApps";
+import { useWordingContext } from "../hooks/useWordingContext";
 
 type Props = { isNight?: boolean };
 
@@ -37,11 +38,12 @@ export function AllowedAppButtons({ isNight = false }: Props) {
   const { screenTime } = useServices().dependencies;
   const showSnackbar = useShowSnackbar();
   const { count, apps } = useAllowedApps();
+  const context = useWordingContext();
   const textColor = isNight ? tones.bedtime.onContainer : colors.onSurface;
 
   async function openApp({ id, name }: AllowedApp) {
     if (!(await screenTime.openAllowedApp(id))) {
-      showSnackbar(t("openAppFailed", { name }));
+      showSnackbar(t("openAppFailed", { name, context }));
     }
   }
 

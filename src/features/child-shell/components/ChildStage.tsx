@@ -5,6 +5,7 @@ import { StepStrip } from "../../../components/child/StepStrip";
 import { useChildLayout } from "../../../components/child/useChildLayout";
 import type { RobotPose } from "../../../components/robot/Robot";
 import type { SceneVariant } from "../../../components/scene/scenePalettes";
+import { useWordingContext } from "../hooks/useWordingContext";
 import { ChildFrame } from "./ChildFrame";
 import { ComfortRobot } from "./ComfortRobot";
 import { FittedSquare } from "./FittedSquare";
@@ -15,7 +16,7 @@ export type StageSlots = {
   renderDisc: (size: number) => ReactNode;
   topBarStart?: ReactNode;
   topBarEnd?: ReactNode;
-  /** Beside the step strip, or below it on a narrow screen. */
+  /** Beside the step strip, or below it in a portrait or narrow window. */
   panel: ReactNode;
   /** A row of further cards and buttons. */
   secondaryRow?: ReactNode;
@@ -28,7 +29,7 @@ type Props = StageSlots & {
   hasFlyIn?: boolean;
   message: string;
   isMessageSilent?: boolean;
-  steps: Omit<ComponentProps<typeof StepStrip>, "tone">;
+  steps: Omit<ComponentProps<typeof StepStrip>, "tone" | "wordingContext">;
 };
 
 const SIDE_BY_SIDE_MIN_WIDTH = 720;
@@ -87,7 +88,8 @@ const MessageArea = styled.View<{ $isLandscape: boolean; $indent: number }>`
 export function ChildStage(props: Props) {
   const { tone, robotPose, hasFlyIn, renderDisc, secondaryRow } = props;
   const { width, fontScale, isCompact, isLandscape } = useChildLayout();
-  const isSideBySide = width / fontScale >= SIDE_BY_SIDE_MIN_WIDTH;
+  const wordingContext = useWordingContext();
+  const isSideBySide = isLandscape && width / fontScale >= SIDE_BY_SIDE_MIN_WIDTH;
   const gap = isCompact ? 8 : 16;
   const maxDiscSize = Math.min(440, width * 0.55);
 
@@ -122,7 +124,7 @@ export function ChildStage(props: Props) {
       {isSideBySide && secondaryRow}
       <Region $isRow={isSideBySide} $gap={gap}>
         <Cell $weight={isSideBySide ? 1 : 0}>
-          <StepStrip {...props.steps} tone={tone} />
+          <StepStrip {...props.steps} tone={tone} wordingContext={wordingContext} />
         </Cell>
         {!isSideBySide && secondaryRow}
         <Cell $weight={isSideBySide ? 1 : 0}>{props.panel}</Cell>

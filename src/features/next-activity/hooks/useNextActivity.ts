@@ -28,13 +28,13 @@ export function useNextActivity() {
   const resumedAt = useSession().lastResumeCreatedAt;
   const [choice, saveChoice] = useAtom(choiceAtom);
   const chosenCard = cards.find((card) => card === choice?.card && choice.resumedAt === resumedAt);
+  const activityName = chosenCard && t(`common:pictures.${chosenCard}`).toLowerCase();
 
   return {
     cards,
     chosenCard,
-    summary:
-      chosenCard &&
-      t("nextActivity.summary", { activity: t(`common:pictures.${chosenCard}`).toLowerCase() }),
+    activityName,
+    summary: activityName && t("nextActivity.summary", { activity: activityName }),
     chooseCard: (card: string | null) => saveChoice({ card, resumedAt }).catch(logError),
   };
 }

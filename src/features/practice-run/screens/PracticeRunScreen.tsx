@@ -74,9 +74,9 @@ export function PracticeRunScreen({ onClose }: Props) {
       ) : (
         <HomeView
           {...slots}
-          nextStop="break"
+          nextLockKind="break"
           isWarning={tone === "warning"}
-          message={tone === "play" ? t("practice.greeting") : undefined}
+          message={tone === "play" ? t("practice.greeting", { context }) : undefined}
         />
       )}
       {segment && tone === "warning" && (
