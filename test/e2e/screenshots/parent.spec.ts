@@ -72,7 +72,7 @@ test("several children", async ({ phone, seedPaired, openDevice }) => {
   await (await openDevice("tablet")).device.seedTablet(sibling, "single");
   await captureWithText(phone, "dashboard-children", "No tablet yet");
   await phone.getByRole("radio", { name: /Leo/ }).click();
-  await captureBothTabs(phone, "This tablet is not paired", "single-mode");
+  await captureBothTabs(phone, "tablet is not paired", "single-mode");
   await phone.getByRole("radio", { name: /Maximiliana/ }).click();
   await captureWithText(phone, "dashboard-no-tablet", "has no tablet yet");
 });

@@ -75,7 +75,9 @@ function PageFrame(props: FrameProps) {
     <Page
       title={title}
       actions={actions}
-      secondaryColumn={slots && <Fragment key={props.childId}>{slots.secondary}</Fragment>}
+      secondaryColumn={
+        slots?.secondary && <Fragment key={props.childId}>{slots.secondary}</Fragment>
+      }
     >
       <ChildSwitcher />
       {children}

@@ -40,6 +40,8 @@ const Swatch = styled.View<{ $kind: SegmentKind }>`
   width: 10px;
   height: 10px;
   border-radius: 5px;
+  border-width: ${({ $kind }) => ($kind === "asleep" ? 1 : 0)}px;
+  border-color: ${({ theme }) => theme.colors.outline};
   background-color: ${({ theme, $kind }) => getSegmentColor(theme, $kind)};
 `;
 

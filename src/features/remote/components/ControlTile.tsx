@@ -1,3 +1,4 @@
+import { useWindowDimensions } from "react-native";
 import styled, { useTheme } from "styled-components/native";
 
 import { ColoredText } from "../../../components/ColoredText";
@@ -18,16 +19,23 @@ type Props = {
   onPress: () => void;
 };
 
+/** Small tiles would leave a window of this size half empty. */
+const LARGE_WINDOW = { width: 600, height: 760 };
+
 export const TileGrid = styled(Row)`
   flex-wrap: wrap;
   align-items: stretch;
 `;
 
-const Tile = styled(PressableSurface)<{ $fill: string | null; $isFullWidth: boolean }>`
+const Tile = styled(PressableSurface)<{
+  $fill: string | null;
+  $isFullWidth: boolean;
+  $isLarge: boolean;
+}>`
   flex-grow: 1;
   flex-basis: ${({ $isFullWidth }) => ($isFullWidth ? "100%" : "40%")};
-  min-height: 108px;
-  padding: 13px 10px 13px 15px;
+  min-height: ${({ $isLarge }) => ($isLarge ? 156 : 108)}px;
+  padding: ${({ $isLarge }) => ($isLarge ? "24px 20px" : "13px 10px 13px 15px")};
   gap: 2px;
   border-radius: ${({ theme }) => theme.shape.card}px;
   border-width: 1px;
@@ -39,6 +47,8 @@ export function ControlTile(props: Props) {
   const { icon, tone, title, description, disabledText, isBusy = false, onPress } = props;
   const { colors, tones } = useTheme();
   const isTextLarge = useIsTextLarge();
+  const { width, height } = useWindowDimensions();
+  const isLarge = width >= LARGE_WINDOW.width && height >= LARGE_WINDOW.height;
   const color = disabledText ? colors.onSurfaceVariant : tones[tone].onContainer;
 
   return (
@@ -48,9 +58,10 @@ export function ControlTile(props: Props) {
       onPress={() => onPress()}
       $fill={disabledText ? null : tones[tone].container}
       $isFullWidth={isTextLarge}
+      $isLarge={isLarge}
     >
-      <Icon name={icon} size={28} color={disabledText ? colors.outline : color} />
-      <ColoredText variant="titleMedium" $color={color}>
+      <Icon name={icon} size={isLarge ? 44 : 28} color={disabledText ? colors.outline : color} />
+      <ColoredText variant={isLarge ? "titleLarge" : "titleMedium"} $color={color}>
         {title}
       </ColoredText>
       <ColoredText variant="bodyMedium" $color={color}>

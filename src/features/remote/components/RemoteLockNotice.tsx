@@ -20,7 +20,7 @@ export function RemoteLockNotice({ lock, isProminent, onPairTablet, onOpenMember
   const textGroup = lock === "membership" && role === "coparent" ? "coparentMembership" : lock;
   const content = {
     icon: lock === "membership" ? "lock-outline" : "tablet",
-    title: t(`${lock}.title`),
+    title: t(`${lock}.title`, { name: child?.nickname }),
     message: t(`${textGroup}.message`, { name: child?.nickname }),
   } as const;
   const action = {

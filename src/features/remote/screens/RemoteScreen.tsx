@@ -30,7 +30,9 @@ export function RemoteScreen({ childId, actions, ...links }: Props) {
       onPairTablet={links.onPairTablet}
       renderContent={(overview) => ({
         primary: <ControlColumn overview={overview} {...links} />,
-        secondary: <HistoryColumn overview={overview} />,
+        secondary: overview.remoteTablet?.mode !== "single" && (
+          <HistoryColumn overview={overview} />
+        ),
       })}
     />
   );
@@ -68,7 +70,7 @@ function HistoryColumn({ overview }: ColumnProps) {
 
   return (
     <>
-      {lock !== "singleMode" && <RecentCommandsCard overview={overview} />}
+      <RecentCommandsCard overview={overview} />
       {lock === null && <BreakPauseCard overview={overview} />}
     </>
   );
