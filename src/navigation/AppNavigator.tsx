@@ -79,7 +79,12 @@ export function AppNavigator() {
           onClose={() => setInviteToken(null)}
         />
       ) : (
-        <NavigationContainer key={area} theme={createNavigationTheme(theme)}>
+        <NavigationContainer
+          key={area}
+          theme={createNavigationTheme(theme)}
+          // A screen reader or a keyboard navigates without touch events.
+          onStateChange={() => parentGate.recordInteraction()}
+        >
           <AreaComponent />
         </NavigationContainer>
       )}
