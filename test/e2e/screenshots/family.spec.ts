@@ -127,7 +127,9 @@ test("export and deletion", async ({ phone, inbox, createHousehold }) => {
 
 test("an export that is pending, then fails", async ({ phone, createHousehold }) => {
   const exportRecord = { id: "export", status: "pending", expiresAt: null };
-  await phone.route("**/exports", (route) => route.fulfill({ json: [exportRecord] }));
+  await phone.route("**/exports", async (route) =>
+    route.fulfill({ response: await route.fetch(), json: [exportRecord] }),
+  );
   await phone.device.seedPhone(await createHousehold());
   await openSetting(phone, "Export your data");
   await captureWithText(phone, "export-pending", /Preparing/);

@@ -121,7 +121,10 @@ test("a household without children", async ({ phone, createHousehold }) => {
     const account = await response.json();
     const [household] = account.households;
     const emptyHousehold = { ...household, id: createUuid(), name: "The Lees", children: [] };
-    await route.fulfill({ json: { ...account, households: [household, emptyHousehold] } });
+    await route.fulfill({
+      response,
+      json: { ...account, households: [household, emptyHousehold] },
+    });
   });
   await phone.device.seedPhone(await createHousehold());
   await openFamilyTab(phone);

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { captureScreen } from "./captureScreen";
 
@@ -8,6 +8,8 @@ export async function captureWithText(
   name: string,
   text: string | RegExp,
 ): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
+  const element = page.getByText(text).filter({ visible: true }).first();
+  // A refetch can replace the element while it is being scrolled to.
+  await expect(() => element.scrollIntoViewIfNeeded()).toPass({ timeout: 30_000 });
   await captureScreen(page, name, { audience: "parent" });
 }
