@@ -118,6 +118,15 @@ describe("the status", () => {
     expect(screen.getByText("Too close to bedtime for a break")).toBeOnTheScreen();
   });
 
+  it("shows no countdown in minutes to a bedtime that is hours away", async () => {
+    const tablet = await startTabletScreens();
+
+    await runAndRender(() => tablet.services.tablet.runCommand("pauseBreaks", {}));
+
+    expect(screen.getByText("Bedtime at 8:00 PM")).toBeOnTheScreen();
+    expect(screen.queryByRole("timer")).toBeNull();
+  });
+
   it("offers to bring breaks back on a day without them", async () => {
     const device = await startTabletScreens();
     await runAndRender(() => device.services.tablet.runCommand("pauseBreaks"));

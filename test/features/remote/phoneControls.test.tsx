@@ -51,7 +51,7 @@ describe("commands", () => {
     expect(device.server.commandQueue.commands).toMatchObject([{ type, payload }]);
   });
 
-  it("shows a command as sent, delivered and applied, with its sender", async () => {
+  it("shows a command as sent, delivered and applied", async () => {
     const device = await openPhoneRemote();
 
     await pressControl("button", "Add 5 minutes of play");
@@ -61,6 +61,13 @@ describe("commands", () => {
     await acknowledgeLatest(device, { status: "applied" });
 
     expect(getCommandList().getByText("Applied")).toBeOnTheScreen();
+  });
+
+  it("names the sender of a command", async () => {
+    await openPhoneRemote();
+
+    await pressControl("button", "Add 5 minutes of play");
+
     expect(getCommandList().getByText("By you, 4:00 PM")).toBeOnTheScreen();
   });
 

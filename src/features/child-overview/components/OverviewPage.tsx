@@ -1,3 +1,4 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { Fragment, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +10,7 @@ import type { AppBarAction } from "../../../components/AppBar";
 import { Notice } from "../../../components/Notice";
 import { Page } from "../../../components/Page";
 import { QueryStatus } from "../../../components/QueryStatus";
+import { RefetchErrorNotice } from "../../../components/RefetchErrorNotice";
 import { buildLocalOverview, buildRemoteOverview } from "../../../core/overview/buildOverview";
 import { formatTimeZone, isSameLocalTime } from "../../../core/overview/formatTime";
 import type { ChildOverview } from "../../../core/overview/types";
@@ -38,6 +40,8 @@ type FrameProps = Props & {
   children?: ReactNode;
 };
 
+type StaleDataProps = { query: UseQueryResult<unknown>; dashboard: FetchedDashboard };
+
 /** Loads the child's overview from the right source, and shows every state that has no session. */
 export function OverviewPage(props: Props) {
   return useSelectedChild().isLocal ? <LocalPage {...props} /> : <RemotePage {...props} />;
@@ -61,8 +65,7 @@ function RemotePage(props: Props) {
 
   return (
     <PageFrame {...props} overview={overview}>
-      {!data && <QueryStatus query={query} />}
-      {data && query.isError && <StaleDataNotice dashboard={data} onRetry={query.refetch} />}
+      {data ? <StaleDataNotice query={query} dashboard={data} /> : <QueryStatus query={query} />}
     </PageFrame>
   );
 }
@@ -94,19 +97,12 @@ function PageFrame(props: FrameProps) {
   );
 }
 
-function StaleDataNotice(props: { dashboard: FetchedDashboard; onRetry: () => void }) {
-  const { t } = useTranslation(["dashboard", "common"]);
-  const { formatPastTime } = useTimeFormatter(props.dashboard.schedule.timeZone);
+function StaleDataNotice({ query, dashboard }: StaleDataProps) {
+  const { t } = useTranslation("dashboard");
+  const { formatPastTime } = useTimeFormatter(dashboard.schedule.timeZone);
+  const message = t("stale", { time: formatPastTime(dashboard.fetchedAtMs) });
 
-  return (
-    <Notice
-      tone="warning"
-      icon="cloud-off-outline"
-      title={t("stale.title")}
-      message={t("stale.message", { time: formatPastTime(props.dashboard.fetchedAtMs) })}
-      action={{ label: t("common:actions.retry"), onPress: props.onRetry }}
-    />
-  );
+  return <RefetchErrorNotice query={query} message={message} />;
 }
 
 function TimeZoneLabel({ timeZone }: { timeZone: string }) {

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import styled, { useTheme } from "styled-components/native";
@@ -22,6 +23,8 @@ import { listStatusDetails } from "../logic/describeStatus";
 type Props = { overview: ActiveOverview };
 
 const DISC_SIZE = 112;
+/** The disc counts minutes, which are hard to read beyond the longest play interval. */
+const MAX_DISC_DURATION_MS = 2 * millisecondsInHour;
 const MIN_SUMMARY_WIDTH = 150;
 /** Older data, as after a return from the background, does not show that the tablet is online. */
 const MAX_CURRENT_DATA_AGE_MS = 45_000;
@@ -49,7 +52,7 @@ function StatusDisc({ status }: { status: ChildStatus }) {
   const { icon, tone } = STATUS_APPEARANCES[status.kind];
   const { countdown, kind } = status;
 
-  return countdown && kind !== "asleep" ? (
+  return countdown && countdown.remainingMs <= MAX_DISC_DURATION_MS && kind !== "asleep" ? (
     <CountdownDisc
       {...countdown}
       size={DISC_SIZE}
