@@ -6,5 +6,6 @@ import "@formatjs/intl-locale/polyfill.js";
 import "@formatjs/intl-pluralrules/polyfill.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";
 import "@formatjs/intl-datetimeformat/polyfill-force.js";
-import "@formatjs/intl-datetimeformat/locale-data/en.js";
+// Only UTC offsets are read from it (date-fns writes the text), so the root locale is enough.
+import "@formatjs/intl-datetimeformat/locale-data/und.js";
 import "@formatjs/intl-datetimeformat/add-all-tz.js";

@@ -3,5 +3,5 @@ import "@formatjs/intl-locale/polyfill-force.js";
 import "@formatjs/intl-pluralrules/polyfill-force.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";
 import "@formatjs/intl-datetimeformat/polyfill-force.js";
-import "@formatjs/intl-datetimeformat/locale-data/en.js";
+import "@formatjs/intl-datetimeformat/locale-data/und.js";
 import "@formatjs/intl-datetimeformat/add-all-tz.js";
