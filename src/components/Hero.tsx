@@ -9,6 +9,9 @@ import { Cloud } from "./scene/sceneShapes";
 
 type Props = { title: string; message?: string; pose?: RobotPose; isLarge?: boolean };
 
+/** In a shorter window the artwork gives up height to the content. */
+const SHORT_WINDOW_HEIGHT = 700;
+
 const Sky = styled.View<{ $height: number; $topInset: number }>`
   height: ${({ $height, $topInset }) => $height + $topInset}px;
   padding-top: ${({ $topInset }) => $topInset}px;
@@ -32,11 +35,16 @@ const Copy = styled.View`
   padding: 8px 24px 16px;
 `;
 
+function getSkyHeight(windowHeight: number, isLarge: boolean): number {
+  const regularFraction = windowHeight < SHORT_WINDOW_HEIGHT ? 0.16 : 0.24;
+  return Math.round(windowHeight * (isLarge ? 0.42 : regularFraction));
+}
+
 /** The illustrated heading of a setup screen. Pass it to `Page` as `hero`. */
 export function Hero({ title, message, pose = "wave", isLarge = false }: Props) {
   const { colors, dark } = useTheme();
   const { top } = useSafeAreaInsets();
-  const height = Math.round(useWindowDimensions().height * (isLarge ? 0.42 : 0.24));
+  const height = getSkyHeight(useWindowDimensions().height, isLarge);
   const cloudColor = dark ? "#4B50AC" : "#F8F7FF";
 
   return (
