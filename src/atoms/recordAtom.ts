@@ -1,6 +1,7 @@
 import { atom, type WritableAtom } from "jotai";
 import { unwrap } from "jotai/utils";
 
+import { areServicesStartedAtom } from "../core/services/createServices";
 import type { RecordDefinition } from "../core/storage/RecordStorage";
 import { servicesAtom } from "./serviceAtoms";
 
@@ -10,7 +11,13 @@ export function createRecordAtom<Value>(
   defaultValue: Value,
 ): WritableAtom<Value | undefined, [Value], Promise<void>> {
   const loadedValueAtom = unwrap(
-    atom(async (get) => (await get(servicesAtom).records.readValue(definition)) ?? defaultValue),
+    atom(async (get) => {
+      // Waits for start-up, which reports unreadable storage on a screen that offers a retry.
+      if (!get(areServicesStartedAtom)) {
+        return undefined;
+      }
+      return (await get(servicesAtom).records.readValue(definition)) ?? defaultValue;
+    }),
   );
   const writtenValueAtom = atom<{ value: Value } | null>(null);
   return atom(
