@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { BackHandler, Platform } from "react-native";
 
 import { parentGateAtom } from "../../src/core/pin/ParentGate";
 import {
@@ -8,23 +7,13 @@ import {
   runCommand,
   startChildScreens,
 } from "../features/child-shell/childScreens";
+import { spyOnBackButton } from "../features/child-shell/spyOnBackButton";
 
 async function startLesson() {
   const device = await startChildScreens();
   await advanceMinutes(device, 30);
   await pressButton("Learn something");
   return device;
-}
-
-/** Runs the active listeners newest first, as Android does, until one consumes the press. */
-function spyOnBackButton(): () => boolean {
-  const listeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
-  jest.replaceProperty(Platform, "OS", "android");
-  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  return () => [...listeners].reverse().some((listener) => (listener as () => boolean)());
 }
 
 it("lets a lesson outlive the break's countdown without speaking over it", async () => {

@@ -14,13 +14,13 @@ type Props = {
   tone?: ToneName;
 };
 
-const Bubble = styled.View<{ $isCompact: boolean; $hasButton: boolean; $background: string }>`
+const Bubble = styled.View<{ $isCompact: boolean; $paddingRight: number; $background: string }>`
   flex-shrink: 1;
   min-height: ${({ theme }) => theme.touchTarget.child}px;
   flex-direction: row;
   align-items: center;
   padding-left: ${({ $isCompact }) => ($isCompact ? 16 : 24)}px;
-  padding-right: ${({ $hasButton }) => ($hasButton ? 0 : 20)}px;
+  padding-right: ${({ $paddingRight }) => $paddingRight}px;
   border-radius: ${({ $isCompact }) => ($isCompact ? 24 : 32)}px;
   border-bottom-left-radius: 8px;
   background-color: ${({ $background }) => $background};
@@ -43,11 +43,12 @@ export function SpeechBubble({ text, onReplay, tone = "play" }: Props) {
   const { colors, tones } = useTheme();
   const { isCompact } = useChildLayout();
   const isNight = tone === "bedtime";
+  const textPadding = isCompact ? 12 : 20;
 
   return (
     <Bubble
       $isCompact={isCompact}
-      $hasButton={onReplay !== undefined}
+      $paddingRight={onReplay ? 0 : textPadding}
       $background={isNight ? tones.bedtime.container : colors.surface}
     >
       <BubbleText

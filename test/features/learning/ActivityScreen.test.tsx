@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { BackHandler, Dimensions } from "react-native";
+import { Dimensions } from "react-native";
 
 import { recentEventsAtom } from "../../../src/core/tablet/EventLog";
 import { ActivityScreen } from "../../../src/features/learning";
@@ -8,6 +8,7 @@ import { ChildNavigator } from "../../../src/navigation/ChildNavigator";
 import { buildMembership, MINUTE_MS } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
 import type { TestDevice } from "../../support/TestDevice";
+import { spyOnBackButton } from "../child-shell/spyOnBackButton";
 import {
   completeCheckQuestion,
   completeQuiz,
@@ -116,15 +117,10 @@ describe("leaving", () => {
   });
 
   test("Android's back button leaves the lesson", async () => {
-    const listeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
-    jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, listener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
+    const pressBackButton = spyOnBackButton();
     await openFromBreak();
 
-    // Android calls the newest listener first and stops at the first that returns true.
-    await runAndRender(() => [...listeners].reverse().some((listener) => listener({} as never)));
+    await runAndRender(pressBackButton);
 
     expect(screen.queryByRole("button", { name: "Leave the lesson" })).toBeNull();
     expect(screen.getByRole("button", { name: "Learn something" })).toBeOnTheScreen();

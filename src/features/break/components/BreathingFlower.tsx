@@ -43,7 +43,7 @@ export function BreathingFlower({ size, isExpanded, durationMs, hasFace }: Props
         <Circle cx={50} cy={50} r={50} fill={colors.surface} />
       </Svg>
       {PETAL_RINGS.map(({ color, transform, contractedScale }) => (
-        <Layer key={color} aria-hidden style={getPetalStyle(contractedScale)}>
+        <Layer key={color} testID="petal-ring" aria-hidden style={getPetalStyle(contractedScale)}>
           <Svg {...svgProps}>
             <G fill={color} transform={transform}>
               {PETAL_ANGLES.map((angle) => (

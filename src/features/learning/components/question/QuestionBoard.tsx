@@ -54,7 +54,7 @@ export function QuestionBoard(props: Props) {
       onContentSizeChange={(_width, height) => setContentHeight(height)}
     >
       <QuestionCard question={question} caption={caption} isRevealed={isRevealed} />
-      <Choices $isList={isList} $gap={gap} $minHeight={gap * (isTall ? 22 : 14)}>
+      <Choices $isList={isList} $gap={gap} $minHeight={gap * (isTall ? 19 : 14)}>
         {question.choices.map((choice, index) => {
           // On a phone, the explanation takes the space of the other choices.
           const isHidden = isPhone && isList && isRevealed && index !== question.correctIndex;
