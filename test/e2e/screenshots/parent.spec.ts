@@ -116,11 +116,12 @@ test("loading and errors", async ({ phone, createHousehold }) => {
 });
 
 test("a household without children", async ({ phone, createHousehold }) => {
+  const emptyHouseholdId = createUuid();
   await phone.route("**/me", async (route) => {
     const response = await route.fetch();
     const account = await response.json();
     const [household] = account.households;
-    const emptyHousehold = { ...household, id: createUuid(), name: "The Lees", children: [] };
+    const emptyHousehold = { ...household, id: emptyHouseholdId, name: "The Lees", children: [] };
     await route.fulfill({
       response,
       json: { ...account, households: [household, emptyHousehold] },
