@@ -1,7 +1,7 @@
 import Joi from "joi";
 import { atom } from "jotai";
 
-import { type ApiClient, createApiClient } from "../api/client";
+import { type ApiClient, createApiClient, getResponseData } from "../api/client";
 import { logError } from "../async/logError";
 import type { ServiceContext } from "../services/types";
 import type { RecordDefinition } from "../storage/RecordStorage";
@@ -87,6 +87,12 @@ export class ParentAccount {
   /** A client for a token that is not stored, such as the one of a PIN reset. */
   createClientForToken(token: string): ApiClient {
     return createApiClient(this.context.connection, { getToken: () => token });
+  }
+
+  async isHouseholdMember(token: string, householdId: string): Promise<boolean> {
+    const api = this.createClientForToken(token);
+    const { households } = await getResponseData(api.GET("/api/v1/me"));
+    return households.some(({ id }) => id === householdId);
   }
 
   /** Best effort: the caller has already discarded `token`, so a failure needs no handling. */

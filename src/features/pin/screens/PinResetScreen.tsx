@@ -9,7 +9,6 @@ import { Page } from "../../../components/Page";
 import { useShowSnackbar } from "../../../components/SnackbarHost";
 import { EmptyState } from "../../../components/StatusViews";
 import type { ParentCredentials } from "../../../core/account/ParentAccount";
-import { getResponseData } from "../../../core/api/client";
 import { logError } from "../../../core/async/logError";
 import { SignInForm } from "../../sign-in";
 import { PinResetForm } from "../components/PinResetForm";
@@ -41,10 +40,8 @@ export function PinResetScreen({ onBack, onDone }: Props) {
 
   async function checkHouseholdAccess({ token, user }: ParentCredentials) {
     setIssuedToken(token);
-    const api = account.createClientForToken(token);
-    const { households } = await getResponseData(api.GET("/api/v1/me"));
     setState(
-      households.some(({ id }) => id === householdId)
+      (await account.isHouseholdMember(token, householdId))
         ? { stage: "newPin", parentToken: token }
         : { stage: "refused", email: user.email },
     );

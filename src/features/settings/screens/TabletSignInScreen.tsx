@@ -5,7 +5,6 @@ import { useServices } from "../../../atoms/serviceAtoms";
 import { Notice } from "../../../components/Notice";
 import { Page } from "../../../components/Page";
 import type { ParentCredentials } from "../../../core/account/ParentAccount";
-import { getResponseData } from "../../../core/api/client";
 import { SignInForm } from "../../sign-in";
 
 type Props = { householdId: string; onBack: () => void };
@@ -18,10 +17,7 @@ export function TabletSignInScreen({ householdId, onBack }: Props) {
   const email = refusedEmails.at(-1);
 
   async function storeIfMember(credentials: ParentCredentials) {
-    const { households } = await getResponseData(
-      account.createClientForToken(credentials.token).GET("/api/v1/me"),
-    );
-    if (households.some(({ id }) => id === householdId)) {
+    if (await account.isHouseholdMember(credentials.token, householdId)) {
       await account.signIn(credentials);
     } else {
       await account.revokeToken(credentials.token);
