@@ -18,6 +18,8 @@ module.exports = {
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
   transform: { "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer" },
   transformIgnorePatterns: [`node_modules/(?!(${esModulePackages.join("|")})/)`],
+  // The default leaves one core idle, which halves the speed of a two-core machine.
+  maxWorkers: "100%",
   testTimeout: 60_000,
   collectCoverageFrom: ["src/**/*.{ts,tsx}", "!**/*.d.ts"],
   coverageReporters: ["text-summary", "html"],

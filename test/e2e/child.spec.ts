@@ -1,4 +1,4 @@
-import { type DevicePage, expect, test } from "./support/fixtures";
+import { type DevicePage, expect, test, WITH_MOTION } from "./support/fixtures";
 import { postCommand } from "./support/postCommand";
 
 function getActiveLock(tablet: DevicePage) {
@@ -114,38 +114,42 @@ test("the card chosen at the heads-up appears on Break, also after a restart", a
   await expect(tablet.getByRole("button", { name: /First break, then blocks/ })).toBeVisible();
 });
 
-test("comfort settings hide the digits, still the robot and slow the voice", async ({
-  tablet,
-  seedSingle,
-}) => {
-  await seedSingle({
-    schedule: { digitsHidden: true, stillRobotOn: true, plainSceneOn: true, slowSpeechOn: true },
+test.describe("with motion allowed", () => {
+  test.use(WITH_MOTION);
+
+  test("comfort settings hide the digits, still the robot and slow the voice", async ({
+    tablet,
+    seedSingle,
+  }) => {
+    await seedSingle({
+      schedule: { digitsHidden: true, stillRobotOn: true, plainSceneOn: true, slowSpeechOn: true },
+    });
+
+    await expect(tablet.getByRole("timer")).not.toContainText(/\d/);
+    const robot = tablet.getByRole("img", { name: /Pim/ });
+    expect(await robot.evaluate((node) => node.getAnimations({ subtree: true }).length)).toBe(0);
+    await expect
+      .poll(() =>
+        tablet.device.evaluate(({ dependencies }) => dependencies.speech.utterances[0]?.rate),
+      )
+      .toBeLessThan(0.8);
   });
 
-  await expect(tablet.getByRole("timer")).not.toContainText(/\d/);
-  const robot = tablet.getByRole("img", { name: /Pim/ });
-  expect(await robot.evaluate((node) => node.getAnimations({ subtree: true }).length)).toBe(0);
-  await expect
-    .poll(() =>
-      tablet.device.evaluate(({ dependencies }) => dependencies.speech.utterances[0]?.rate),
-    )
-    .toBeLessThan(0.8);
-});
+  test("the robot stops moving when the system asks for reduced motion", async ({
+    tablet,
+    seedSingle,
+  }) => {
+    const countAnimations = () =>
+      tablet
+        .getByRole("img", { name: /Pim/ })
+        .evaluate((node) => node.getAnimations({ subtree: true }).length);
+    await seedSingle();
+    await expect.poll(countAnimations).toBeGreaterThan(0);
 
-test("the robot stops moving when the system asks for reduced motion", async ({
-  tablet,
-  seedSingle,
-}) => {
-  const countAnimations = () =>
-    tablet
-      .getByRole("img", { name: /Pim/ })
-      .evaluate((node) => node.getAnimations({ subtree: true }).length);
-  await seedSingle();
-  await expect.poll(countAnimations).toBeGreaterThan(0);
+    await tablet.emulateMedia({ reducedMotion: "reduce" });
 
-  await tablet.emulateMedia({ reducedMotion: "reduce" });
-
-  await expect.poll(countAnimations).toBe(0);
+    await expect.poll(countAnimations).toBe(0);
+  });
 });
 
 test("an unanswered request for more time leaves the countdown running", async ({

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { expect, test } from "./support/fixtures";
+import { expect, test, WITH_MOTION } from "./support/fixtures";
 import {
   fetchSchedule,
   getField,
@@ -134,15 +134,19 @@ test.describe("a setting saved on the phone changes the child's screen", () => {
     await expect(tablet.getByLabel("2. Teeth")).toBeVisible();
   });
 
-  test("still robot", async ({ tablet, phone }) => {
-    const robot = tablet.getByRole("img", { name: /Pim/ });
-    const countAnimations = () =>
-      robot.evaluate((node) => node.getAnimations({ subtree: true }).length);
-    await expect.poll(countAnimations).toBeGreaterThan(0);
+  test.describe("with motion allowed", () => {
+    test.use(WITH_MOTION);
 
-    await enableComfortSetting(phone, "Still robot");
+    test("still robot", async ({ tablet, phone }) => {
+      const robot = tablet.getByRole("img", { name: /Pim/ });
+      const countAnimations = () =>
+        robot.evaluate((node) => node.getAnimations({ subtree: true }).length);
+      await expect.poll(countAnimations).toBeGreaterThan(0);
 
-    await expect.poll(countAnimations).toBe(0);
+      await enableComfortSetting(phone, "Still robot");
+
+      await expect.poll(countAnimations).toBe(0);
+    });
   });
 
   test("plain scene", async ({ tablet, phone }) => {

@@ -1,4 +1,6 @@
-import { expect, test } from "./support/fixtures";
+import { expect, test, WITH_MOTION } from "./support/fixtures";
+
+test.use(WITH_MOTION);
 
 test("the preview reaches a break from a demo household", async ({ page, server: _server }) => {
   await page.goto("/");

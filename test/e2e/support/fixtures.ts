@@ -39,6 +39,9 @@ type Fixtures = {
   seedPaired(options?: DemoHouseholdOptions): Promise<DemoHousehold>;
 };
 
+/** For `test.use`. Tests otherwise run with reduced motion, which is much cheaper to render. */
+export const WITH_MOTION = { contextOptions: { reducedMotion: "no-preference" } } as const;
+
 const VIEWPORTS = { tablet: { width: 1180, height: 820 }, phone: { width: 390, height: 844 } };
 
 export const test = base.extend<Options & Fixtures>({
