@@ -131,8 +131,8 @@ export class StoreBilling implements Billing {
 
   openSubscriptionSettings(): Promise<void> {
     return this.runConnected(async () => {
-      // Play's link needs the product of the current subscription.
-      const [purchase] = await this.iap.getAvailablePurchases();
+      // Play's link needs the subscription's product, also while a failed payment suspends it.
+      const [purchase] = await this.iap.getAvailablePurchases({ includeSuspendedAndroid: true });
       await this.iap.deepLinkToSubscriptions({
         packageNameAndroid: PACKAGE_NAME,
         skuAndroid: purchase?.productId ?? PRODUCT_IDS.monthly,

@@ -202,6 +202,14 @@ describe("owned purchases", () => {
     });
   });
 
+  it("includes a suspended subscription when choosing the store's page", async () => {
+    const { billing, iap } = createBilling("android");
+
+    await billing.openSubscriptionSettings();
+
+    expect(iap.getAvailablePurchases).toHaveBeenCalledWith({ includeSuspendedAndroid: true });
+  });
+
   it("opens the store's page of the current subscription", async () => {
     const { billing, iap } = createBilling("android");
     iap.getAvailablePurchases.mockResolvedValue([
