@@ -3,6 +3,7 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { type ReactNode, useEffect, useState } from "react";
 
 import { useServices } from "../atoms/serviceAtoms";
+import { unsentCommandsAtom } from "../atoms/unsentCommandsAtom";
 import { signedInParentAtom } from "../core/account/ParentAccount";
 import { logError } from "../core/async/logError";
 import { createQueryClient, QUERY_CACHE_AGE_MS } from "./queryClient";
@@ -31,6 +32,7 @@ export function QueryProvider({ children }: Props) {
       store.sub(signedInParentAtom, () => {
         if (!store.get(signedInParentAtom)) {
           client.clear();
+          store.set(unsentCommandsAtom, () => []);
         }
       }),
       dependencies.lifecycle.onChange(refetchActiveQueries),

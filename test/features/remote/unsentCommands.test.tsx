@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { unsentCommandsAtom } from "../../../src/atoms/unsentCommandsAtom";
 import { CHILD_ID } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
 import { StubError } from "../../support/StubServer";
@@ -80,4 +81,14 @@ it("does not report a stored command again after it has left the recent list", a
   await publishChange(device);
 
   expect(screen.queryByText(/Not sent/)).toBeNull();
+});
+
+it("discards unsent commands when the parent signs out", async () => {
+  const device = await openPhoneRemote();
+  device.server.refuse(COMMAND_ROUTE, 503, "serviceUnavailable");
+  await pressControl("button", "Add 5 minutes of play");
+
+  await runAndRender(() => device.services.account.signOut());
+
+  expect(device.read(unsentCommandsAtom)).toEqual([]);
 });
