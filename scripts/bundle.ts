@@ -53,7 +53,14 @@ async function buildBundle(platform: string, hermescFlags: string[]): Promise<vo
     throw new Error(`The ${platform} release bundle contains ${developmentSources.join(", ")}`);
   }
 
-  await runCommand(HERMESC_PATH, [...hermescFlags, "-w", "-emit-binary", "-out", bytecodePath, bundlePath]);
+  await runCommand(HERMESC_PATH, [
+    ...hermescFlags,
+    "-w",
+    "-emit-binary",
+    "-out",
+    bytecodePath,
+    bundlePath,
+  ]);
   const sizeMb = (await stat(bytecodePath)).size / 1e6;
   console.log(`${platform}: ${sources.length} modules, ${sizeMb.toFixed(1)} MB of Hermes bytecode`);
 }
