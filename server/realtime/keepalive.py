@@ -1,14 +1,20 @@
-"""One keepalive loop for all sockets of a process, with a constant number of queries."""
+"""One keepalive loop for all sockets of a process, with a constant number of queries.
+
+A tablet polls after 12 seconds of silence, and a process holds more tablets than it can serve by
+polling. Late keepalives would overload it for good, so they are spread out and never wait long.
+"""
 
 import asyncio
 import logging
 from collections.abc import Collection
 from dataclasses import dataclass
+from itertools import cycle
 from typing import Any, Protocol
 from uuid import UUID
 
 from channels.db import database_sync_to_async
 from django.conf import settings
+from django.db import OperationalError
 
 from accounts.models import ParentToken
 from commands.models import Command
@@ -19,8 +25,9 @@ from tablets.presence import record_contacts
 
 logger = logging.getLogger(__name__)
 
-# The loop yields to other tasks after this many sends.
-SEND_BATCH_SIZE = 100
+# The sockets are split into this many batches, which are spaced evenly over the interval.
+BATCH_COUNT = 10
+QUERY_TIMEOUT_SECONDS = 1.0
 
 Message = dict[str, Any]
 
@@ -41,7 +48,9 @@ class SocketIdentity:
 
 def build_tablet_messages(tablet_ids: Collection[UUID]) -> dict[UUID, Message]:
     record_contacts(tablet_ids)
-    pending_commands = Command.objects.filter_pending(get_current_time())
+    pending_commands = Command.objects.filter_pending(get_current_time()).filter(
+        tablet__in=tablet_ids
+    )
     waiting_tablet_ids = set(pending_commands.values_list("tablet_id", flat=True))
     config_versions = Tablet.objects.filter(pk__in=tablet_ids).values_list("pk", "config_version")
     return {
@@ -64,6 +73,28 @@ def build_messages(identities: Collection[SocketIdentity]) -> dict[UUID, Message
     return build_tablet_messages(tablet_ids) | build_parent_messages(token_ids)
 
 
+async def load_messages(identities: Collection[SocketIdentity]) -> dict[UUID, Message]:
+    """Run `build_messages`. A slow or failed database gives every identity a bare keepalive."""
+    # Every consumer's dispatch waits for the shared thread, so these queries use another.
+    build_in_thread = database_sync_to_async(build_messages, thread_sensitive=False)
+    task = asyncio.ensure_future(build_in_thread(identities))
+    try:
+        # Cancelling the task would wait for its thread, so the timeout leaves it running.
+        return await asyncio.wait_for(asyncio.shield(task), QUERY_TIMEOUT_SECONDS)
+    except (TimeoutError, OperationalError) as error:
+        logger.warning("The keepalive queries failed: %r", error)
+        return {identity.id: {"type": "keepalive"} for identity in identities}
+
+
+async def send_keepalives(batch: dict[Socket, SocketIdentity]) -> None:
+    messages = await load_messages(batch.values()) if batch else {}
+    for socket, identity in batch.items():
+        if identity.id in messages:
+            await socket.send_message(messages[identity.id])
+        else:
+            await socket.close(CloseCode.UNAUTHENTICATED)
+
+
 class KeepaliveLoop:
     """Runs while at least one socket is registered."""
 
@@ -84,30 +115,19 @@ class KeepaliveLoop:
 
     async def run_forever(self) -> None:
         loop = asyncio.get_running_loop()
-        started_at = loop.time()
-        while True:
-            # Measured from the previous start: a tablet polls after 12 seconds of silence.
-            await asyncio.sleep(
-                started_at + settings.SOCKET_KEEPALIVE_INTERVAL_SECONDS - loop.time()
-            )
-            started_at = loop.time()
+        due_at = loop.time()
+        for batch_index in cycle(range(BATCH_COUNT)):
+            due_at += settings.SOCKET_KEEPALIVE_INTERVAL_SECONDS / BATCH_COUNT
+            await asyncio.sleep(due_at - loop.time())
+            batch = {
+                socket: identity
+                for socket, identity in self.identities.items()
+                if identity.id.int % BATCH_COUNT == batch_index
+            }
             try:
-                await self.send_keepalives()
+                await send_keepalives(batch)
             except Exception:
-                logger.exception("Keepalive round failed")
-
-    async def send_keepalives(self) -> None:
-        identities = dict(self.identities)
-        # Every consumer's dispatch waits for the shared thread, so these queries use another.
-        build_in_thread = database_sync_to_async(build_messages, thread_sensitive=False)
-        messages = await build_in_thread(identities.values())
-        for index, (socket, identity) in enumerate(identities.items(), start=1):
-            if identity.id in messages:
-                await socket.send_message(messages[identity.id])
-            else:
-                await socket.close(CloseCode.UNAUTHENTICATED)
-            if index % SEND_BATCH_SIZE == 0:
-                await asyncio.sleep(0)
+                logger.exception("Keepalive batch %s failed", batch_index)
 
 
 keepalive_loop = KeepaliveLoop()

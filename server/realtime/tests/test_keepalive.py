@@ -1,4 +1,5 @@
 from datetime import timedelta
+from threading import Event
 from unittest.mock import Mock
 
 import pytest
@@ -6,7 +7,7 @@ from django.db import OperationalError
 from pytest_django import DjangoAssertNumQueries, Settings
 from time_machine import TimeMachineFixture
 
-from realtime.keepalive import SocketIdentity, build_messages, keepalive_loop
+from realtime.keepalive import SocketIdentity, build_messages, keepalive_loop, send_keepalives
 from realtime.tests.sockets import SocketPool, receive_close_code, receive_message
 from tablets.models import Tablet
 from testing.clients import ApiClient
@@ -18,6 +19,11 @@ pytestmark = pytest.mark.django_db(transaction=True)
 
 def list_identities(*tablets: Tablet) -> list[SocketIdentity]:
     return [SocketIdentity(tablet.id, is_tablet=True) for tablet in tablets]
+
+
+@pytest.fixture(autouse=True)
+def long_query_timeout(monkeypatch: pytest.MonkeyPatch) -> None:
+    monkeypatch.setattr("realtime.keepalive.QUERY_TIMEOUT_SECONDS", 60)
 
 
 @pytest.fixture
@@ -44,16 +50,39 @@ async def test_a_parent_gets_keepalives(sockets: SocketPool, owner_client: ApiCl
 
 
 @pytest.mark.usefixtures("short_interval")
-async def test_the_loop_survives_a_database_failure(
+async def test_the_loop_survives_an_unexpected_error(
     sockets: SocketPool, owner_client: ApiClient, monkeypatch: pytest.MonkeyPatch
 ) -> None:
-    monkeypatch.setattr(
-        "realtime.keepalive.build_messages", Mock(side_effect=[OperationalError, {}])
-    )
+    monkeypatch.setattr("realtime.keepalive.build_messages", Mock(side_effect=[RuntimeError, {}]))
 
     socket = await sockets.connect_as(owner_client)
 
     assert await receive_close_code(socket) == 4401
+
+
+async def test_a_failed_database_gives_a_bare_keepalive(
+    sockets: SocketPool, tablet_client: ApiClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr("realtime.keepalive.build_messages", Mock(side_effect=OperationalError))
+    socket = await sockets.connect_as(tablet_client)
+
+    await send_keepalives(dict(keepalive_loop.identities))
+
+    assert await receive_message(socket) == {"type": "keepalive"}
+
+
+async def test_a_keepalive_does_not_wait_for_a_blocked_query(
+    sockets: SocketPool, tablet_client: ApiClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    query_end = Event()
+    monkeypatch.setattr("realtime.keepalive.build_messages", lambda _: query_end.wait(60))
+    monkeypatch.setattr("realtime.keepalive.QUERY_TIMEOUT_SECONDS", 0.01)
+    socket = await sockets.connect_as(tablet_client)
+
+    await send_keepalives(dict(keepalive_loop.identities))
+    query_end.set()
+
+    assert await receive_message(socket) == {"type": "keepalive"}
 
 
 async def test_closes_the_socket_of_an_expired_token(
@@ -62,7 +91,7 @@ async def test_closes_the_socket_of_an_expired_token(
     socket = await sockets.connect_as(owner_client)
     time_machine.shift(timedelta(days=180))
 
-    await keepalive_loop.send_keepalives()
+    await send_keepalives(dict(keepalive_loop.identities))
 
     assert await receive_close_code(socket) == 4401
 
