@@ -8,7 +8,10 @@ const environment = loadEnvironment();
 const previewUrl = getLocalUrl(getE2eSettings(environment).ports.preview);
 
 function findChromium(): string {
-  const command = "command -v chromium || command -v chromium-browser || command -v google-chrome";
+  // The headless shell comes first because it opens a page in less time.
+  const command = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"]
+    .map((name) => `command -v ${name}`)
+    .join(" || ");
   try {
     return execSync(command, { encoding: "utf8" }).trim();
   } catch {
