@@ -37,6 +37,7 @@ export type TransitionPlan = {
   serviceNotification: { title: string; body: string };
 };
 
+/** On Android with telephony, `authorisation` is granted only together with `usageAccess`. */
 export type ScreenTimePermission =
   "authorisation" | "notifications" | "batteryExemption" | "usageAccess";
 

@@ -27,6 +27,12 @@ test("restores a revoked authorisation", async () => {
   expect(screen.getByText("Everything is working")).toBeOnTheScreen();
 });
 
+test("explains usage access for emergency calls before the Android authorisation", async () => {
+  await renderProtection("android", ["authorisation"]);
+
+  expect(screen.getByText(/asks for usage access.*emergency call/)).toBeOnTheScreen();
+});
+
 test("shows an error when the system prompt cannot open", async () => {
   const device = await renderProtection("android", ["notifications"]);
   jest
