@@ -42,8 +42,8 @@ class SignInView(PublicView):
             **SignInRequestSerializer.parse(request.data),
             client_address=get_client_address(request),
         )
-        result = SignInResultSerializer({"token": token, "user": user})
-        return Response(result.data, status=status.HTTP_201_CREATED)
+        result = SignInResultSerializer.serialize({"token": token, "user": user})
+        return Response(result, status=status.HTTP_201_CREATED)
 
 
 class SignOutView(APIView):

@@ -31,8 +31,11 @@ def store_report(
     is_session_changed = session is not None and store_session(tablet, session)
     is_status_changed = status is not None and update_tablet_status(tablet, **status)
 
-    if entries or learning_events or is_session_changed or is_status_changed:
+    if is_status_changed:
         notify_parents(household_id=child.household_id, child_id=child.id)
+    elif entries or learning_events or is_session_changed:
+        details = {"subject": "activity"}
+        notify_parents(household_id=child.household_id, child_id=child.id, details=details)
     if tablet.is_revocation_email_due:
         transaction.on_commit(lambda: send_due_revocation_email(tablet), robust=True)
     return tablet

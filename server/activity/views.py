@@ -41,7 +41,7 @@ class TabletReportView(APIView):
             "config_version": tablet.config_version,
             "rejected_ids": entries.rejected_ids + learning_events.rejected_ids,
         }
-        return Response(TabletReportResultSerializer(result).data)
+        return Response(TabletReportResultSerializer.serialize(result))
 
 
 class ActivityView(APIView):
@@ -58,4 +58,4 @@ class ActivityView(APIView):
             child=get_child(request, child_id),
             **ActivityRangeSerializer.parse(request.query_params),
         )
-        return Response(ActivitySerializer(activity).data)
+        return Response(ActivitySerializer.serialize(activity))

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import Any, NotRequired, TypedDict
 from uuid import UUID
 
@@ -6,6 +7,7 @@ from django.db import transaction
 from accounts.models import User
 from commands.models import Command, CommandStatus, CommandType
 from commands.selectors import list_pending_commands
+from commands.serializers import CommandSerializer
 from common.clock import convert_to_epoch_ms, get_current_time
 from common.errors import ApiError, ErrorCode
 from common.serializers import build_field_error
@@ -51,8 +53,13 @@ def create_command(
         id=command_id, child=child, tablet=tablet, sender=sender, type=command_type, payload=payload
     )
     notify_tablet(tablet.id)
-    notify_parents(household_id=child.household_id, child_id=child.id)
+    publish_commands(child, [command])
     return command
+
+
+def publish_commands(child: Child, commands: Iterable[Command]) -> None:
+    details = {"subject": "commands", "commands": CommandSerializer.serialize_many(commands)}
+    notify_parents(household_id=child.household_id, child_id=child.id, details=details)
 
 
 def validate_bedtime(child: Child, bedtime_epoch_ms: int) -> None:
@@ -64,7 +71,12 @@ def validate_bedtime(child: Child, bedtime_epoch_ms: int) -> None:
 @transaction.atomic
 def acknowledge_commands(*, tablet: Tablet, acknowledgements: list[Acknowledgement]) -> None:
     """Advance the tablet's commands. Its first outcome is final and overrides an expiry."""
-    open_commands = tablet.commands.select_for_update().filter(completed_at=None).order_by("id")
+    open_commands = (
+        tablet.commands.filter(completed_at=None)
+        .select_related("sender")
+        .select_for_update(of=["self"])
+        .order_by("id")
+    )
     commands_by_id = open_commands.in_bulk([item["id"] for item in acknowledgements])
     if not commands_by_id:
         return
@@ -72,10 +84,14 @@ def acknowledge_commands(*, tablet: Tablet, acknowledgements: list[Acknowledgeme
         command = commands_by_id.get(acknowledgement["id"])
         if command is not None and command.completed_at is None:
             apply_acknowledgement(command, acknowledgement)
-    Command.objects.bulk_update(
-        commands_by_id.values(), ["status", "failure_reason", "delivered_at", "completed_at"]
+    # An upsert of the locked rows is faster to build than the CASE expressions of `bulk_update`.
+    Command.objects.bulk_create(
+        commands_by_id.values(),
+        update_conflicts=True,
+        update_fields=["status", "failure_reason", "delivered_at", "completed_at"],
+        unique_fields=["id"],
     )
-    notify_parents(household_id=tablet.child.household_id, child_id=tablet.child_id)
+    publish_commands(tablet.child, commands_by_id.values())
 
 
 def apply_acknowledgement(command: Command, acknowledgement: Acknowledgement) -> None:

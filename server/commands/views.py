@@ -24,7 +24,7 @@ class CommandListView(APIView):
     def get(self, request: Request, child_id: UUID) -> Response:
         """Return the child's latest 20 commands, newest first."""
         commands = list_recent_commands(get_child(request, child_id))
-        return Response(CommandSerializer(commands, many=True).data)
+        return Response(CommandSerializer.serialize_many(commands))
 
     @extend_schema(
         operation_id="createCommand",
@@ -38,7 +38,7 @@ class CommandListView(APIView):
             sender=get_user(request),
             **NewCommandSerializer.parse(request.data),
         )
-        return Response(CommandSerializer(command).data, status=status.HTTP_201_CREATED)
+        return Response(CommandSerializer.serialize(command), status=status.HTTP_201_CREATED)
 
 
 class PendingCommandsView(APIView):
@@ -52,7 +52,7 @@ class PendingCommandsView(APIView):
             "commands": list_pending_commands(tablet),
             "config_version": tablet.config_version,
         }
-        return Response(PendingCommandsSerializer(result).data)
+        return Response(PendingCommandsSerializer.serialize(result))
 
 
 class AcknowledgementsView(APIView):

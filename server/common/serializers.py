@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from functools import cache
 from typing import Any
 
@@ -10,12 +11,21 @@ class ApiSerializer(serializers.Serializer[Any]):
     @classmethod
     def parse(cls, data: Any, *, partial: bool = False) -> dict[str, Any]:
         """Return the validated values of `data` under their snake_case `source` names."""
-        return dict(get_validator(cls, partial).run_validation(data))
+        return dict(get_shared_serializer(cls, partial=partial).run_validation(data))
+
+    @classmethod
+    def serialize(cls, instance: Any) -> dict[str, Any]:
+        """Return the JSON representation of `instance`."""
+        return get_shared_serializer(cls, partial=False).to_representation(instance)
+
+    @classmethod
+    def serialize_many(cls, instances: Iterable[Any]) -> list[dict[str, Any]]:
+        return [cls.serialize(instance) for instance in instances]
 
 
 @cache
-def get_validator(serializer_class: type[ApiSerializer], partial: bool) -> ApiSerializer:
-    """Validation keeps no state, and each new instance would deep-copy all of its fields."""
+def get_shared_serializer(serializer_class: type[ApiSerializer], *, partial: bool) -> ApiSerializer:
+    """Conversion keeps no state, and each new instance would deep-copy all of its fields."""
     return serializer_class(partial=partial)
 
 

@@ -53,6 +53,11 @@ TIME_ZONE = "UTC"
 
 DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 
+# Each API process runs this many requests at a time; see common/admission.py.
+REQUEST_SLOT_COUNT = 4
+REQUEST_SLOT_TIMEOUT_SECONDS = 0.5
+REQUEST_QUEUE_TIMEOUT_SECONDS = 5.0
+
 # An activity reply has at most this many entries, and as many learning events.
 MAX_ACTIVITY_ROW_COUNT = 10_000
 
@@ -83,13 +88,18 @@ SILENCED_SYSTEM_CHECKS = [
 # PostgreSQL
 
 DATABASES = {"default": env.db("DATABASE_URL")}
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 2,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-    "timeout": 2,
-    # The default of 300 lets the pool's backoff outlast a database restart by minutes.
-    "reconnect_timeout": 5,
-}
+DATABASES["default"].setdefault("OPTIONS", {}).update(
+    pool={
+        "min_size": 2,
+        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "timeout": 2,
+        # The default of 300 lets the pool's backoff outlast a database restart by minutes.
+        "reconnect_timeout": 5,
+    },
+    # Planning a query costs PostgreSQL as much as running it, so repeated ones are prepared.
+    server_side_binding=True,
+    prepare_threshold=2,
+)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Redis

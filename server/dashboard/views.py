@@ -9,16 +9,13 @@ from access.lookups import get_child, get_member
 from dashboard.selectors import get_dashboard, list_children_with_sessions
 from dashboard.serializers import ChildOverviewSerializer, DashboardSerializer
 
-# One instance serves every request: building its nested fields costs as much as using them.
-dashboard_serializer = DashboardSerializer()
-
 
 class DashboardView(APIView):
     @extend_schema(operation_id="getDashboard", responses=DashboardSerializer)
     def get(self, request: Request, child_id: UUID) -> Response:
         """Return a child's state, commands and activity for today in the schedule's zone."""
         dashboard = get_dashboard(get_child(request, child_id))
-        return Response(dashboard_serializer.to_representation(dashboard))
+        return Response(DashboardSerializer.serialize(dashboard))
 
 
 class OverviewView(APIView):
@@ -27,4 +24,4 @@ class OverviewView(APIView):
         """Return every child of a household with its session."""
         get_member(request, household_id)
         children = list_children_with_sessions(household_id)
-        return Response(ChildOverviewSerializer(children, many=True).data)
+        return Response(ChildOverviewSerializer.serialize_many(children))

@@ -29,7 +29,7 @@ def create_demo_household(
     )
     set_membership(household_id=household.id, plan=plan)
 
-    defaults = ScheduleSerializer(child.schedule).data
+    defaults = ScheduleSerializer.serialize(child.schedule)
     bedtimes = {**defaults["bedtimes"], **schedule.get("bedtimes", {})}
     values = ScheduleSerializer.parse({**defaults, **schedule, "bedtimes": bedtimes})
     update_schedule(child_id=child.id, **values)

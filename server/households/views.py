@@ -27,7 +27,7 @@ class AccountView(APIView):
         """Return the calling parent with their households and children."""
         user = get_user(request)
         account = {"id": user.id, "email": user.email, "households": list_members_of_user(user)}
-        return Response(AccountSerializer(account).data)
+        return Response(AccountSerializer.serialize(account))
 
 
 class HouseholdListView(APIView):
@@ -41,7 +41,7 @@ class HouseholdListView(APIView):
         user = get_user(request)
         household = create_household(owner=user, **NewHouseholdSerializer.parse(request.data))
         member = list_members_of_user(user).get(household=household)
-        return Response(HouseholdSerializer(member).data, status=status.HTTP_201_CREATED)
+        return Response(HouseholdSerializer.serialize(member), status=status.HTTP_201_CREATED)
 
 
 class HouseholdView(APIView):
@@ -56,7 +56,7 @@ class HouseholdView(APIView):
         changes = HouseholdUpdateSerializer.parse(request.data, partial=True)
         update_household(household_id=household_id, **changes)
         member = list_members_of_user(get_user(request)).get(household_id=household_id)
-        return Response(HouseholdSerializer(member).data)
+        return Response(HouseholdSerializer.serialize(member))
 
 
 class ChildListView(APIView):
@@ -67,7 +67,7 @@ class ChildListView(APIView):
         """Add a child with the default schedule. Idempotent by `id`."""
         get_editing_member(request, household_id)
         child = create_child(household_id=household_id, **NewChildSerializer.parse(request.data))
-        return Response(ChildSerializer(child).data, status=status.HTTP_201_CREATED)
+        return Response(ChildSerializer.serialize(child), status=status.HTTP_201_CREATED)
 
 
 class ChildView(APIView):
@@ -78,4 +78,4 @@ class ChildView(APIView):
         """Change a child's nickname or age."""
         get_editable_child(request, child_id)
         changes = ChildUpdateSerializer.parse(request.data, partial=True)
-        return Response(ChildSerializer(update_child(child_id=child_id, **changes)).data)
+        return Response(ChildSerializer.serialize(update_child(child_id=child_id, **changes)))

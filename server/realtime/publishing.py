@@ -1,6 +1,6 @@
 """Messages to open sockets, published when the current transaction commits.
 
-A message only prompts a client to fetch, so losing one loses nothing and never fails a write.
+A client can fetch all that a message says, so losing one loses nothing and never fails a write.
 """
 
 import asyncio
@@ -25,12 +25,17 @@ def notify_tablet(tablet_id: UUID) -> None:
     publish_message([get_tablet_group(tablet_id)], {"type": "fetch"})
 
 
-def notify_parents(*, household_id: UUID, child_id: UUID | None = None) -> None:
-    """Tell the household's current members that something they can see has changed."""
+def notify_parents(
+    *, household_id: UUID, child_id: UUID | None = None, details: dict[str, Any] | None = None
+) -> None:
+    """Tell the household's current members that something they can see has changed.
+
+    `details` are further keys of the message, which narrow what a phone has to fetch.
+    """
     user_ids = Member.objects.filter(household_id=household_id).values_list("user_id", flat=True)
     publish_message(
         [get_user_group(user_id) for user_id in user_ids],
-        build_changed_message(household_id, child_id),
+        build_changed_message(household_id, child_id) | (details or {}),
     )
 
 

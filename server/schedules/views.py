@@ -19,7 +19,7 @@ class ScheduleView(APIView):
     @extend_schema(operation_id="getSchedule", responses=ScheduleSerializer)
     def get(self, request: Request, child_id: UUID) -> Response:
         """Return the schedule to a parent or to the child's tablet."""
-        return Response(ScheduleSerializer(get_child(request, child_id).schedule).data)
+        return Response(ScheduleSerializer.serialize(get_child(request, child_id).schedule))
 
     @extend_schema(
         operation_id="updateSchedule", request=ScheduleSerializer, responses=ScheduleSerializer
@@ -28,7 +28,7 @@ class ScheduleView(APIView):
         """Replace the schedule, as a parent or as the child's tablet."""
         get_editable_child(request, child_id)
         schedule = update_schedule(child_id=child_id, **ScheduleSerializer.parse(request.data))
-        return Response(ScheduleSerializer(schedule).data)
+        return Response(ScheduleSerializer.serialize(schedule))
 
 
 class PinView(APIView):

@@ -46,7 +46,9 @@ class ChildTabletView(APIView):
             registration_token=get_parent_token(request),
             **TabletRegistrationSerializer.parse(request.data),
         )
-        return Response(TabletCredentialsSerializer(tablet).data, status=status.HTTP_201_CREATED)
+        return Response(
+            TabletCredentialsSerializer.serialize(tablet), status=status.HTTP_201_CREATED
+        )
 
     @extend_schema(operation_id="removeTablet", responses={204: None})
     def delete(self, request: Request, child_id: UUID) -> Response:
@@ -60,7 +62,7 @@ def build_config_response(request: Request) -> Response:
     tablet = get_tablet_with_config(get_tablet(request).id)
     if tablet is None:
         raise ApiError(ErrorCode.DEVICE_REMOVED)
-    return Response(TabletConfigSerializer(tablet).data)
+    return Response(TabletConfigSerializer.serialize(tablet))
 
 
 class TabletConfigView(APIView):
@@ -107,7 +109,7 @@ class PairingListView(APIView):
         """Get a code to show. The exchange revokes the parent token that this device holds."""
         enforce_rate_limit("pairing_per_address", get_client_address(request))
         offer = create_pairing(caller=request.auth, **DeviceInfoSerializer.parse(request.data))
-        return Response(PairingSerializer(offer).data, status=status.HTTP_201_CREATED)
+        return Response(PairingSerializer.serialize(offer), status=status.HTTP_201_CREATED)
 
 
 class PairingClaimView(APIView):
@@ -121,7 +123,7 @@ class PairingClaimView(APIView):
         values = PairingClaimSerializer.parse(request.data)
         child_id = values.pop("child_id")
         claim_pairing(child=get_child(request, child_id), **values)
-        return Response(ChildSerializer(get_child(request, child_id)).data)
+        return Response(ChildSerializer.serialize(get_child(request, child_id)))
 
 
 class PairingExchangeView(PublicView):
@@ -133,4 +135,4 @@ class PairingExchangeView(PublicView):
     def post(self, request: Request) -> Response:
         """Poll a pairing, and collect the device token once it is claimed. Idempotent."""
         result = exchange_pairing(**PairingSecretSerializer.parse(request.data))
-        return Response(PairingExchangeSerializer(result).data)
+        return Response(PairingExchangeSerializer.serialize(result))

@@ -14,7 +14,7 @@ START_INSTANT = "2027-06-16T12:00:00.000Z"
 
 
 def build_schedule(**overrides: Any) -> Body:
-    return {**ScheduleSerializer(Schedule(time_zone="Europe/London")).data, **overrides}
+    return {**ScheduleSerializer.serialize(Schedule(time_zone="Europe/London")), **overrides}
 
 
 def build_household(**overrides: Any) -> Body:

@@ -57,7 +57,6 @@ async def test_ignores_messages_after_authentication(
 @pytest.mark.parametrize(
     ("method", "resource", "body"),
     [
-        ("POST", "commands", bodies.build_command()),
         ("PUT", "schedule", bodies.build_schedule(playMinutes=45)),
         ("PUT", "pin", bodies.PIN),
     ],
@@ -79,6 +78,32 @@ async def test_a_parents_write_reaches_the_tablet_and_the_other_parent(
 
     assert await receive_message(tablet_socket) == {"type": "fetch"}
     assert await receive_message(coparent_socket) == build_changed_message(child)
+
+
+async def test_a_command_prompts_the_tablet_to_fetch(
+    sockets: SocketPool, child: Child, owner_client: ApiClient, tablet_client: ApiClient
+) -> None:
+    socket = await sockets.connect_as(tablet_client)
+
+    await send_request(
+        owner_client, "POST", f"/children/{child.id}/commands", bodies.build_command()
+    )
+
+    assert await receive_message(socket) == {"type": "fetch"}
+
+
+@pytest.mark.usefixtures("tablet")
+async def test_a_command_is_sent_to_the_other_parent(
+    sockets: SocketPool, child: Child, owner_client: ApiClient, coparent_client: ApiClient
+) -> None:
+    socket = await sockets.connect_as(coparent_client)
+
+    response = await send_request(
+        owner_client, "POST", f"/children/{child.id}/commands", bodies.build_command()
+    )
+
+    details = {"subject": "commands", "commands": [response.json()]}
+    assert await receive_message(socket) == build_changed_message(child) | details
 
 
 async def test_a_command_reaches_no_outsider_or_sibling(
@@ -110,6 +135,17 @@ async def test_a_report_reaches_the_parent(
 
     await send_request(tablet_client, "POST", "/tablet/report", report)
 
+    assert await receive_message(socket) == build_changed_message(child) | {"subject": "activity"}
+
+
+async def test_a_status_change_has_no_subject(
+    sockets: SocketPool, child: Child, owner_client: ApiClient, tablet_client: ApiClient
+) -> None:
+    socket = await sockets.connect_as(owner_client)
+    report = bodies.build_report(session=bodies.build_session(), status=bodies.build_status())
+
+    await send_request(tablet_client, "POST", "/tablet/report", report)
+
     assert await receive_message(socket) == build_changed_message(child)
 
 
@@ -123,7 +159,8 @@ async def test_an_acknowledgement_reaches_the_parent(
 
     await send_request(tablet_client, "POST", "/tablet/acknowledgements", batch)
 
-    assert await receive_message(socket) == build_changed_message(child)
+    stored_commands = await send_request(owner_client, "GET", f"/children/{child.id}/commands")
+    assert (await receive_message(socket))["commands"] == stored_commands.json()
 
 
 async def test_a_tablet_that_comes_back_online_is_announced(
