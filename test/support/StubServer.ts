@@ -38,9 +38,10 @@ export class StubServer {
     this.handle("POST /tablet/acknowledgements", ({ body }) =>
       this.commandQueue.acknowledge(body.acknowledgements),
     );
-    this.handle(`POST /children/${CHILD_ID}/commands`, ({ body }) =>
-      this.commandQueue.create(CHILD_ID, body),
-    );
+    this.handle(`POST /children/${CHILD_ID}/commands`, async ({ body }) => ({
+      ...(await this.commandQueue.create(CHILD_ID, body)),
+      sender: PARENT,
+    }));
     this.handle(`PUT /children/${CHILD_ID}/pin`, ({ body }) => this.updateConfig(body));
     this.handle(`PUT /children/${CHILD_ID}/schedule`, ({ body }) => {
       if (body.revision !== this.config.schedule.revision) {

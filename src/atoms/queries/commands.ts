@@ -14,7 +14,7 @@ import { tabletSettingsAtom } from "../../core/tablet/SettingsStore";
 import { useServices } from "../serviceAtoms";
 import { type UnsentCommand, unsentCommandsAtom } from "../unsentCommandsAtom";
 import { ACCOUNT_QUERY_KEY } from "./account";
-import { type FetchedDashboard, getDashboardQueryKey } from "./dashboard";
+import { cacheCommands, getDashboardQueryKey, isDashboardSettled } from "./dashboard";
 
 type CommandSender = {
   /** Newest first. A failed one stays, also after a restart, until it is retried or discarded. */
@@ -29,7 +29,7 @@ function omitCommand(commands: UnsentCommand[], commandId: string): UnsentComman
   return commands.filter(({ id }) => id !== commandId);
 }
 
-/** Queues `command` on the server and shows it without waiting for the dashboard's refetch. */
+/** Queues `command` on the server and adds it to the cached dashboard. */
 export async function createRemoteCommand(
   { commandQueue }: Services,
   queryClient: QueryClient,
@@ -37,13 +37,11 @@ export async function createRemoteCommand(
   command: NewCommand,
 ): Promise<void> {
   const storedCommand = await commandQueue.create(childId, command);
-  const queryKey = getDashboardQueryKey(childId);
-  const dashboard = queryClient.getQueryData<FetchedDashboard>(queryKey);
-  if (dashboard && !dashboard.commands.some(({ id }) => id === command.id)) {
-    const commands = [storedCommand, ...dashboard.commands];
-    queryClient.setQueryData<FetchedDashboard>(queryKey, { ...dashboard, commands });
+  const isSettled = isDashboardSettled(queryClient, childId);
+  cacheCommands(queryClient, childId, [storedCommand]);
+  if (!isSettled) {
     // Also cancels a refetch that began before the command existed.
-    queryClient.invalidateQueries({ queryKey }).catch(logError);
+    queryClient.invalidateQueries({ queryKey: getDashboardQueryKey(childId) }).catch(logError);
   }
 }
 

@@ -1,9 +1,10 @@
-import { useQueries, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { type QueryClient, useQueries, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { getResponseData } from "../../core/api/client";
-import type { ApiSchemas } from "../../core/api/types";
+import type { ApiCommand, ApiSchemas } from "../../core/api/types";
 import { CONNECTION_TIMEOUT_MS } from "../../core/overview/connectionCheck";
 import { isCommandUnfinished } from "../../core/overview/controls";
+import { mergeCommands } from "../../core/overview/mergeCommands";
 import { useServices } from "../serviceAtoms";
 
 /** Polling replaces a failed socket, and notices a tablet that went silent. */
@@ -18,6 +19,24 @@ export type FetchedChildSummary = Fetched<ApiSchemas["ChildOverview"]>;
 
 export function getDashboardQueryKey(childId: string): string[] {
   return ["child", childId, "dashboard"];
+}
+
+/** Updates the commands of a cached dashboard without a request. */
+export function cacheCommands(
+  queryClient: QueryClient,
+  childId: string,
+  commands: ApiCommand[],
+): void {
+  queryClient.setQueryData<FetchedDashboard>(
+    getDashboardQueryKey(childId),
+    (dashboard) => dashboard && { ...dashboard, ...mergeCommands(dashboard, commands) },
+  );
+}
+
+/** Whether the cached dashboard is up to date, with no request in flight that would replace it. */
+export function isDashboardSettled(queryClient: QueryClient, childId: string): boolean {
+  const state = queryClient.getQueryState(getDashboardQueryKey(childId));
+  return state?.status === "success" && state.fetchStatus === "idle" && !state.isInvalidated;
 }
 
 /** Shorter while a connected tablet could still answer a command. */

@@ -9,9 +9,12 @@ import type { PushMessage } from "../../core/platform/types";
 import { useServices } from "../serviceAtoms";
 import { deviceRoleAtom } from "../tabletAtoms";
 import { ACCOUNT_QUERY_KEY } from "./account";
+import { cacheCommands, isDashboardSettled } from "./dashboard";
 
-/** One command causes a burst of messages. Only the dashboard is refetched without waiting. */
+/** Messages come in bursts. Only the dashboard is refetched without waiting. */
 export const DEBOUNCE_MS = 500;
+
+type ChangeMessage = Extract<PushMessage, { type: "changed" }>;
 
 function isDashboardQuery({ queryKey: [, , resource] }: Query): boolean {
   return resource === "dashboard";
@@ -42,6 +45,7 @@ export function useLiveUpdates(): void {
     const debounceTimer = new Timer(clock);
     const changedIds = new Set<unknown>();
     const staleChildIds = new Set<unknown>();
+    let isAccountStale = false;
 
     // The messages that arrive during a refetch share the next one, which spares a busy server.
     const refetchDashboards = createCoalescedTask(() => {
@@ -55,11 +59,27 @@ export function useLiveUpdates(): void {
 
     function invalidateOtherQueries(): void {
       const ids = new Set(changedIds);
+      const includesAccount = isAccountStale;
       changedIds.clear();
+      isAccountStale = false;
       invalidateQueries(queryClient, (query) => {
         const [scope, id] = query.queryKey;
-        return scope === ACCOUNT_QUERY_KEY[0] || (ids.has(id) && !isDashboardQuery(query));
+        return scope === ACCOUNT_QUERY_KEY[0]
+          ? includesAccount
+          : ids.has(id) && !isDashboardQuery(query);
       }).catch(logError);
+    }
+
+    function handleChange(message: ChangeMessage): void {
+      if (message.subject === "commands" && isDashboardSettled(queryClient, message.childId)) {
+        cacheCommands(queryClient, message.childId, message.commands);
+        return;
+      }
+      staleChildIds.add(message.childId);
+      refetchDashboards().catch(logError);
+      changedIds.add(message.householdId).add(message.childId);
+      isAccountStale ||= message.subject === undefined;
+      debounceTimer.start(invalidateOtherQueries, DEBOUNCE_MS);
     }
 
     function handleMessage(message: PushMessage): void {
@@ -67,11 +87,7 @@ export function useLiveUpdates(): void {
         // Messages sent while the socket was closed are not repeated.
         invalidateQueries(queryClient, () => true).catch(logError);
       } else if (message.type === "changed") {
-        const { householdId, childId } = message;
-        staleChildIds.add(childId);
-        refetchDashboards().catch(logError);
-        changedIds.add(householdId).add(childId);
-        debounceTimer.start(invalidateOtherQueries, DEBOUNCE_MS);
+        handleChange(message);
       }
     }
 

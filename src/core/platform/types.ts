@@ -1,3 +1,5 @@
+import type { ApiCommand } from "../api/types";
+
 export type Unsubscribe = () => void;
 
 export type ClockSnapshot = {
@@ -65,9 +67,16 @@ export type PushMessage =
   | { type: "ready" }
   | { type: "keepalive"; configVersion?: number }
   | { type: "fetch" }
-  | { type: "changed"; householdId: string; childId: string | null };
+  | { type: "changed"; householdId: string; childId: string | null; subject?: "activity" }
+  | {
+      type: "changed";
+      householdId: string;
+      childId: string;
+      subject: "commands";
+      commands: ApiCommand[];
+    };
 
-/** A message only says what to fetch, so losing one loses no data. */
+/** All that a message says can also be fetched, so losing one loses no data. */
 export interface PushChannel {
   /** Connects with `token` and stays connected. Repeated calls also retry an overdue reconnect. */
   register(token: string): void;

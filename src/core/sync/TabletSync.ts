@@ -11,7 +11,7 @@ import { tabletSettingsAtom } from "../tablet/SettingsStore";
 import type { CommandQueue } from "./commandQueue";
 import type { ReportSync } from "./ReportSync";
 import type { SettingsSync } from "./SettingsSync";
-import { applyPendingCommands } from "./syncCommands";
+import { acknowledgeOutcomes, applyPendingCommands } from "./syncCommands";
 
 /** Leaves time for the round trip within the 15 seconds that a command may take. */
 export const POLL_INTERVAL_MS = 12_000;
@@ -50,6 +50,10 @@ export class TabletSync {
     await this.syncSettingsIfStale(configVersion);
   });
 
+  private readonly syncOutcomes = this.createTask("commands", () =>
+    acknowledgeOutcomes(this.options),
+  );
+
   readonly syncSettings = this.createTask("settings", () =>
     this.options.settingsSync.synchronise(),
   );
@@ -86,12 +90,14 @@ export class TabletSync {
     if (!this.options.getDeviceToken()) {
       return;
     }
-    if (message.type !== "keepalive" || this.failedTasks.size > 0) {
+    if (message.type !== "keepalive") {
       await this.poll();
       return;
     }
     this.postponePoll();
+    // A keepalive without a version means that the database is slow, which retries would worsen.
     if (message.configVersion !== undefined) {
+      await this.retryFailedUploads();
       await this.syncSettingsIfStale(message.configVersion);
     }
   }
@@ -100,13 +106,22 @@ export class TabletSync {
   async stop(): Promise<void> {
     this.pollTimer.cancel();
     this.options.context.dependencies.pushChannel.unregister();
-    await this.syncAll();
+    await Promise.all([this.syncAll(), this.syncOutcomes()]);
   }
 
   private async poll(): Promise<void> {
     await Promise.all([
       this.syncCommands(),
       this.syncReports(),
+      this.failedTasks.has("settings") && this.syncSettings(),
+    ]);
+  }
+
+  /** A keepalive says that no command is pending, so a failed poll needs no repeat. */
+  private async retryFailedUploads(): Promise<void> {
+    await Promise.all([
+      this.failedTasks.has("commands") && this.syncOutcomes(),
+      this.failedTasks.has("reports") && this.syncReports(),
       this.failedTasks.has("settings") && this.syncSettings(),
     ]);
   }

@@ -1,3 +1,4 @@
+import { ApiError } from "../api/ApiError";
 import type { ApiCommand } from "../api/types";
 import type { ServiceContext } from "../services/types";
 import type { Command } from "../session";
@@ -22,21 +23,33 @@ export async function applyPendingCommands(
   target: CommandSyncTarget,
   commands: ApiCommand[],
 ): Promise<void> {
-  const { commandQueue, sessions } = target;
+  try {
+    if (commands.length > 0) {
+      await target.sessions.runRemoteCommands(commands.map(toEngineCommand));
+    }
+    await acknowledgeOutcomes(target);
+  } catch (error) {
+    // An outcome implies delivery, so delivery is reported only when no outcome could be saved.
+    if (!(error instanceof ApiError)) {
+      await acknowledgeDeliveries(target, commands);
+    }
+    throw error;
+  }
+}
+
+async function acknowledgeDeliveries(
+  { commandQueue }: CommandSyncTarget,
+  commands: ApiCommand[],
+): Promise<void> {
   const deliveries = commands
     .filter(({ status }) => status === "sent")
     .map(({ id }) => ({ id, status: "delivered" as const }));
   if (deliveries.length > 0) {
-    // The outcome supersedes this acknowledgement, so nothing waits for it or retries it.
-    commandQueue.acknowledge(deliveries).catch(() => undefined);
+    await commandQueue.acknowledge(deliveries);
   }
-  if (commands.length > 0) {
-    await sessions.runRemoteCommands(commands.map(toEngineCommand));
-  }
-  await acknowledgeOutcomes(target);
 }
 
-async function acknowledgeOutcomes({
+export async function acknowledgeOutcomes({
   context,
   commandQueue,
   sessions,

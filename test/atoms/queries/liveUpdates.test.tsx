@@ -2,9 +2,12 @@ import { screen } from "@testing-library/react-native";
 
 import { type FetchedDashboard, getPollIntervalMs } from "../../../src/atoms/queries/dashboard";
 import { DEBOUNCE_MS } from "../../../src/atoms/queries/liveUpdates";
+import type { PushMessage } from "../../../src/core/platform/types";
 import {
   DASHBOARD_ROUTE,
   flushQueries,
+  getCommandList,
+  openPhoneRemote,
   preparePhone,
   publishChange,
   renderParentScreens,
@@ -13,6 +16,14 @@ import {
 } from "../../features/child-overview/parentScreens";
 import { CHILD_ID, HOUSEHOLD_ID } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
+import type { TestDevice } from "../../support/TestDevice";
+
+const CHANGE = { type: "changed", householdId: HOUSEHOLD_ID, childId: CHILD_ID } as const;
+
+async function publishMessage(device: TestDevice, message: PushMessage) {
+  await runAndRender(() => device.dependencies.pushChannel.publish(message));
+  await flushQueries();
+}
 
 it("registers the parent's token only while the phone is in the foreground", async () => {
   const { pushChannel, lifecycle } = (await startPhoneScreens()).dependencies;
@@ -46,15 +57,62 @@ it("refetches the dashboard for each change, and the account once for a burst", 
   ]);
 });
 
+it("does not refetch the account for the tablet's activity", async () => {
+  const device = await startPhoneScreens();
+  device.server.requests.length = 0;
+
+  await publishMessage(device, { ...CHANGE, subject: "activity" });
+  await runAndRender(() => device.advance(DEBOUNCE_MS));
+
+  expect(device.server.requests.map(({ route }) => route)).toEqual([DASHBOARD_ROUTE]);
+});
+
+describe("a pushed command", () => {
+  async function pushAppliedCommand(device: TestDevice) {
+    const newCommand = { id: "first", type: "startBreak", payload: {} } as const;
+    const command = await device.server.commandQueue.create(CHILD_ID, newCommand);
+    const commands = [{ ...command, status: "applied" as const }];
+    await publishMessage(device, { ...CHANGE, subject: "commands", commands });
+  }
+
+  it("is shown", async () => {
+    const device = await openPhoneRemote();
+
+    await pushAppliedCommand(device);
+
+    expect(getCommandList().getByText(/Applied/)).toBeOnTheScreen();
+  });
+
+  it("causes no request", async () => {
+    const device = await startPhoneScreens();
+    device.server.requests.length = 0;
+
+    await pushAppliedCommand(device);
+    await runAndRender(() => device.advance(DEBOUNCE_MS));
+
+    expect(device.server.requests).toEqual([]);
+  });
+
+  it("replaces a request in flight, whose response would undo it", async () => {
+    const device = await startPhoneScreens();
+    device.server.handle(DASHBOARD_ROUTE, () => new Promise(() => undefined));
+    await publishMessage(device, { type: "ready" });
+    device.server.requests.length = 0;
+
+    await pushAppliedCommand(device);
+
+    expect(device.server.listRequests(DASHBOARD_ROUTE)).toHaveLength(1);
+  });
+});
+
 it("refetches the dashboard once for changes that arrive together", async () => {
   const device = await startPhoneScreens();
-  const message = { type: "changed", householdId: HOUSEHOLD_ID, childId: CHILD_ID } as const;
   device.server.requests.length = 0;
 
   await runAndRender(() => {
-    device.dependencies.pushChannel.publish(message);
-    device.dependencies.pushChannel.publish(message);
-    device.dependencies.pushChannel.publish(message);
+    device.dependencies.pushChannel.publish(CHANGE);
+    device.dependencies.pushChannel.publish(CHANGE);
+    device.dependencies.pushChannel.publish(CHANGE);
   });
   await flushQueries();
 

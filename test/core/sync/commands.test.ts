@@ -33,6 +33,14 @@ describe("remote commands", () => {
     expect(findCommand(device, "first")?.status).toBe("applied");
   });
 
+  it("are acknowledged with one request", async () => {
+    const device = await startPairedTablet();
+
+    await sendCommand(device, "first", ...ADD_PLAY_TIME);
+
+    expect(device.server.listRequests("POST /tablet/acknowledgements")).toHaveLength(1);
+  });
+
   it("are applied within 12 seconds without push", async () => {
     const device = await startPairedTablet();
     device.dependencies.pushChannel.delivery = "never";
@@ -108,6 +116,20 @@ describe("remote commands", () => {
     expect(findCommand(device, "first")?.status).toBe("applied");
   });
 
+  it("are acknowledged at the next keepalive when the first acknowledgement failed", async () => {
+    const device = await startPairedTablet();
+    device.server.refuse("POST /tablet/acknowledgements", 503, "serviceUnavailable");
+    await sendCommand(device, "first", ...ADD_PLAY_TIME);
+    device.server.handle("POST /tablet/acknowledgements", ({ body }) =>
+      device.server.commandQueue.acknowledge(body.acknowledgements),
+    );
+
+    device.dependencies.pushChannel.publish({ type: "keepalive", configVersion: 1 });
+    await flushAsyncWork();
+
+    expect(findCommand(device, "first")?.status).toBe("applied");
+  });
+
   it("resume a tablet whose PIN is locked out", async () => {
     const device = await startPairedTablet();
     await device.advance(36 * MINUTE_MS);
@@ -129,6 +151,18 @@ describe("polling", () => {
     await device.advance(10 * SECOND_MS);
     device.dependencies.pushChannel.publish({ type: "keepalive", configVersion: 1 });
     await device.advance(10 * SECOND_MS);
+
+    expect(device.server.requests).toEqual([]);
+  });
+
+  it("is not repeated at a keepalive after an overloaded server refused it", async () => {
+    const device = await startPairedTablet();
+    device.server.refuse("GET /tablet/commands", 503, "serviceUnavailable");
+    await device.advance(12 * SECOND_MS);
+    device.server.requests.length = 0;
+
+    device.dependencies.pushChannel.publish({ type: "keepalive", configVersion: 1 });
+    await flushAsyncWork();
 
     expect(device.server.requests).toEqual([]);
   });
@@ -170,7 +204,6 @@ describe("a backlog of acknowledgements", () => {
 
     const outcomeBatchSizes = device.server
       .listRequests("POST /tablet/acknowledgements")
-      .filter(({ body }) => body.acknowledgements[0].status === "applied")
       .map(({ body }) => body.acknowledgements.length);
     expect(outcomeBatchSizes).toEqual([200, 50]);
   });
