@@ -1961,9 +1961,13 @@ components:
           nullable: true
         isActive:
           type: boolean
+        isCancelled:
+          type: boolean
+          description: Auto-renewal is off, so access ends at `expiresAt`.
       required:
       - expiresAt
       - isActive
+      - isCancelled
       - plan
       - status
       - trialEndsAt

@@ -26,6 +26,8 @@ class Membership(models.Model):
     )
     trial_ends_at = models.DateTimeField(null=True)
     expires_at = models.DateTimeField(null=True)
+    # True when the store reports that auto-renewal is off.
+    is_cancelled = models.BooleanField(default=False, db_default=False)
 
     class Meta:
         constraints = [

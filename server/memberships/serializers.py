@@ -11,3 +11,6 @@ class MembershipSerializer(ApiSerializer):
     trialEndsAt = InstantField(source="trial_ends_at", allow_null=True)
     expiresAt = InstantField(source="expires_at", allow_null=True)
     isActive = serializers.BooleanField(source="is_active")
+    isCancelled = serializers.BooleanField(
+        source="is_cancelled", help_text="Auto-renewal is off, so access ends at `expiresAt`."
+    )

@@ -33,8 +33,13 @@ def update_membership(
     status: MembershipStatus,
     expires_at: datetime | None,
     trial_ends_at: datetime | None,
+    is_cancelled: bool = False,
 ) -> None:
     Membership.objects.filter(pk=household_id).update(
-        plan=plan, status=status, expires_at=expires_at, trial_ends_at=trial_ends_at
+        plan=plan,
+        status=status,
+        expires_at=expires_at,
+        trial_ends_at=trial_ends_at,
+        is_cancelled=is_cancelled,
     )
     notify_config_changed(household_id=household_id)

@@ -138,7 +138,9 @@ def synchronize_membership(household: Household, previous_purchase: Purchase | N
         return
     membership = household.membership
     expires_at = purchase.access_ends_at
-    if (membership.plan, membership.expires_at) == (purchase.plan, expires_at):
+    is_cancelled = not purchase.is_auto_renewing
+    stored_terms = (membership.plan, membership.expires_at, membership.is_cancelled)
+    if stored_terms == (purchase.plan, expires_at, is_cancelled):
         return
     is_granted_by_purchase = (
         previous_purchase is not None and previous_purchase.access_ends_at == membership.expires_at
@@ -153,4 +155,5 @@ def synchronize_membership(household: Household, previous_purchase: Purchase | N
         status=MembershipStatus.ACTIVE if is_active else MembershipStatus.EXPIRED,
         expires_at=expires_at,
         trial_ends_at=purchase.expires_at if purchase.plan == Plan.TRIAL else None,
+        is_cancelled=is_cancelled,
     )

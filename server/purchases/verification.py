@@ -25,7 +25,7 @@ class Subscription:
     expires_at: datetime
     is_entitled: bool
     is_trial: bool
-    is_auto_renewing: bool = False
+    is_auto_renewing: bool = True
     is_sandbox: bool = False
     is_acknowledged: bool = True
     replaced_store_id: str | None = None

@@ -53,6 +53,7 @@ export function buildMembership(overrides: Partial<Membership> = {}): Membership
     trialEndsAt,
     expiresAt: trialEndsAt,
     isActive: true,
+    isCancelled: false,
     ...overrides,
   };
 }

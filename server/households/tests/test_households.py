@@ -25,6 +25,7 @@ def test_creator_owns_the_household(owner: User, owner_client: ApiClient) -> Non
             "trialEndsAt": "2027-06-23T12:00:00.000Z",
             "expiresAt": "2027-06-23T12:00:00.000Z",
             "isActive": True,
+            "isCancelled": False,
         },
     }
 

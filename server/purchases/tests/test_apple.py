@@ -35,6 +35,7 @@ def test_a_verified_transaction_grants_its_plan(
         "trialEndsAt": None,
         "expiresAt": "2027-07-16T12:00:00.000Z",
         "isActive": True,
+        "isCancelled": True,
     }
 
 

@@ -49,6 +49,24 @@ class TestPurchaseChecks:
 
         assert get_membership(household)["status"] == expected_status
 
+    @pytest.mark.parametrize(("state", "is_auto_renewing"), [("ACTIVE", True), ("CANCELED", False)])
+    def test_the_membership_reports_a_cancellation_and_stays_active(
+        self,
+        google_play: FakeGooglePlay,
+        household: Household,
+        time_machine: TimeMachineFixture,
+        state: str,
+        is_auto_renewing: bool,
+    ) -> None:
+        time_machine.shift(timedelta(days=1))
+        item = {"autoRenewingPlan": {"autoRenewEnabled": is_auto_renewing}}
+        google_play.set_subscription(state=state, day_count=29, item=item)
+
+        queue_purchase_checks()
+
+        membership = get_membership(household)
+        assert (membership["isActive"], membership["isCancelled"]) == (True, not is_auto_renewing)
+
     def test_a_refund_reaches_the_tablet(
         self,
         google_play: FakeGooglePlay,

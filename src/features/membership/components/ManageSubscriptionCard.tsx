@@ -8,9 +8,9 @@ import { MutedText } from "../../../components/ColoredText";
 import { Notice } from "../../../components/Notice";
 import { useStoreName } from "../hooks/useStoreName";
 
-type Props = { isActive: boolean };
+type Props = { status: "active" | "cancelled" | "ended" };
 
-export function ManageSubscriptionCard({ isActive }: Props) {
+export function ManageSubscriptionCard({ status }: Props) {
   const { t } = useTranslation("membership");
   const { dependencies } = useServices();
   const store = useStoreName();
@@ -21,7 +21,7 @@ export function ManageSubscriptionCard({ isActive }: Props) {
   return (
     <Card title={t("manage.title")}>
       <MutedText variant="bodyMedium">
-        {t(isActive ? "manage.active" : "manage.ended", { store })}
+        {t(`manage.${status}`, { store })}
       </MutedText>
       {opening.isError && <Notice tone="error" message={t("outcomes.unreachable", { store })} />}
       <Button

@@ -79,7 +79,7 @@ export function OfferPage({ householdId, membership, onBack, onSkip }: Props) {
       )}
       {plan && <PlanPicker plans={plans} selectedId={plan.id} onSelect={setSelectedId} />}
       <BenefitList />
-      {membership.plan !== "none" && <ManageSubscriptionCard isActive={false} />}
+      {membership.plan !== "none" && <ManageSubscriptionCard status="ended" />}
       <Button
         variant="secondary"
         label={t("offer.restore")}

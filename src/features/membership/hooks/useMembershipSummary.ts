@@ -12,7 +12,12 @@ const DATE_FORMAT = "d MMMM yyyy";
 export function useMembershipSummary(membership: Membership): MembershipSummary {
   const { t } = useTranslation("membership");
   const nowMs = useNow(millisecondsInMinute);
-  const { plan, isActive, trialEndsAt, expiresAt } = membership;
+  const { plan, isActive, isCancelled, trialEndsAt, expiresAt } = membership;
+
+  function formatEndDetail(renewalKey: "trialDetail" | "paidUntil", endsAt: string): string {
+    const date = format(endsAt, DATE_FORMAT);
+    return t(`status.${isCancelled ? "cancelled" : renewalKey}`, { date });
+  }
 
   if (plan === "none") {
     return { title: t("status.none"), detail: t("status.freeFeatures") };
@@ -26,11 +31,11 @@ export function useMembershipSummary(membership: Membership): MembershipSummary 
     const count = Math.round((Date.parse(trialEndsAt) - nowMs) / millisecondsInDay);
     return {
       title: count > 0 ? t("status.trialDaysLeft", { count }) : t("status.trialEndsSoon"),
-      detail: t("status.trialDetail", { date: format(trialEndsAt, DATE_FORMAT) }),
+      detail: formatEndDetail("trialDetail", trialEndsAt),
     };
   }
   return {
     title: t(`status.${plan}`),
-    detail: expiresAt ? t("status.paidUntil", { date: format(expiresAt, DATE_FORMAT) }) : "",
+    detail: expiresAt ? formatEndDetail("paidUntil", expiresAt) : "",
   };
 }
