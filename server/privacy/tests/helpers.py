@@ -1,13 +1,17 @@
 from pathlib import Path
+from typing import Any
 
 from django.apps import apps
 from django.conf import settings
+from django.test import Client
 
 from activity.models import Session
 from common.clock import get_current_time
 from family.tests.invites import insert_invite
 from households.models import Child, Household
 from privacy.exports import request_export
+from privacy.models import Export
+from testing.clients import ApiClient
 from testing.factories import (
     ActivityEntryFactory,
     ChildFactory,
@@ -51,6 +55,14 @@ def populate_household(household: Household) -> None:
         expires_at=get_current_time(),
     )
     request_export(household.id)
+
+
+def create_link(client: ApiClient, export: Export) -> str:
+    return str(client.post(f"/exports/{export.id}/link").json()["url"])
+
+
+def download_export(client: ApiClient, export: Export) -> Any:
+    return Client().get(create_link(client, export))
 
 
 def count_rows() -> dict[str, int]:

@@ -1,31 +1,25 @@
 from datetime import timedelta
-from typing import IO, Any
+from typing import IO
 from unittest.mock import Mock
 
 import pytest
 from django.core.files.storage import FileSystemStorage
-from django.test import Client
 from kombu.exceptions import OperationalError
 from pytest_django import Settings
 from time_machine import TimeMachineFixture
 
-from accounts.models import ParentToken
-from family.models import Invite
 from households.models import Household
 from privacy.deletion import delete_household
 from privacy.exports import request_export
 from privacy.models import Export
 from privacy.tasks import build_export
 from privacy.tests.helpers import (
-    PIN_HASH,
-    PIN_SALT,
-    STORE_ID,
     create_child_with_history,
+    download_export,
     list_stored_files,
-    populate_household,
 )
 from testing.clients import ApiClient, get_error
-from testing.factories import ChildFactory, HouseholdFactory, MemberFactory
+from testing.factories import MemberFactory
 from testing.queries import count_queries
 
 
@@ -34,80 +28,12 @@ def exports_path(household: Household) -> str:
     return f"/households/{household.id}/exports"
 
 
-@pytest.fixture
-def export(household: Household) -> Export:
-    populate_household(household)
-    return household.exports.get()
-
-
-def create_link(client: ApiClient, export: Export) -> str:
-    return str(client.post(f"/exports/{export.id}/link").json()["url"])
-
-
-def download_export(client: ApiClient, export: Export) -> Any:
-    return Client().get(create_link(client, export))
-
-
 def test_an_export_is_ready_for_24_hours(owner_client: ApiClient, exports_path: str) -> None:
     owner_client.post(exports_path)
 
     [export] = owner_client.get(exports_path).json()
 
     assert (export["status"], export["expiresAt"]) == ("ready", "2027-06-17T12:00:00.000Z")
-
-
-def test_the_file_has_only_the_households_own_rows(
-    owner_client: ApiClient, household: Household
-) -> None:
-    populate_household(HouseholdFactory.create())
-    populate_household(household)
-
-    content = download_export(owner_client, household.exports.get()).json()
-
-    assert content.pop("household")["id"] == str(household.id)
-    assert {key: len(rows) for key, rows in content.items()} == {
-        "members": 1,
-        "purchases": 1,
-        "children": 1,
-        "activityEntries": 1,
-        "learningEvents": 1,
-        "commands": 1,
-    }
-
-
-def test_the_file_has_each_childs_schedule_and_session(
-    owner_client: ApiClient, export: Export
-) -> None:
-    [child] = download_export(owner_client, export).json()["children"]
-
-    assert (child["schedule"]["playMinutes"], child["session"]["state"]) == (30, "playing")
-
-
-def test_a_child_without_a_tablet_is_exported(
-    owner_client: ApiClient, household: Household
-) -> None:
-    ChildFactory.create(household=household, nickname='<b>"ميا" 🦋')
-
-    [child] = download_export(owner_client, request_export(household.id)).json()["children"]
-
-    assert (child["nickname"], child["tablet"], child["session"]) == ('<b>"ميا" 🦋', None, None)
-
-
-def test_the_file_has_no_secret(owner_client: ApiClient, export: Export) -> None:
-    token_hashes = [ParentToken.objects.get().token_hash, Invite.objects.get().token_hash]
-
-    text = download_export(owner_client, export).text
-
-    assert [value for value in (PIN_HASH, PIN_SALT, STORE_ID, *token_hashes) if value in text] == []
-
-
-def test_the_file_is_an_uncached_attachment(coparent_client: ApiClient, export: Export) -> None:
-    response = download_export(coparent_client, export)
-
-    assert (
-        response["Content-Disposition"] == 'attachment; filename="lullwing-export-2027-06-16.json"'
-    )
-    assert response["Cache-Control"] == "no-store"
 
 
 def test_works_with_a_storage_that_has_no_paths(
@@ -120,38 +46,6 @@ def test_works_with_a_storage_that_has_no_paths(
     assert (response.json()["household"]["name"], list_stored_files()) == ("The Okafors", [])
 
 
-def test_a_link_expires_after_five_minutes(
-    owner_client: ApiClient, export: Export, time_machine: TimeMachineFixture
-) -> None:
-    url = create_link(owner_client, export)
-    time_machine.shift(timedelta(minutes=5))
-
-    assert Client().get(url).status_code == 410
-
-
-def test_a_link_expires_with_its_export(
-    owner_client: ApiClient, export: Export, time_machine: TimeMachineFixture
-) -> None:
-    time_machine.shift(timedelta(hours=23, minutes=59))
-    url = create_link(owner_client, export)
-    time_machine.shift(timedelta(minutes=1))
-
-    assert Client().get(url).status_code == 410
-
-
-def test_a_link_stops_working_when_its_parent_leaves(
-    coparent_client: ApiClient, export: Export
-) -> None:
-    url = create_link(coparent_client, export)
-    coparent_client.post(f"/households/{export.household_id}/leave")
-
-    assert Client().get(url).status_code == 410
-
-
-def test_rejects_an_altered_link(owner_client: ApiClient, export: Export) -> None:
-    assert Client().get(create_link(owner_client, export) + "é").status_code == 410
-
-
 def test_an_expired_export_is_not_listed_or_linked(
     owner_client: ApiClient, export: Export, exports_path: str, time_machine: TimeMachineFixture
 ) -> None:
@@ -159,12 +53,6 @@ def test_an_expired_export_is_not_listed_or_linked(
 
     assert owner_client.get(exports_path).json() == []
     assert owner_client.post(f"/exports/{export.id}/link").status_code == 404
-
-
-def test_a_pending_export_has_no_link(owner_client: ApiClient, household: Household) -> None:
-    export = household.exports.create()
-
-    assert get_error(owner_client.post(f"/exports/{export.id}/link")) == (409, "exportNotReady")
 
 
 def test_a_second_request_returns_the_pending_export(
