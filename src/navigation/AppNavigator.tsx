@@ -8,7 +8,7 @@ import { useServices } from "../atoms/serviceAtoms";
 import { type DeviceRole, deviceRoleAtom, useSession } from "../atoms/tabletAtoms";
 import { parentGateAtom, type ParentGateState } from "../core/pin/ParentGate";
 import { WarningOverlay } from "../features/child-home";
-import { InviteAcceptScreen, pendingInviteTokenAtom, useInviteLinks } from "../features/family";
+import { InviteAcceptScreen, pendingInviteAtom, useInviteLinks } from "../features/family";
 import { PurchaseRecovery } from "../features/membership";
 import { PinGate } from "../features/pin";
 import { ChildNavigator } from "./ChildNavigator";
@@ -61,7 +61,7 @@ export function AppNavigator() {
   const role = useAtomValue(deviceRoleAtom);
   const area = selectArea(role, useAtomValue(parentGateAtom));
   const AreaComponent = AREA_COMPONENTS[area];
-  const [inviteToken, setInviteToken] = useAtom(pendingInviteTokenAtom);
+  const [invite, setInvite] = useAtom(pendingInviteAtom);
   const isUnlocked = area === "parent" || area === "setup";
   useInviteLinks();
 
@@ -72,11 +72,11 @@ export function AppNavigator() {
 
   return (
     <Container onStartShouldSetResponderCapture={observeTouch}>
-      {isUnlocked && inviteToken !== null ? (
+      {isUnlocked && invite ? (
         <InviteAcceptScreen
-          key={inviteToken}
-          token={inviteToken}
-          onClose={() => setInviteToken(null)}
+          key={invite.token}
+          token={invite.token}
+          onClose={() => setInvite(null)}
         />
       ) : (
         <NavigationContainer

@@ -1,4 +1,5 @@
-export { pendingInviteTokenAtom, useInviteLinks } from "./hooks/useInviteLinks";
+export { useInviteLinks } from "./hooks/useInviteLinks";
+export { pendingInviteAtom } from "./pendingInviteAtom";
 export { FamilyScreen } from "./screens/FamilyScreen";
 export { InviteAcceptScreen } from "./screens/InviteAcceptScreen";
 export { RemoveMemberScreen } from "./screens/RemoveMemberScreen";

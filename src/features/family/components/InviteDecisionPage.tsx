@@ -1,3 +1,4 @@
+import { useAtomValue, useSetAtom } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,6 +16,7 @@ import { hasErrorCode } from "../../../core/api/ApiError";
 import type { ApiSchemas } from "../../../core/api/types";
 import { SignInForm } from "../../sign-in";
 import type { useInviteAcceptance } from "../hooks/useInviteAcceptance";
+import { pendingInviteAtom, updatePendingInviteAtom } from "../pendingInviteAtom";
 
 type Props = ReturnType<typeof useInviteAcceptance> & {
   preview: ApiSchemas["InvitePreview"];
@@ -26,15 +28,22 @@ export function InviteDecisionPage(props: Props) {
   const { preview, acceptance, email, isChildTablet, setCredentials, onClose } = props;
   const { t } = useTranslation("family");
   const showSnackbar = useShowSnackbar();
-  const [isSwitchingAccount, setIsSwitchingAccount] = useState(false);
+  const codeRecipient = useAtomValue(pendingInviteAtom)?.codeRecipient;
+  const updateInvite = useSetAtom(updatePendingInviteAtom);
+  const [isSwitchingAccount, setIsSwitchingAccount] = useState(codeRecipient !== undefined);
   const isMismatch = hasErrorCode(acceptance.error, "inviteEmailMismatch");
   const hero = <Hero title={t("accept.title", preview)} message={t("accept.message", preview)} />;
-  const goBack = isSwitchingAccount ? () => setIsSwitchingAccount(false) : onClose;
+  const goBack = isSwitchingAccount && email !== undefined ? closeSignIn : onClose;
   useHardwareBack(goBack);
+
+  function closeSignIn() {
+    setIsSwitchingAccount(false);
+    updateInvite({ codeRecipient: undefined });
+  }
 
   async function handleSignedIn(credentials: ParentCredentials) {
     setCredentials(credentials);
-    setIsSwitchingAccount(false);
+    closeSignIn();
     acceptance.reset();
   }
 
@@ -48,7 +57,11 @@ export function InviteDecisionPage(props: Props) {
       <Page hero={hero} onBack={goBack}>
         <Notice tone="play" icon="account-key-outline" message={t("accept.signIn", preview)} />
         {isChildTablet && <Notice icon="cellphone" message={t("accept.signInOnTablet")} />}
-        <SignInForm onSignedIn={handleSignedIn} />
+        <SignInForm
+          codeRecipient={codeRecipient}
+          onCodeSent={(recipient) => updateInvite({ codeRecipient: recipient })}
+          onSignedIn={handleSignedIn}
+        />
       </Page>
     );
   }

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { useAtomValue } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect, useState } from "react";
 
 import { ACCOUNT_QUERY_KEY } from "../../../atoms/queries/account";
@@ -8,6 +8,7 @@ import { useSelectedChild } from "../../../atoms/useSelectedChild";
 import { type ParentCredentials, signedInParentAtom } from "../../../core/account/ParentAccount";
 import { getResponseData } from "../../../core/api/client";
 import { logError } from "../../../core/async/logError";
+import { updatePendingInviteAtom } from "../pendingInviteAtom";
 
 /**
  * Accepts as the signed-in parent, or as another account whose token is held only in memory.
@@ -18,6 +19,7 @@ export function useInviteAcceptance(token: string) {
   const queryClient = useQueryClient();
   const { isLocal: isChildTablet, selectHousehold } = useSelectedChild();
   const signedInParent = useAtomValue(signedInParentAtom);
+  const updateInvite = useSetAtom(updatePendingInviteAtom);
   const [credentials, setCredentials] = useState<ParentCredentials | null>(null);
 
   useEffect(
@@ -45,7 +47,9 @@ export function useInviteAcceptance(token: string) {
       const household = await getResponseData(
         api.POST("/api/v1/invites/accept", { body: { token } }),
       );
-      if (!isChildTablet) {
+      if (isChildTablet) {
+        updateInvite({ isAccepted: true });
+      } else {
         await openHousehold(household.id);
       }
       return household;

@@ -1,4 +1,3 @@
-import { atom } from "jotai";
 import { useEffect } from "react";
 
 import { useServices } from "../../../atoms/serviceAtoms";
@@ -6,35 +5,43 @@ import { deviceRoleAtom } from "../../../atoms/tabletAtoms";
 import { logError } from "../../../core/async/logError";
 import { parentGateAtom } from "../../../core/pin/ParentGate";
 import { parseInviteToken } from "../logic/inviteLink";
+import { pendingInviteAtom } from "../pendingInviteAtom";
 
-/** The invite that a link has opened and that is not closed yet. */
-export const pendingInviteTokenAtom = atom<string | null>(null);
-
-/** Receives invite links. A child's tablet asks for the PIN, and drops the link when it relocks. */
+/**
+ * Receives invite links. A child's tablet asks for the PIN, and drops the link if that prompt is
+ * cancelled. Once the PIN is entered, the invite survives relocks until it is accepted or closed.
+ */
 export function useInviteLinks(): void {
   const { dependencies, parentGate, store } = useServices();
 
   useEffect(() => {
+    let isAwaitingPin = false;
+
     function handleUrl(url: string | null): void {
       const token = parseInviteToken(url);
       if (token === null) {
         return;
       }
-      store.set(pendingInviteTokenAtom, token);
+      store.set(pendingInviteAtom, (invite) => (invite?.token === token ? invite : { token }));
       const isLocked = store.get(parentGateAtom).status !== "open";
-      if (store.get(deviceRoleAtom) === "childTablet" && isLocked) {
+      isAwaitingPin = store.get(deviceRoleAtom) === "childTablet" && isLocked;
+      if (isAwaitingPin) {
         parentGate.requestPin("parentArea");
       }
+    }
+
+    function handleGateChange(): void {
+      const { status } = store.get(parentGateAtom);
+      if (status === "closed" && (isAwaitingPin || store.get(pendingInviteAtom)?.isAccepted)) {
+        store.set(pendingInviteAtom, null);
+      }
+      isAwaitingPin &&= status === "pinEntry";
     }
 
     dependencies.deepLinks.getInitialUrl().then(handleUrl).catch(logError);
     const subscriptions = [
       dependencies.deepLinks.onUrl(handleUrl),
-      store.sub(parentGateAtom, () => {
-        if (store.get(parentGateAtom).status === "closed") {
-          store.set(pendingInviteTokenAtom, null);
-        }
-      }),
+      store.sub(parentGateAtom, handleGateChange),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [dependencies, parentGate, store]);

@@ -5,19 +5,24 @@ import { EmailForm } from "./EmailForm";
 import { type CodeSource, SignInCodeForm } from "./SignInCodeForm";
 
 type Props = {
-  initialEmail?: string;
+  /** Starts at the code step, for a code that was already sent to this address. */
+  codeRecipient?: string;
+  onCodeSent?: (email: string) => void;
   /** The form stores nothing itself. A rejection is shown to the user. */
   onSignedIn: (credentials: ParentCredentials) => Promise<void>;
 };
 
 /** Asks for an e-mail address, then for the one-time code sent to it. */
-export function SignInForm({ initialEmail = "", onSignedIn }: Props) {
-  const [email, setEmail] = useState(initialEmail);
-  const [codeSource, setCodeSource] = useState<CodeSource | null>(null);
+export function SignInForm({ codeRecipient, onCodeSent, onSignedIn }: Props) {
+  const [email, setEmail] = useState(codeRecipient ?? "");
+  const [codeSource, setCodeSource] = useState<CodeSource | null>(
+    codeRecipient ? "existing" : null,
+  );
 
   function showCodeForm(recipient: string, source: CodeSource) {
     setEmail(recipient);
     setCodeSource(source);
+    onCodeSent?.(recipient);
   }
 
   return codeSource ? (
