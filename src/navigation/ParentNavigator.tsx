@@ -5,7 +5,7 @@ import { useTheme } from "styled-components/native";
 import { useLiveUpdates } from "../atoms/queries/liveUpdates";
 import { useSelectedChild } from "../atoms/useSelectedChild";
 import { signedInParentAtom } from "../core/account/ParentAccount";
-import { AddChildScreen, EditChildScreen, FamilyStep } from "../features/onboarding";
+import { AddChildScreen, EditChildScreen, NewHouseholdScreen } from "../features/onboarding";
 import { DevicesScreen, PairingCodeScreen, PairTabletScreen } from "../features/pairing";
 import { PinSettingsScreen } from "../features/pin";
 import { ProtectionScreen } from "../features/protection";
@@ -44,7 +44,7 @@ export function ParentNavigator() {
           </Stack.Screen>
         </Stack.Group>
       )}
-      {child ? (
+      {child && (
         <Stack.Group navigationKey={child.id}>
           <Stack.Screen name="Week">
             {({ navigation }) => <WeekScreen child={child} onBack={navigation.goBack} />}
@@ -82,12 +82,8 @@ export function ParentNavigator() {
             )}
           </Stack.Screen>
         </Stack.Group>
-      ) : (
-        <Stack.Screen name="FirstChild">
-          {({ navigation }) => <FamilyStep hasHousehold={false} onBack={navigation.goBack} />}
-        </Stack.Screen>
       )}
-      {isLocal && (
+      {isLocal ? (
         <Stack.Group>
           <Stack.Screen name="PairingCode">
             {({ navigation }) => (
@@ -98,6 +94,18 @@ export function ParentNavigator() {
             {({ navigation }) => <ProtectionScreen onBack={navigation.goBack} />}
           </Stack.Screen>
         </Stack.Group>
+      ) : (
+        <Stack.Screen name="NewHousehold">
+          {({ navigation }) => (
+            <NewHouseholdScreen
+              onBack={navigation.goBack}
+              onDone={({ id }) => {
+                selectChild(id);
+                navigation.popTo("Tabs", { screen: "Today" });
+              }}
+            />
+          )}
+        </Stack.Screen>
       )}
     </Stack.Navigator>
   );

@@ -33,7 +33,7 @@ export function ParentTabs({ navigation }: Props) {
       onPress: () => navigation.navigate("Settings"),
     },
   ];
-  const onAddChild = () => navigation.navigate(household ? "AddChild" : "FirstChild");
+  const onAddChild = () => navigation.navigate(household ? "AddChild" : "NewHousehold");
   const onPairTablet = () => navigation.navigate("PairTablet");
   const onOpenMembership = () => navigation.navigate("Membership");
 
@@ -92,6 +92,7 @@ export function ParentTabs({ navigation }: Props) {
             <FamilyScreen
               actions={actions}
               onAddChild={onAddChild}
+              onCreateHousehold={() => navigation.navigate("NewHousehold")}
               onEditChild={(childId) => navigation.navigate("EditChild", { childId })}
               onRemoveMember={({ id, email }) =>
                 navigation.navigate("RemoveMember", { memberId: id, email })

@@ -18,7 +18,7 @@ export type ParentStackRoutes = {
   Licences: undefined;
   Week: undefined;
   AddChild: undefined;
-  FirstChild: undefined;
+  NewHousehold: undefined;
   /** Without parameters it edits the selected child. */
   EditChild: { childId: string } | undefined;
   PinSettings: undefined;

@@ -72,7 +72,7 @@ it("creates a household with the first child of a parent who has none", async ()
 
   await pressControl("button", "Add a child");
 
-  expect(screen.getByLabelText(/Household/i)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Household name")).toBeOnTheScreen();
 });
 
 it.each([

@@ -169,6 +169,20 @@ describe("members and children", () => {
     expect(tablet.read(signedInParentAtom)).toBeNull();
   });
 
+  it("lets a co-parent start a household of their own", async () => {
+    await openFamily({ household: { role: "coparent" } });
+
+    await pressControl(/Start your own household/);
+
+    expect(screen.getByRole("heading", { name: "New household" })).toBeOnTheScreen();
+  });
+
+  it("offers an owner no second household", async () => {
+    await openFamily();
+
+    expect(screen.queryByRole("button", { name: /Start your own household/ })).toBeNull();
+  });
+
   it("switches to another household that has no child", async () => {
     const device = await startParentPhone();
     const otherHousehold = buildHousehold({ id: "other", name: "The Lees", children: [] });

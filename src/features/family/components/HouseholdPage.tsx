@@ -18,6 +18,7 @@ import { OtherHouseholdList } from "./OtherHouseholdList";
 export type FamilyPageProps = {
   actions: AppBarAction[];
   onAddChild: () => void;
+  onCreateHousehold: () => void;
   onEditChild: (childId: string) => void;
   onRemoveMember: (member: ApiSchemas["Member"]) => void;
   onOpenMembership: () => void;
@@ -59,7 +60,7 @@ export function HouseholdPage(props: Props) {
       {family && <ErrorNotice error={familyQuery.error} onRetry={familyQuery.refetch} />}
       <HouseholdHeader household={household} onOpenMembership={onOpenMembership} />
       <ChildList household={household} onAddChild={onAddChild} onEditChild={onEditChild} />
-      <OtherHouseholdList />
+      <OtherHouseholdList onCreate={props.onCreateHousehold} />
     </Page>
   );
 }

@@ -26,7 +26,7 @@ export function FamilyScreen(props: FamilyPageProps) {
           title={t("empty.title")}
           message={t(isChildTablet ? "empty.tabletMessage" : "empty.message")}
         >
-          {!isChildTablet && <Button label={t("empty.action")} onPress={props.onAddChild} />}
+          {!isChildTablet && <Button label={t("empty.action")} onPress={props.onCreateHousehold} />}
         </EmptyState>
       ) : (
         <QueryStatus query={accountQuery} />

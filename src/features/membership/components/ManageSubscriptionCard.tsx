@@ -20,9 +20,7 @@ export function ManageSubscriptionCard({ status }: Props) {
 
   return (
     <Card title={t("manage.title")}>
-      <MutedText variant="bodyMedium">
-        {t(`manage.${status}`, { store })}
-      </MutedText>
+      <MutedText variant="bodyMedium">{t(`manage.${status}`, { store })}</MutedText>
       {opening.isError && <Notice tone="error" message={t("outcomes.unreachable", { store })} />}
       <Button
         variant="secondary"

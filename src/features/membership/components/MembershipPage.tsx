@@ -42,7 +42,9 @@ export function MembershipPage({ role, ...offerProps }: Props) {
         <Notice icon="lock-outline" message={t(role ? "readOnly.coparent" : "readOnly.tablet")} />
       )}
       <BenefitList />
-      {role === "owner" && <ManageSubscriptionCard status={membership.isCancelled ? "cancelled" : "active"} />}
+      {role === "owner" && (
+        <ManageSubscriptionCard status={membership.isCancelled ? "cancelled" : "active"} />
+      )}
       <LegalLinks />
     </Page>
   );

@@ -3,14 +3,20 @@ import { useState } from "react";
 import { v4 as createUuid } from "uuid";
 
 import { useAccountQuery } from "../../../atoms/queries/account";
-import { listChildren, useCreateChildMutation } from "../../../atoms/queries/children";
+import { useCreateChildMutation } from "../../../atoms/queries/children";
 import { useCreateHouseholdMutation } from "../../../atoms/queries/households";
+import type { ApiSchemas } from "../../../core/api/types";
 import type { ChildValues } from "./useChildForm";
 
 type FamilyValues = ChildValues & { householdName: string };
 
-/** Creates whichever of the first household and the first child the account lacks. */
-export function useCreateFamily(): UseMutationResult<void, Error, FamilyValues> {
+/**
+ * Creates whichever of a household and its first child the account lacks, and resolves with that
+ * child. With `requiredRole`, households in which the parent has another role do not count.
+ */
+export function useCreateFamily(
+  requiredRole?: ApiSchemas["Role"],
+): UseMutationResult<ApiSchemas["Child"], Error, FamilyValues> {
   const [ids] = useState(() => ({ householdId: createUuid(), childId: createUuid() }));
   const { refetch } = useAccountQuery();
   const householdCreation = useCreateHouseholdMutation();
@@ -20,13 +26,17 @@ export function useCreateFamily(): UseMutationResult<void, Error, FamilyValues> 
     mutationFn: async ({ householdName, ...child }) => {
       // The cached account may predate an attempt before a restart, or one on another device.
       const { data: account } = await refetch({ throwOnError: true });
-      if (listChildren(account).length > 0) {
-        return;
+      const households = (account?.households ?? []).filter(
+        ({ role }) => requiredRole === undefined || role === requiredRole,
+      );
+      const [existingChild] = households.flatMap(({ children }) => children);
+      if (existingChild) {
+        return existingChild;
       }
       const household =
-        account?.households[0] ??
+        households[0] ??
         (await householdCreation.mutateAsync({ id: ids.householdId, name: householdName }));
-      await childCreation.mutateAsync({ id: ids.childId, householdId: household.id, ...child });
+      return childCreation.mutateAsync({ id: ids.childId, householdId: household.id, ...child });
     },
   });
 }

@@ -12,13 +12,9 @@ import { ChildFields } from "../ChildFields";
 import { SetupPage } from "../SetupPage";
 import { SignOutButton } from "../SignOutButton";
 
-type Props = {
-  hasHousehold: boolean;
-  /** Passed outside setup, where the page shows neither progress nor sign-out. */
-  onBack?: () => void;
-};
+type Props = { hasHousehold: boolean };
 
-export function FamilyStep({ hasHousehold, onBack }: Props) {
+export function FamilyStep({ hasHousehold }: Props) {
   const { t } = useTranslation(["setup", "common"]);
   const creation = useCreateFamily();
   const form = useChildForm(
@@ -29,8 +25,7 @@ export function FamilyStep({ hasHousehold, onBack }: Props) {
   return (
     <FormikProvider value={form}>
       <SetupPage
-        stepNumber={onBack ? undefined : 1}
-        onBack={onBack}
+        stepNumber={1}
         hero={<Hero title={t("family.title")} />}
         footer={
           <>
@@ -50,7 +45,7 @@ export function FamilyStep({ hasHousehold, onBack }: Props) {
             <MutedText variant="bodySmall">{t("family.inviteHint")}</MutedText>
           </>
         )}
-        {!onBack && <SignOutButton />}
+        <SignOutButton />
       </SetupPage>
     </FormikProvider>
   );
