@@ -31,7 +31,8 @@ def bucket(
     monkeypatch.setenv("S3_ACCESS_KEY_ID", "test")
     monkeypatch.setenv("S3_SECRET_ACCESS_KEY", "test")
     with mock_aws():
-        settings.STORAGES = runpy.run_path(settings.BASE_DIR / "config/settings.py")["STORAGES"]
+        values = runpy.run_path(settings.BASE_DIR / "config/settings/services.py")
+        settings.STORAGES = values["STORAGES"]
         bucket = default_storage.bucket  # type: ignore[attr-defined]
         bucket.create()
         yield bucket
