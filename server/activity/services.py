@@ -1,5 +1,4 @@
 from typing import Any
-from uuid import UUID
 
 from django.db import transaction
 
@@ -12,14 +11,14 @@ from tablets.services import lock_tablet, send_due_revocation_email, update_tabl
 @transaction.atomic
 def store_report(
     *,
-    tablet_id: UUID,
+    tablet: Tablet,
     entries: list[dict[str, Any]],
     learning_events: list[dict[str, Any]],
     session: dict[str, Any] | None = None,
     status: dict[str, Any] | None = None,
 ) -> Tablet:
     """Store a tablet's report. Repeating it, or sending it late, changes nothing more."""
-    tablet = lock_tablet(tablet_id)
+    tablet = lock_tablet(tablet)
     child = tablet.child
 
     ActivityEntry.objects.bulk_create(

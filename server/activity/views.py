@@ -31,7 +31,7 @@ class TabletReportView(APIView):
         report = TabletReportSerializer.parse(request.data)
         entries, learning_events = report["entries"], report["learning_events"]
         tablet = store_report(
-            tablet_id=get_tablet(request).id,
+            tablet=get_tablet(request),
             session=report.get("session"),
             status=report.get("status"),
             entries=entries.valid_items,

@@ -14,7 +14,8 @@ PROBE_PATHS = {"/health", "/ready"}
 
 
 async def send_error(code: ErrorCode, send: Any) -> None:
-    response = add_server_time(build_error_response(code))
+    response = build_error_response(code)
+    add_server_time(response)
     headers = [(name.encode(), value.encode()) for name, value in response.items()]
     await send({"type": "http.response.start", "status": code.status_code, "headers": headers})
     await send({"type": "http.response.body", "body": response.content})

@@ -15,10 +15,12 @@ from uuid import UUID
 from channels.db import database_sync_to_async
 from django.conf import settings
 from django.db import OperationalError
+from django.db.models import Exists, OuterRef
 
 from accounts.models import ParentToken
 from commands.models import Command
 from common.clock import get_current_time
+from common.database import select_ids
 from realtime.protocol import CloseCode
 from tablets.models import Tablet
 from tablets.presence import record_contacts
@@ -48,16 +50,15 @@ class SocketIdentity:
 
 def build_tablet_messages(tablet_ids: Collection[UUID]) -> dict[UUID, Message]:
     record_contacts(tablet_ids)
-    pending_commands = Command.objects.filter_pending(get_current_time()).filter(
-        tablet__in=tablet_ids
+    pending_commands = Command.objects.filter_pending(get_current_time())
+    rows = Tablet.objects.filter(pk__in=select_ids(tablet_ids)).values_list(
+        "pk", "config_version", Exists(pending_commands.filter(tablet=OuterRef("pk")))
     )
-    waiting_tablet_ids = set(pending_commands.values_list("tablet_id", flat=True))
-    config_versions = Tablet.objects.filter(pk__in=tablet_ids).values_list("pk", "config_version")
     return {
         tablet_id: {"type": "fetch"}
-        if tablet_id in waiting_tablet_ids
+        if has_pending_command
         else {"type": "keepalive", "configVersion": config_version}
-        for tablet_id, config_version in config_versions
+        for tablet_id, config_version, has_pending_command in rows
     }
 
 

@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db import transaction
 
 from common.clock import get_current_time
+from common.database import select_ids
 from realtime.publishing import notify_parents
 from tablets.models import Tablet
 
@@ -31,7 +32,7 @@ def record_contacts(tablet_ids: Collection[UUID]) -> None:
     now = get_current_time()
     stale_tablets = (
         Tablet.objects.select_for_update(no_key=True, skip_locked=True)
-        .filter(pk__in=tablet_ids)
+        .filter(pk__in=select_ids(tablet_ids))
         .exclude(last_seen_at__range=(now - LAST_SEEN_RESOLUTION, now))
     )
     Tablet.objects.filter(pk__in=stale_tablets).update(last_seen_at=now)

@@ -15,13 +15,14 @@ from tablets.emails import build_revocation_email
 from tablets.models import RemovedTablet, Tablet, TabletMode
 
 
-def lock_tablet(tablet_id: UUID) -> Tablet:
+def lock_tablet(tablet: Tablet) -> Tablet:
     """Return a fresh, locked copy of the calling tablet."""
-    tablets = Tablet.objects.select_related("child").select_for_update(of=["self"], no_key=True)
     try:
-        return tablets.get(pk=tablet_id)
+        locked_tablet = Tablet.objects.select_for_update(no_key=True).get(pk=tablet.pk)
     except Tablet.DoesNotExist:
         raise ApiError(ErrorCode.DEVICE_REMOVED) from None
+    locked_tablet.child = tablet.child
+    return locked_tablet
 
 
 @transaction.atomic

@@ -132,5 +132,5 @@ def test_query_count_is_independent_of_the_socket_count(
 ) -> None:
     identities = list_identities(*TabletFactory.create_batch(tablet_count))
 
-    with django_assert_num_queries(5):
+    with django_assert_num_queries(4):
         build_messages(identities)
