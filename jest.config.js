@@ -17,7 +17,13 @@ module.exports = {
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
   transform: { "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer" },
-  transformIgnorePatterns: [`node_modules/(?!(${esModulePackages.join("|")})/)`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${esModulePackages.join("|")})/)`,
+    // These builds are already CommonJS.
+    "node_modules/.+/lib/commonjs/",
+  ],
+  // A global is many times slower to read in Jest's sandbox than a local variable.
+  sandboxInjectedGlobals: ["Array", "Error", "Math", "Object"],
   // The default leaves one core idle, which halves the speed of a two-core machine.
   maxWorkers: "100%",
   testTimeout: 60_000,

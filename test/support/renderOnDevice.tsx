@@ -1,9 +1,12 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { act, render } from "@testing-library/react-native";
+import { act, configure, render } from "@testing-library/react-native";
 import type { ReactNode } from "react";
 
 import { AppProviders } from "../../src/app/AppProviders";
 import { flushAsyncWork, type TestDevice } from "./TestDevice";
+
+// A library module loads on first use, which can outlast the default of 1 second.
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Runs `action` and the work that it starts, and lets React render the result. */
 export async function runAndRender(action: () => unknown): Promise<void> {

@@ -1,12 +1,12 @@
 import { timeoutManager } from "@tanstack/react-query";
-import { setUpTests } from "react-native-reanimated";
 
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
-setUpTests();
+// The preset's `performance.now` is a mock function, which records each of React's many calls.
+performance.now = Date.now;
 
 // The query cache's persister delays its last write by up to a second, which would keep a worker
 // alive after its final test.
