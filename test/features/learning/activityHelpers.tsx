@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { listLessons } from "../../../src/core/lessons";
 import { ActivityScreen } from "../../../src/features/learning";
+import { getBoardPadding } from "../../../src/features/learning/logic/geometry";
 import type { Point } from "../../../src/models/illustration";
 import type { LessonContent, PracticeType } from "../../../src/models/lesson";
 import { CHILD_ID, MINUTE_MS } from "../../support/builders";
@@ -12,6 +13,7 @@ import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
 import { startChildTablet, type TabletOptions, type TestDevice } from "../../support/TestDevice";
 
 export const PLAY_AREA = { x: 0, y: 0, width: 1000, height: 600 };
+export const BOARD_PADDING = getBoardPadding(PLAY_AREA);
 
 type PracticeOptions<Type> = TabletOptions & { practiceType: Type; age?: number };
 
@@ -52,6 +54,12 @@ export async function openActivity<Type extends PracticeType>(options: PracticeO
 export async function pressButton(name: string | RegExp): Promise<void> {
   await fireEvent.press(screen.getByRole("button", { name }));
   await runAndRender(() => undefined);
+}
+
+export function listButtonLabels(name: RegExp): string[] {
+  return screen
+    .getAllByRole("button", { name })
+    .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
 }
 
 /** Opens a lesson at its practice step and lays out the play area of its puzzle. */
@@ -101,4 +109,10 @@ export async function completeQuiz(
 export async function completeCheckQuestion(lesson: LessonContent): Promise<void> {
   await pressButton(lesson.choices[lesson.correctIndex]!);
   await pressButton("Next");
+}
+
+/** Continues from a solved puzzle, through the check question, to the wrap-up. */
+export async function continueToWrapUp(lesson: LessonContent): Promise<void> {
+  await pressButton("Next");
+  await completeCheckQuestion(lesson);
 }

@@ -74,13 +74,25 @@ describe("generation", () => {
     expect(placedWords.map(({ word }) => word)).toEqual(["SUN"]);
   });
 
-  test("cells on a 360 x 640 phone are at least 48 points wide", () => {
-    const { card, padding } = getWordSearchLayout({ width: 336, height: 432 }, "above", 15);
+  test.each([
+    [16, 432],
+    [32, 368],
+  ])(
+    "with %i-point words, cells on a 360 x 640 phone are at least 48 points wide",
+    (listFontSize, areaHeight) => {
+      const gridSize = getMaxGridSize({ width: 360, height: 640 });
+      const area = { width: 336, height: areaHeight };
 
-    expect(
-      (card.width - padding) / getMaxGridSize({ width: 360, height: 640 }),
-    ).toBeGreaterThanOrEqual(48);
-  });
+      const { card, padding } = getWordSearchLayout({
+        area,
+        gridSize,
+        listPosition: "above",
+        listFontSize,
+      });
+
+      expect((card.width - padding) / gridSize).toBeGreaterThanOrEqual(48);
+    },
+  );
 });
 
 describe("moves", () => {

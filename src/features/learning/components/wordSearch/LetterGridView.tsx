@@ -20,6 +20,8 @@ import { getWordColor } from "./wordColors";
 type Props = { frame: Rectangle; state: WordSearchState; dispatch: Dispatch<WordSearchAction> };
 
 const HIGHLIGHT_FRACTION = 0.78;
+/** A letter follows the system's text size up to this, at which a "W" fills its cell. */
+const MAX_LETTER_SCALE = 1.5;
 
 const Letter = styled.Text<{ $cellSize: number }>`
   font-family: ${({ theme }) => theme.fontFamilies.extraBold};
@@ -91,7 +93,7 @@ export function LetterGridView({ frame, state, dispatch }: Props) {
                 aria-label={t(labelKey, { letter, row: row + 1, column: column + 1 })}
                 onPress={() => dispatch({ type: "tapCell", cell: { row, column } })}
               >
-                <Letter $cellSize={cellSize} allowFontScaling={false}>
+                <Letter $cellSize={cellSize} maxFontSizeMultiplier={MAX_LETTER_SCALE}>
                   {letter}
                 </Letter>
               </PositionedPressable>

@@ -1,14 +1,21 @@
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 import styled, { useTheme } from "styled-components/native";
 
 import { Icon } from "../../../../components/Icon";
 import type { WordSearchState } from "../../logic/wordSearch";
 import { getWordColor } from "./wordColors";
 
-type Props = { state: WordSearchState; isVertical: boolean; fontSize: number };
+type Props = {
+  state: WordSearchState;
+  isVertical: boolean;
+  /** Already includes the system's text scale. */
+  fontSize: number;
+};
+
+const SCROLL_CONTENT_STYLE = { flexGrow: 1, justifyContent: "center" } as const;
 
 const List = styled.View<{ $isVertical: boolean; $gap: number }>`
-  margin: auto 0;
   flex-direction: ${({ $isVertical }) => ($isVertical ? "column" : "row")};
   flex-wrap: ${({ $isVertical }) => ($isVertical ? "nowrap" : "wrap")};
   align-content: center;
@@ -35,32 +42,38 @@ export function WordList({ state, isVertical, fontSize }: Props) {
   const { t } = useTranslation("activity");
   const { colors, tones } = useTheme();
   return (
-    <List role="list" $isVertical={isVertical} $gap={isVertical ? fontSize / 2 : fontSize / 4}>
-      {state.placedWords.map(({ word }) => {
-        const foundIndex = state.foundWords.findIndex((found) => found.word === word);
-        const isFound = foundIndex >= 0;
-        return (
-          <Chip
-            key={word}
-            accessible
-            role="listitem"
-            aria-label={t(isFound ? "wordsearch.foundWordLabel" : "wordsearch.hiddenWordLabel", {
-              word: word.toLowerCase(),
-            })}
-            $color={isFound ? getWordColor(foundIndex) : colors.surface}
-            $fontSize={fontSize}
-          >
-            <Icon
-              name={isFound ? "check-circle" : "magnify"}
-              size={fontSize}
-              color={tones.break.color}
-            />
-            <Word $fontSize={fontSize} allowFontScaling={false}>
-              {word}
-            </Word>
-          </Chip>
-        );
-      })}
-    </List>
+    <ScrollView
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      contentContainerStyle={SCROLL_CONTENT_STYLE}
+    >
+      <List role="list" $isVertical={isVertical} $gap={isVertical ? fontSize / 2 : fontSize / 4}>
+        {state.placedWords.map(({ word }) => {
+          const foundIndex = state.foundWords.findIndex((found) => found.word === word);
+          const isFound = foundIndex >= 0;
+          return (
+            <Chip
+              key={word}
+              accessible
+              role="listitem"
+              aria-label={t(isFound ? "wordsearch.foundWordLabel" : "wordsearch.hiddenWordLabel", {
+                word: word.toLowerCase(),
+              })}
+              $color={isFound ? getWordColor(foundIndex) : colors.surface}
+              $fontSize={fontSize}
+            >
+              <Icon
+                name={isFound ? "check-circle" : "magnify"}
+                size={fontSize}
+                color={tones.break.color}
+              />
+              <Word $fontSize={fontSize} allowFontScaling={false}>
+                {word}
+              </Word>
+            </Chip>
+          );
+        })}
+      </List>
+    </ScrollView>
   );
 }

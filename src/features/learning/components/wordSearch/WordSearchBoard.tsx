@@ -1,6 +1,7 @@
 import type { Dispatch } from "react";
 
 import { useActivityLayout } from "../../hooks/useActivityLayout";
+import { useWordListFontSize } from "../../hooks/useWordListFontSize";
 import { expandRectangle, type Size } from "../../logic/geometry";
 import type { WordSearchAction, WordSearchState } from "../../logic/wordSearch";
 import { getWordSearchLayout } from "../../logic/wordSearchLayout";
@@ -10,16 +11,18 @@ import { WordList } from "./WordList";
 
 type Props = { area: Size; state: WordSearchState; dispatch: Dispatch<WordSearchAction> };
 
-const PHONE_FONT_SIZE = 16;
-const TABLET_FONT_SIZES = { beside: 34, above: 26 };
-
 export function WordSearchBoard({ area, state, dispatch }: Props) {
-  const { isPhone, isShort } = useActivityLayout();
+  const { isShort } = useActivityLayout();
   const inlinePosition = area.width > area.height * 1.3 ? "beside" : "above";
-  const fontSize = isPhone ? PHONE_FONT_SIZE : TABLET_FONT_SIZES[inlinePosition];
   // In a short window the list is in the sidebar.
   const listPosition = isShort ? "none" : inlinePosition;
-  const { card, padding, wordList } = getWordSearchLayout(area, listPosition, fontSize);
+  const fontSize = useWordListFontSize(listPosition);
+  const { card, padding, wordList } = getWordSearchLayout({
+    area,
+    gridSize: state.grid.length,
+    listPosition,
+    listFontSize: fontSize,
+  });
   return (
     <>
       {wordList && (

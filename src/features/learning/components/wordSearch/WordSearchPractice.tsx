@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
 import type { WordSearchPracticeData } from "../../../../models/lesson";
-import { useActivityLayout } from "../../hooks/useActivityLayout";
+import { useWordListFontSize } from "../../hooks/useWordListFontSize";
 import { createSeed } from "../../logic/random";
 import { createWordSearch, listHiddenWords, reduceWordSearch } from "../../logic/wordSearch";
 import { getMaxGridSize } from "../../logic/wordSearchLayout";
@@ -16,7 +16,7 @@ type Props = { data: WordSearchPracticeData; age: number; onNext: () => void };
 
 export function WordSearchPractice({ data, age, onNext }: Props) {
   const { t } = useTranslation("activity");
-  const { isPhone } = useActivityLayout();
+  const sidebarFontSize = useWordListFontSize("none");
   const maxGridSize = getMaxGridSize(useWindowDimensions());
   const [state, dispatch] = useReducer(reduceWordSearch, null, () =>
     createWordSearch({ words: data.words, age, maxGridSize, seed: createSeed() }),
@@ -43,7 +43,7 @@ export function WordSearchPractice({ data, age, onNext }: Props) {
       isComplete={!nextWord}
       onHelp={() => dispatch({ type: "requestHelp" })}
       onNext={onNext}
-      sidebarContent={<WordList state={state} isVertical={false} fontSize={isPhone ? 14 : 22} />}
+      sidebarContent={<WordList state={state} isVertical={false} fontSize={sidebarFontSize} />}
     >
       <MeasuredArea>
         {(area) => <WordSearchBoard area={area} state={state} dispatch={dispatch} />}
