@@ -3,10 +3,9 @@ import { atom, useAtomValue } from "jotai";
 import { signedInParentAtom } from "../core/account/ParentAccount";
 import type { ChildSchedule } from "../core/api/types";
 import type { Session } from "../core/session";
+import { isQuietLookOn } from "../core/tablet/quietLook";
 import { sessionAtom } from "../core/tablet/SessionStore";
 import { type TabletSettings, tabletSettingsAtom } from "../core/tablet/SettingsStore";
-
-const QUIET_LOOK_MIN_AGE = 9;
 
 export type DeviceRole = "unconfigured" | "childTablet" | "parentPhone";
 
@@ -24,10 +23,6 @@ export type ComfortSettings = {
   isQuietLook: boolean;
 };
 
-export function isQuietLookDefault(age: number): boolean {
-  return age >= QUIET_LOOK_MIN_AGE;
-}
-
 const DEFAULT_COMFORT_SETTINGS: ComfortSettings = {
   isRobotStill: false,
   isScenePlain: false,
@@ -43,7 +38,7 @@ export function getComfortSettings(
     isRobotStill: schedule.stillRobotOn,
     isScenePlain: schedule.plainSceneOn,
     areDigitsHidden: schedule.digitsHidden,
-    isQuietLook: schedule.quietLookOn ?? isQuietLookDefault(age),
+    isQuietLook: isQuietLookOn(schedule, age),
   };
 }
 

@@ -4,6 +4,7 @@ import { listTransitions, type Transition } from "../session";
 import type { ClockAnchor } from "../time/TrustedClock";
 import { getSpeechRate } from "../voice/speechRate";
 import { getWarningText } from "../voice/warningText";
+import { getWordingContext, isQuietLookOn } from "./quietLook";
 import { getPendingCorrectionMs, type SessionRecord } from "./sessionRecord";
 import type { TabletSettings } from "./SettingsStore";
 import { buildTimeRequestReply } from "./timeRequestReply";
@@ -27,6 +28,7 @@ export function buildTransitionPlan(
   }
   const reply = buildTimeRequestReply(record);
   const planTransitions = [...(reply ? [reply] : []), ...transitions.map(translateTransition)];
+  const context = getWordingContext(isQuietLookOn(settings.schedule, settings.child.age));
   return {
     anchor: { trustedMs, wallMs, monotonicMs, bootId },
     transitions: planTransitions.sort((left, right) => left.at - right.at),
@@ -34,7 +36,7 @@ export function buildTransitionPlan(
     tickIntervalMs: settings.mode === "paired" ? BACKGROUND_TICK_INTERVAL_MS : null,
     serviceNotification: {
       title: i18n.t("warnings:service.title"),
-      body: i18n.t("warnings:service.body"),
+      body: i18n.t("warnings:service.body", { context }),
     },
   };
 }

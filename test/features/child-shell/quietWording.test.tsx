@@ -27,3 +27,20 @@ it("tells a ten-year-old that a parent was asked for more time", async () => {
 
   expect(screen.getByText(/I asked a parent/)).toBeOnTheScreen();
 });
+
+it("tells a ten-year-old in the practice run that a parent resumes", async () => {
+  await startAtAgeTen();
+  await pressButton("Try it together");
+
+  for (let stepIndex = 0; stepIndex < 4; stepIndex += 1) {
+    await pressButton("Next");
+  }
+
+  expect(screen.getByText(/^A parent resumes/)).toBeOnTheScreen();
+});
+
+it("names parents in a ten-year-old's service notification", async () => {
+  const device = await startAtAgeTen();
+
+  expect(device.dependencies.screenTime.plan?.serviceNotification.body).toMatch(/Your parents/);
+});

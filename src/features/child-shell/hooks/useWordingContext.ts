@@ -1,8 +1,8 @@
 import { useAtomValue } from "jotai";
 
 import { comfortSettingsAtom } from "../../../atoms/tabletAtoms";
+import { getWordingContext, type WordingContext } from "../../../core/tablet/quietLook";
 
-/** The i18next context that selects the wording for older children, where a key has one. */
-export function useWordingContext(): "quiet" | undefined {
-  return useAtomValue(comfortSettingsAtom).isQuietLook ? "quiet" : undefined;
+export function useWordingContext(): WordingContext {
+  return getWordingContext(useAtomValue(comfortSettingsAtom).isQuietLook);
 }

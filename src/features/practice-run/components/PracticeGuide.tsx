@@ -6,6 +6,7 @@ import { ChildButton } from "../../../components/child/ChildButton";
 import { ChildCard } from "../../../components/child/ChildCard";
 import { useChildLayout } from "../../../components/child/useChildLayout";
 import { MutedText } from "../../../components/ColoredText";
+import { useWordingContext } from "../../child-shell";
 import type { PracticeStep } from "../logic/practiceSteps";
 
 type Props = {
@@ -34,6 +35,7 @@ const Copy = styled.View<{ $fontScale: number }>`
 export function PracticeGuide({ stepName, stepNumber, stepCount, onNext }: Props) {
   const { t } = useTranslation("child");
   const { isCompact, fontScale } = useChildLayout();
+  const context = useWordingContext();
   const timedAction = { label: t("practice.next"), icon: "skip-next", variant: "tinted" } as const;
   const action = {
     play: timedAction,
@@ -51,7 +53,7 @@ export function PracticeGuide({ stepName, stepNumber, stepCount, onNext }: Props
           {t("practice.progress", { number: stepNumber, total: stepCount })}
         </MutedText>
         <Text variant={isCompact ? "bodyMedium" : "titleMedium"}>
-          {t(`practice.guidance.${stepName}`)}
+          {t(`practice.guidance.${stepName}`, { context })}
         </Text>
       </Copy>
       <ChildButton {...action} tone="play" onPress={onNext} />
