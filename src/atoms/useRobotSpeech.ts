@@ -11,10 +11,19 @@ const speechRateAtom = atom((get) => {
   return settings && getSpeechRate(settings.schedule);
 });
 
+type Options = {
+  isWarning?: boolean;
+  /** When false, `text` is spoken only by `replay`. */
+  isAutomatic?: boolean;
+};
+
 type RobotSpeech = { isVoiceOn: boolean; replay: () => void };
 
 /** Speaks `text` once each time it changes, or announces it when a screen reader is on. */
-export function useRobotSpeech(text: string | null, { isWarning = false } = {}): RobotSpeech {
+export function useRobotSpeech(
+  text: string | null,
+  { isWarning = false, isAutomatic = true }: Options = {},
+): RobotSpeech {
   const { voice, dependencies } = useServices();
   const rate = useAtomValue(speechRateAtom);
   const utterance = useMemo(
@@ -33,21 +42,22 @@ export function useRobotSpeech(text: string | null, { isWarning = false } = {}):
     if (!utterance) {
       return;
     }
-    let isSpoken = dependencies.lifecycle.isInForeground();
-    replay();
-    const unsubscribe = dependencies.lifecycle.onChange((isInForeground) => {
+    let isPending = isAutomatic;
+    const handleLifecycleChange = (isInForeground: boolean) => {
       if (!isInForeground) {
         voice.cancel(utterance);
-      } else if (!isSpoken) {
-        isSpoken = true;
+      } else if (isPending) {
+        isPending = false;
         replay();
       }
-    });
+    };
+    handleLifecycleChange(dependencies.lifecycle.isInForeground());
+    const unsubscribe = dependencies.lifecycle.onChange(handleLifecycleChange);
     return () => {
       unsubscribe();
       voice.cancel(utterance);
     };
-  }, [utterance, replay, voice, dependencies]);
+  }, [utterance, isAutomatic, replay, voice, dependencies]);
 
   return { isVoiceOn: rate !== null, replay };
 }

@@ -60,6 +60,32 @@ test("a rotation does not repeat the robot's speech", async ({ tablet, seedSingl
   expect(await tablet.device.listSpokenTexts()).toHaveLength(1);
 });
 
+for (const viewport of [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+]) {
+  test(`with every option on, Child Home and Break fit a ${viewport.width} x ${viewport.height} phone`, async ({
+    tablet,
+    seedSingle,
+    advanceToNext,
+  }) => {
+    await tablet.setViewportSize(viewport);
+    await seedSingle({
+      schedule: {
+        timeRequestsOn: true,
+        nextActivityCards: ["snack", "blocks", "outside", "story", "drawing", "pet"],
+      },
+    });
+    await tablet.device.evaluate(({ dependencies }) => dependencies.screenTime.chooseAllowedApps());
+    await expect(tablet.getByText(/can see your breaks/)).toBeInViewport({ ratio: 1 });
+
+    await advanceToNext("lock");
+
+    await expect(tablet.getByRole("button", { name: "Open Talker" })).toBeVisible();
+    await expect(tablet.getByRole("button", { name: "Ideas" })).toBeInViewport({ ratio: 1 });
+  });
+}
+
 test("Back to the game appears only after a resume", async ({
   tablet,
   seedPaired,

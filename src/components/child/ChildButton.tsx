@@ -16,22 +16,25 @@ type Props = {
   isIconOnly?: boolean;
   /** Takes a share of the spare width of its row. */
   isFlexible?: boolean;
+  /** Puts the icon above a smaller label, so that more fits in a phone's row. */
+  isStacked?: boolean;
 };
 
 const Container = styled(PressableSurface)<{
   $background: string;
   $padding: number;
   $isFlexible: boolean;
+  $isStacked: boolean;
 }>`
   min-height: ${({ theme }) => theme.touchTarget.child}px;
   min-width: ${({ theme }) => theme.touchTarget.child}px;
   max-width: 100%;
   flex-grow: ${({ $isFlexible }) => ($isFlexible ? 1 : 0)};
   padding: 8px ${({ $padding }) => $padding}px;
-  flex-direction: row;
+  flex-direction: ${({ $isStacked }) => ($isStacked ? "column" : "row")};
   align-items: center;
   justify-content: center;
-  gap: ${({ theme }) => theme.spacing.sm}px;
+  gap: ${({ theme, $isStacked }) => ($isStacked ? 2 : theme.spacing.sm)}px;
   border-radius: ${({ theme }) => theme.touchTarget.child / 2}px;
   background-color: ${({ $background }) => $background};
 `;
@@ -44,6 +47,7 @@ export function ChildButton({
   tone: toneName = "break",
   isIconOnly = false,
   isFlexible = false,
+  isStacked = false,
 }: Props) {
   const { colors, tones } = useTheme();
   const { isCompact } = useChildLayout();
@@ -53,19 +57,22 @@ export function ChildButton({
     secondary: { background: colors.surface, foreground: tone.color },
     tinted: { background: tone.container, foreground: tone.onContainer },
   }[variant];
+  const rowLabelVariant = isCompact ? "titleMedium" : "headlineSmall";
+  const rowPadding = isCompact || isIconOnly ? 16 : 28;
 
   return (
     <Container
       aria-label={label}
       onPress={() => onPress()}
       $background={background}
-      $padding={isCompact || isIconOnly ? 16 : 28}
+      $padding={isStacked ? 8 : rowPadding}
       $isFlexible={isFlexible}
+      $isStacked={isStacked}
     >
       <Icon name={icon} size={isCompact ? 28 : 32} color={foreground} />
       {!isIconOnly && (
         <ColoredText
-          variant={isCompact ? "titleMedium" : "headlineSmall"}
+          variant={isStacked ? "labelLarge" : rowLabelVariant}
           $color={foreground}
           $isCentered
         >

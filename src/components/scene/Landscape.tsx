@@ -6,7 +6,7 @@ import styled from "styled-components/native";
 import { SCENE_PALETTES, type SceneVariant } from "./scenePalettes";
 import { Cloud, Moon, Sun, Tree } from "./sceneShapes";
 
-type Props = { variant: SceneVariant; hasDecorations: boolean };
+type Props = { variant: SceneVariant; hasDecorations: boolean; hasSun: boolean };
 
 const CLOUD_COLOR = "rgba(255, 255, 255, 0.55)";
 
@@ -26,13 +26,12 @@ const Hills = styled.View`
   height: 36%;
 `;
 
-export const Landscape = memo(function Landscape({ variant, hasDecorations }: Props) {
+export const Landscape = memo(function Landscape({ variant, hasDecorations, hasSun }: Props) {
   const gradientId = useId();
   const { width, height } = useWindowDimensions();
   const unit = Math.min(width, height) / 100;
   const palette = SCENE_PALETTES[variant];
   const isNight = variant === "night";
-  const hasSun = variant === "break" || variant === "morning";
 
   return (
     <>

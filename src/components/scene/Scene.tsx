@@ -8,7 +8,12 @@ import { SCENE_PALETTES, type SceneVariant } from "./scenePalettes";
 /** `quiet` keeps only the sky and the hills; `plain` is one flat colour. */
 export type SceneDetail = "full" | "quiet" | "plain";
 
-type Props = { variant: SceneVariant; detail?: SceneDetail; children?: ReactNode };
+type Props = {
+  variant: SceneVariant;
+  detail?: SceneDetail;
+  hasSun?: boolean;
+  children?: ReactNode;
+};
 
 const Root = styled.View<{ $variant: SceneVariant }>`
   flex: 1;
@@ -22,12 +27,12 @@ const Backdrop = styled(FadeIn)`
   height: 100%;
 `;
 
-export function Scene({ variant, detail = "full", children }: Props) {
+export function Scene({ variant, detail = "full", hasSun = false, children }: Props) {
   return (
     <Root $variant={variant}>
       {detail !== "plain" && (
         <Backdrop key={variant} testID={`scene-${variant}-${detail}`} aria-hidden>
-          <Landscape variant={variant} hasDecorations={detail === "full"} />
+          <Landscape variant={variant} hasDecorations={detail === "full"} hasSun={hasSun} />
         </Backdrop>
       )}
       {children}

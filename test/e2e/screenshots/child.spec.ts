@@ -69,6 +69,9 @@ test("every option on", async ({ tablet, seedSingle, advanceToNext }) => {
 
   await advanceToNext("lock");
   await captureChildScreen(tablet, "child-break-first-then");
+
+  await tablet.getByRole("button", { name: /Choose again/ }).click();
+  await captureChildScreen(tablet, "child-break-choice");
 });
 
 test("quiet look", async ({ tablet, seedSingle, advanceClock }) => {
@@ -89,6 +92,17 @@ test("a day without breaks", async ({ tablet, seedPaired, advanceClock }) => {
   await expect(tablet.getByText("No breaks today", { exact: true })).toBeVisible();
   await advanceClock(1);
   await captureChildScreen(tablet, "child-home-breaks-paused");
+});
+
+test.describe("on an iPad", () => {
+  test.use({ platform: "ios" });
+
+  test("a break without learning", async ({ tablet, seedSingle, advanceToNext }) => {
+    await seedSingle({ schedule: { learningOn: false } });
+    await allowSampleApp(tablet);
+    await advanceToNext("lock");
+    await captureChildScreen(tablet, "child-break-ipad-no-learning");
+  });
 });
 
 test("practice run", async ({ tablet, seedSingle }) => {
@@ -128,7 +142,7 @@ test.describe("in the evening", () => {
     await captureChildScreen(tablet, "child-bedtime-morning");
   });
 
-  test("bedtime steps", async ({ tablet, seedSingle, advanceToNext }) => {
+  test("bedtime steps", async ({ tablet, seedSingle, advanceClock, advanceToNext }) => {
     await seedSingle({
       nickname: LONG_NAME,
       schedule: { bedtimeSteps: ["teeth", "pyjamas", "story", "lightsOut"] },
@@ -136,6 +150,9 @@ test.describe("in the evening", () => {
     await allowSampleApp(tablet);
     await advanceToNext("warning");
     await captureChildScreen(tablet, "child-bedtime-warning");
+
+    await advanceClock(1);
+    await captureChildScreen(tablet, "child-bedtime-warning-steps");
 
     await advanceToNext("lock");
     await captureChildScreen(tablet, "child-bedtime-steps");

@@ -36,6 +36,15 @@ it("speaks its encouragement, and again on request", async () => {
   expect(texts.filter((text) => text.startsWith("It’s break time."))).toHaveLength(2);
 });
 
+it.each([
+  [true, /tap the puzzle piece.*tap the wind.*tap the light bulb/],
+  [false, /^(?!.*puzzle).*tap the wind.*tap the light bulb/s],
+])("with learningOn %j names the picture of each button aloud", async (learningOn, expected) => {
+  const device = await startBreak({ schedule: { learningOn } });
+
+  expect(device.dependencies.speech.listTexts().at(-1)).toMatch(expected);
+});
+
 it("has no replay button when the voice is off", async () => {
   await startBreak({ schedule: { voiceOn: false } });
 
@@ -83,6 +92,15 @@ describe("when the countdown has ended", () => {
     await advanceMinutes(device, Math.max(0, waitingMinutes));
 
     expect(device.dependencies.screenTime.isKeptAwake).toBe(expected);
+  });
+
+  it("says aloud after a resume which button returns to the game", async () => {
+    const device = await startBreak();
+    await advanceMinutes(device, 5);
+
+    await runCommand(device, "resume");
+
+    expect(device.dependencies.speech.listTexts().at(-1)).toMatch(/tap the triangle/);
   });
 
   it("returns to the game after a resume", async () => {

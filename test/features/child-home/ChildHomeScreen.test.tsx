@@ -37,6 +37,16 @@ it("counts seconds in the last minute", async () => {
   expect(screen.getByRole("timer")).toHaveAccessibleName("59 seconds until your break");
 });
 
+it("after a heads-up, says on request that the break is near", async () => {
+  const device = await startChildScreens();
+  await advanceMinutes(device, 26);
+
+  await pressButton("Say it again");
+
+  const texts = device.dependencies.speech.listTexts();
+  expect(texts.filter((text) => text === "It’s nearly break time.")).toHaveLength(1);
+});
+
 it("counts to bedtime when the break is skipped", async () => {
   await startChildScreens({ startTime: "19:25:00" });
 

@@ -26,7 +26,13 @@ import { SleepingRobot } from "../components/SleepingRobot";
 const Body = styled(Column)`
   flex-grow: 1;
   align-items: center;
-  justify-content: space-evenly;
+`;
+
+/** Takes the spare height, so that the words stay on the hills. */
+const RobotArea = styled.View`
+  flex-grow: 1;
+  align-self: stretch;
+  justify-content: center;
 `;
 
 const Actions = styled(Row)`
@@ -52,6 +58,7 @@ export function BedtimeScreen() {
   return (
     <ChildFrame
       sceneVariant={period}
+      hasSun={!isNight}
       topBarEnd={
         <>
           <AllowedAppButtons isNight={isNight} />
@@ -60,13 +67,19 @@ export function BedtimeScreen() {
       }
     >
       <Body $gap="lg">
-        <FittedSquare
-          minSize={140}
-          maxSize={Math.min(440, width * 0.8)}
-          renderContent={(size) =>
-            isNight ? <SleepingRobot size={size} /> : <ComfortRobot pose="wave" size={size * 0.8} />
-          }
-        />
+        <RobotArea>
+          <FittedSquare
+            minSize={140}
+            maxSize={Math.min(440, width * 0.8)}
+            renderContent={(size) =>
+              isNight ? (
+                <SleepingRobot size={size} />
+              ) : (
+                <ComfortRobot pose="wave" size={size * 0.8} />
+              )
+            }
+          />
+        </RobotArea>
         <Column $gap="xs">
           <ColoredText
             role="heading"

@@ -10,28 +10,37 @@ export type BreakActionHandlers = {
   onShowIdeas: () => void;
 };
 
-export function BreakActions({ onLearn, onBreathe, onShowIdeas }: BreakActionHandlers) {
+type Props = BreakActionHandlers & { isSingleRow: boolean };
+
+export function BreakActions({ isSingleRow, onLearn, onBreathe, onShowIdeas }: Props) {
   const { t } = useTranslation("child");
-  const isLearningAvailable = useIsLearningAvailable();
+  const rowButtonProps = { isFlexible: true, isStacked: isSingleRow };
+  const learnButton = useIsLearningAvailable() && (
+    <ChildButton
+      {...(isSingleRow && rowButtonProps)}
+      icon="puzzle"
+      label={t("break.learn")}
+      onPress={onLearn}
+    />
+  );
 
   return (
     <Column $gap="sm">
-      {isLearningAvailable && (
-        <ChildButton icon="puzzle" label={t("break.learn")} onPress={onLearn} />
-      )}
+      {!isSingleRow && learnButton}
       <Row $gap="sm" $isWrapping>
+        {isSingleRow && learnButton}
         <ChildButton
+          {...rowButtonProps}
           variant="secondary"
           icon="weather-windy"
           label={t("break.breathe")}
-          isFlexible
           onPress={onBreathe}
         />
         <ChildButton
+          {...rowButtonProps}
           variant="secondary"
           icon="lightbulb-on-outline"
           label={t("break.ideas")}
-          isFlexible
           onPress={onShowIdeas}
         />
       </Row>

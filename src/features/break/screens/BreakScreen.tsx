@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useServices } from "../../../atoms/serviceAtoms";
 import { useSession } from "../../../atoms/tabletAtoms";
 import { ChildButton } from "../../../components/child/ChildButton";
+import { useChildLayout } from "../../../components/child/useChildLayout";
 import { logError } from "../../../core/async/logError";
 import type { SessionState } from "../../../core/session";
 import {
@@ -13,6 +14,7 @@ import {
   SessionDisc,
   useBlockBackButton,
 } from "../../child-shell";
+import { useIsLearningAvailable } from "../../learning";
 import { NextActivityPanel, useNextActivity } from "../../next-activity";
 import { WeatherBadge } from "../../weather";
 import { type BreakActionHandlers, BreakActions } from "../components/BreakActions";
@@ -28,14 +30,16 @@ const LOCKED_PHASES: Partial<Record<SessionState, BreakPhase>> = {
 export function BreakScreen(actionHandlers: BreakActionHandlers) {
   const { t } = useTranslation("child");
   const { tablet } = useServices();
+  const { isNarrow } = useChildLayout();
   const phase = LOCKED_PHASES[useSession().state] ?? "resumed";
   const encouragement = useEncouragement();
   const hasNextActivity = useNextActivity().cards.length > 0 && phase !== "resumed";
+  const isLearningAvailable = useIsLearningAvailable();
   useBlockBackButton();
   useKeepAwakeWhileWaiting();
 
   const panels = {
-    running: <BreakActions {...actionHandlers} />,
+    running: <BreakActions {...actionHandlers} isSingleRow={isNarrow && hasNextActivity} />,
     waiting: <ResumePinButton tone="break" />,
     resumed: (
       <ChildButton
@@ -45,6 +49,12 @@ export function BreakScreen(actionHandlers: BreakActionHandlers) {
         onPress={() => tablet.returnToGame().catch(logError)}
       />
     ),
+  };
+
+  const spokenHints = {
+    running: t(`break.spokenHints.${isLearningAvailable ? "withLearning" : "withoutLearning"}`),
+    waiting: undefined,
+    resumed: t("break.spokenHints.resumed"),
   };
 
   return (
@@ -67,6 +77,7 @@ export function BreakScreen(actionHandlers: BreakActionHandlers) {
         )
       }
       panel={panels[phase]}
+      spokenHint={spokenHints[phase]}
     />
   );
 }

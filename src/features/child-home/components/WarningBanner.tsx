@@ -21,6 +21,9 @@ type Props = { warning: Omit<Warning, "id" | "at"> };
 /** The longest lead time of a warning, so that equal minutes always draw an equal sector. */
 const FULL_DISC_MINUTES = 15;
 
+/** From this width the banner fits between the top bar's buttons. Below it, it covers them. */
+const WIDE_MIN_WIDTH = 960;
+
 const Anchor = styled(FadeIn)<{ $top: number }>`
   position: absolute;
   top: ${({ $top }) => $top}px;
@@ -30,13 +33,12 @@ const Anchor = styled(FadeIn)<{ $top: number }>`
   pointer-events: none;
 `;
 
-const Banner = styled.View<{ $tone: ToneName; $isCompact: boolean }>`
-  width: 100%;
-  max-width: 640px;
+const Banner = styled.View<{ $tone: ToneName; $isCompact: boolean; $isWide: boolean }>`
+  width: ${({ $isWide }) => ($isWide ? "640px" : "100%")};
   flex-direction: row;
   align-items: center;
   gap: ${({ $isCompact }) => ($isCompact ? 8 : 16)}px;
-  padding: ${({ $isCompact }) => ($isCompact ? "6px 10px" : "10px 20px")};
+  padding: ${({ $isCompact }) => ($isCompact ? "6px 10px" : "8px 20px")};
   border-radius: ${({ $isCompact }) => ($isCompact ? 24 : 32)}px;
   border-width: 2px;
   border-color: ${({ theme }) => theme.colors.surface};
@@ -55,7 +57,7 @@ function getWarningTone({ countdownTarget, isBeforeWarningPeriod }: Props["warni
 /** Takes no touches. It is spoken, or announced to a screen reader, once when it mounts. */
 export function WarningBanner({ warning }: Props) {
   const { top } = useSafeAreaInsets();
-  const { isCompact } = useChildLayout();
+  const { width, isCompact } = useChildLayout();
   const { isRobotStill } = useAtomValue(comfortSettingsAtom);
   const tone = getWarningTone(warning);
   const color = useTheme().tones[tone].onContainer;
@@ -70,22 +72,26 @@ export function WarningBanner({ warning }: Props) {
   };
 
   return (
-    <Anchor $top={top + (isCompact ? 4 : 12)}>
-      <Banner $tone={tone} $isCompact={isCompact} style={SHADOW_STYLE}>
+    <Anchor $top={top + (isCompact ? 4 : 8)}>
+      <Banner
+        $tone={tone}
+        $isCompact={isCompact}
+        $isWide={width >= WIDE_MIN_WIDTH}
+        style={SHADOW_STYLE}
+      >
         <View aria-hidden>
-          <Robot size={isCompact ? 54 : 80} isStill={isRobotStill} />
+          <Robot size={isCompact ? 46 : 64} isStill={isRobotStill} />
         </View>
         <Fill>
           <ColoredText variant={isCompact ? "titleMedium" : "headlineMedium"} $color={color}>
             {title}
           </ColoredText>
-
           <ColoredText variant={isCompact ? "bodyMedium" : "titleMedium"} $color={color}>
             {body}
           </ColoredText>
         </Fill>
         <View aria-hidden>
-          <TargetDisc countdown={countdown} tone={tone} size={isCompact ? 52 : 76} />
+          <TargetDisc countdown={countdown} tone={tone} size={isCompact ? 48 : 68} />
         </View>
       </Banner>
     </Anchor>

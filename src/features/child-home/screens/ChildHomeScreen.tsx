@@ -11,9 +11,9 @@ import {
   TopBarButton,
   useWordingContext,
 } from "../../child-shell";
-import { TodayLearningCard } from "../../learning";
 import { WeatherBadge } from "../../weather";
 import { HomeExtras } from "../components/HomeExtras";
+import { HomePanel } from "../components/HomePanel";
 import { HomeView } from "../components/HomeView";
 import { useHomeMessage } from "../hooks/useHomeMessage";
 import { getNextLockKind } from "../logic/nextLockKind";
@@ -65,7 +65,7 @@ export function ChildHomeScreen({ onStartPractice }: Props) {
         </>
       }
       secondaryRow={<HomeExtras />}
-      panel={<TodayLearningCard />}
+      panel={<HomePanel />}
       footnote={
         <ColoredText
           variant={isCompact ? "labelSmall" : "titleSmall"}

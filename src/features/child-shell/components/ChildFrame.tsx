@@ -12,6 +12,8 @@ import { Row } from "../../../components/Stack";
 
 type Props = {
   sceneVariant: SceneVariant;
+  /** Set it only where the content leaves the horizon uncovered. */
+  hasSun?: boolean;
   topBarStart?: ReactNode;
   topBarEnd?: ReactNode;
   children: ReactNode;
@@ -47,13 +49,13 @@ export function getSceneDetail({ isScenePlain, isQuietLook }: ComfortSettings): 
 }
 
 /** The landscape, safe area and top bar of a child screen. It scrolls only when it overflows. */
-export function ChildFrame({ sceneVariant, topBarStart, topBarEnd, children }: Props) {
+export function ChildFrame({ sceneVariant, hasSun, topBarStart, topBarEnd, children }: Props) {
   const comfortSettings = useAtomValue(comfortSettingsAtom);
   const insets = useSafeAreaInsets();
   const { isCompact } = useChildLayout();
 
   return (
-    <Scene variant={sceneVariant} detail={getSceneDetail(comfortSettings)}>
+    <Scene variant={sceneVariant} detail={getSceneDetail(comfortSettings)} hasSun={hasSun}>
       <StatusBar barStyle={sceneVariant === "night" ? "light-content" : "dark-content"} />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={SCROLL_CONTENT_STYLE}>
         <Content $insets={insets} $margin={isCompact ? 12 : 28}>

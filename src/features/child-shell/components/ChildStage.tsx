@@ -18,6 +18,8 @@ export type StageSlots = {
   topBarEnd?: ReactNode;
   /** Beside the step strip, or below it in a portrait or narrow window. */
   panel: ReactNode;
+  /** Names the buttons of `panel` by their pictures, for a child who cannot read. */
+  spokenHint?: string;
   /** A row of further cards and buttons. */
   secondaryRow?: ReactNode;
   footnote?: ReactNode;
@@ -33,7 +35,7 @@ type Props = StageSlots & {
 };
 
 const SIDE_BY_SIDE_MIN_WIDTH = 720;
-const MIN_DISC_SIZE = 180;
+const MIN_DISC_SIZES = { narrow: 104, wide: 180 };
 const MAX_ROBOT_SIZE = 330;
 
 const Region = styled.View<{ $isRow?: boolean; $gap?: number }>`
@@ -42,10 +44,10 @@ const Region = styled.View<{ $isRow?: boolean; $gap?: number }>`
 `;
 
 /** One tree serves both orientations, so that a rotation does not repeat speech or the fly-in. */
-const Stage = styled(Region)`
+const Stage = styled(Region)<{ $minHeight: number }>`
   flex-grow: 1;
   justify-content: center;
-  min-height: ${MIN_DISC_SIZE}px;
+  min-height: ${({ $minHeight }) => $minHeight}px;
 `;
 
 /** Static, so that the landscape disc is positioned against the whole stage. */
@@ -87,20 +89,31 @@ const MessageArea = styled.View<{ $isLandscape: boolean; $indent: number }>`
 /** Keeps the robot, the disc and the step strip in the same positions in every daytime state. */
 export function ChildStage(props: Props) {
   const { tone, robotPose, hasFlyIn, renderDisc, secondaryRow } = props;
-  const { width, fontScale, isCompact, isLandscape } = useChildLayout();
+  const { width, fontScale, isCompact, isLandscape, isNarrow, isSmallPhone } = useChildLayout();
   const wordingContext = useWordingContext();
   const isSideBySide = isLandscape && width / fontScale >= SIDE_BY_SIDE_MIN_WIDTH;
   const gap = isCompact ? 8 : 16;
+  const minDiscSize = MIN_DISC_SIZES[isNarrow ? "narrow" : "wide"];
   const maxDiscSize = Math.min(440, width * 0.55);
 
   return (
-    <ChildFrame sceneVariant={tone} topBarStart={props.topBarStart} topBarEnd={props.topBarEnd}>
-      <Stage>
+    <ChildFrame
+      sceneVariant={tone}
+      hasSun={tone === "break" && !secondaryRow && !isSmallPhone}
+      topBarStart={props.topBarStart}
+      topBarEnd={props.topBarEnd}
+    >
+      <Stage $minHeight={minDiscSize}>
         <MessageArea
           $isLandscape={isLandscape}
           $indent={isCompact && !isLandscape ? 12 : width * 0.08}
         >
-          <RobotMessage text={props.message} tone={tone} isSilent={props.isMessageSilent} />
+          <RobotMessage
+            text={props.message}
+            tone={tone}
+            spokenHint={props.spokenHint}
+            isSilent={props.isMessageSilent}
+          />
         </MessageArea>
         <Figures $maxHeight={isLandscape ? MAX_ROBOT_SIZE : maxDiscSize}>
           <RobotArea $isLandscape={isLandscape}>
@@ -113,11 +126,7 @@ export function ChildStage(props: Props) {
             />
           </RobotArea>
           <DiscArea $isLandscape={isLandscape}>
-            <FittedSquare
-              minSize={MIN_DISC_SIZE}
-              maxSize={maxDiscSize}
-              renderContent={renderDisc}
-            />
+            <FittedSquare minSize={minDiscSize} maxSize={maxDiscSize} renderContent={renderDisc} />
           </DiscArea>
         </Figures>
       </Stage>

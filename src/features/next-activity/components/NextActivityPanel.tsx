@@ -10,10 +10,10 @@ import { Row } from "../../../components/Stack";
 import { useNextActivity } from "../hooks/useNextActivity";
 import { PictureBoard, PictureRow } from "./PictureBoard";
 
-const FirstThenCard = styled(PressableSurface)`
+const FirstThenCard = styled(PressableSurface)<{ $isCompact: boolean }>`
   flex-grow: 1;
   flex-shrink: 1;
-  padding: 12px 8px;
+  padding: ${({ $isCompact }) => ($isCompact ? 8 : 12)}px 8px;
   border-radius: ${({ theme }) => theme.shape.childCard}px;
   background-color: ${({ theme }) => theme.colors.surface};
 `;
@@ -32,11 +32,9 @@ export function NextActivityPanel() {
   if (chosenCard === undefined) {
     return (
       <PictureBoard title={t("nextActivity.title")}>
-        <PictureRow $gap="sm">
-          {cards.map((card) => (
-            <PictureCard key={card} name={card} size={cardSize} onPress={() => chooseCard(card)} />
-          ))}
-        </PictureRow>
+        {cards.map((card) => (
+          <PictureCard key={card} name={card} size={cardSize} onPress={() => chooseCard(card)} />
+        ))}
       </PictureBoard>
     );
   }
@@ -44,6 +42,7 @@ export function NextActivityPanel() {
     <FirstThenCard
       aria-label={t("nextActivity.change", { summary })}
       onPress={() => chooseCard(null)}
+      $isCompact={isCompact}
     >
       <PictureRow $gap={isCompact ? "sm" : "xl"}>
         <Row $gap={isCompact ? "sm" : "lg"}>
