@@ -26,7 +26,7 @@ export const protectionStatusAtom = atom<ProtectionStatus | null>(null);
 /** Keeps native code executing the current plan, and watches the permissions that it needs. */
 export class Protection {
   private wasAuthorised = false;
-  private appliedPlan: { revision: number; json: string } | null = null;
+  private appliedPlan: { revision: number; json: string; inputs: unknown[] } | null = null;
   private latestRevision = 0;
 
   constructor(private readonly context: ServiceContext) {}
@@ -62,15 +62,20 @@ export class Protection {
     if (!record || !settings) {
       return;
     }
-    const plan = buildTransitionPlan(record, settings, clock.getAnchor());
+    const anchor = clock.getAnchor();
+    // Every tick publishes, and building a plan translates each of its texts.
+    const inputs = [record.sequence, settings, anchor];
+    if (this.appliedPlan?.inputs.every((input, index) => input === inputs[index])) {
+      return;
+    }
+    const plan = buildTransitionPlan(record, settings, anchor);
     const json = JSON.stringify(plan);
     if (json !== this.appliedPlan?.json) {
       // Revisions start from the time, so that they do not repeat after a restart.
       this.latestRevision = Math.max(this.latestRevision + 1, clock.getNowMs());
-      const revision = this.latestRevision;
-      await dependencies.screenTime.applyTransitionPlan({ ...plan, revision });
-      this.appliedPlan = { revision, json };
+      await dependencies.screenTime.applyTransitionPlan({ ...plan, revision: this.latestRevision });
     }
+    this.appliedPlan = { revision: this.latestRevision, json, inputs };
   });
 
   /** Call after the session is gone. */

@@ -1,3 +1,4 @@
+import { i18n } from "../../../src/core/i18n";
 import { recentEventsAtom } from "../../../src/core/tablet/EventLog";
 import { protectionStatusAtom } from "../../../src/core/tablet/Protection";
 import { sessionAtom } from "../../../src/core/tablet/SessionStore";
@@ -89,6 +90,15 @@ describe("the native plan", () => {
     await device.advance(20 * SECOND_MS);
 
     expect(device.dependencies.screenTime.plan).toBe(plan);
+  });
+
+  it("is not translated again by an idle tick", async () => {
+    const device = await startChildTablet();
+    const translate = jest.spyOn(i18n, "t");
+
+    await device.services.tablet.runDueWork();
+
+    expect(translate).not.toHaveBeenCalled();
   });
 });
 
