@@ -6,7 +6,7 @@ import styled from "styled-components/native";
 
 import { useIsMotionReduced } from "../hooks/useIsMotionReduced";
 import { ROBOT_ANIMATIONS } from "./robotAnimations";
-import { DAY_PALETTE, NIGHT_PALETTE } from "./robotPalettes";
+import { DAY_PALETTE, NIGHT_PALETTE, type RobotPalette } from "./robotPalettes";
 import { Arm, Body, Eyes, Mouth, type RobotPose, Wing } from "./robotParts";
 
 export type { RobotPose };
@@ -20,6 +20,8 @@ type Props = {
   /** Flies in when it mounts. */
   hasFlyIn?: boolean;
 };
+
+type FigureProps = { pose: RobotPose; palette: RobotPalette; isMoving: boolean };
 
 type LayerProps = { animation?: CSSAnimationProperties; origin?: string; children: ReactNode };
 
@@ -36,15 +38,66 @@ const Overlay = styled(Animated.View)`
   height: 100%;
 `;
 
+function Drawing({ children }: { children: ReactNode }) {
+  return (
+    <Svg width="100%" height="100%" viewBox="0 0 240 250">
+      {children}
+    </Svg>
+  );
+}
+
 function Layer({ animation, origin = "50% 50%", children }: LayerProps) {
   return (
     <Overlay style={{ transformOrigin: origin, ...animation }}>
-      <Svg width="100%" height="100%" viewBox="0 0 240 250">
-        {children}
-      </Svg>
+      <Drawing>{children}</Drawing>
     </Overlay>
   );
 }
+
+/** A still robot is one drawing. A moving one needs a layer for each part that moves. */
+const Figure = memo(function Figure({ pose, palette, isMoving }: FigureProps) {
+  const leftWing = <Wing palette={palette} side="left" />;
+  const rightWing = <Wing palette={palette} side="right" />;
+  const rightArm = <Arm palette={palette} side="right" pose={pose} />;
+  const eyes = <Eyes palette={palette} pose={pose} />;
+  const body = (
+    <>
+      <Arm palette={palette} side="left" pose={pose} />
+      <Body palette={palette} />
+      <Mouth palette={palette} pose={pose} />
+    </>
+  );
+
+  if (!isMoving) {
+    return (
+      <Drawing>
+        {leftWing}
+        {rightWing}
+        {rightArm}
+        {body}
+        {eyes}
+      </Drawing>
+    );
+  }
+  const awakeAnimations = pose === "sleep" ? undefined : ROBOT_ANIMATIONS;
+  return (
+    <Overlay style={awakeAnimations?.hover ?? ROBOT_ANIMATIONS.sleepingHover}>
+      <Layer animation={awakeAnimations?.leftWing} origin="25% 41%">
+        {leftWing}
+      </Layer>
+      <Layer animation={awakeAnimations?.rightWing} origin="75% 41%">
+        {rightWing}
+      </Layer>
+      <Layer animation={pose === "wave" ? ROBOT_ANIMATIONS.wavingArm : undefined} origin="65% 65%">
+        {rightArm}
+      </Layer>
+      <Layer>{body}</Layer>
+      <Layer animation={pose === "cheer" ? undefined : awakeAnimations?.blink} origin="50% 38%">
+        {eyes}
+      </Layer>
+    </Overlay>
+  );
+});
 
 export const Robot = memo(function Robot({
   pose = "idle",
@@ -54,10 +107,7 @@ export const Robot = memo(function Robot({
   hasFlyIn = false,
 }: Props) {
   const { t } = useTranslation();
-  const isMotionReduced = useIsMotionReduced();
-  const animations = isStill || isMotionReduced ? undefined : ROBOT_ANIMATIONS;
-  const awakeAnimations = pose === "sleep" ? undefined : animations;
-  const palette = isNight ? NIGHT_PALETTE : DAY_PALETTE;
+  const isMoving = !useIsMotionReduced() && !isStill;
 
   return (
     <Frame
@@ -65,27 +115,9 @@ export const Robot = memo(function Robot({
       role="img"
       aria-label={t(`robot.${pose}`)}
       $size={size}
-      style={hasFlyIn ? animations?.flyIn : undefined}
+      style={hasFlyIn && isMoving ? ROBOT_ANIMATIONS.flyIn : undefined}
     >
-      <Overlay style={pose === "sleep" ? animations?.sleepingHover : animations?.hover}>
-        <Layer animation={awakeAnimations?.leftWing} origin="25% 41%">
-          <Wing palette={palette} side="left" />
-        </Layer>
-        <Layer animation={awakeAnimations?.rightWing} origin="75% 41%">
-          <Wing palette={palette} side="right" />
-        </Layer>
-        <Layer animation={pose === "wave" ? animations?.wavingArm : undefined} origin="65% 65%">
-          <Arm palette={palette} side="right" pose={pose} />
-        </Layer>
-        <Layer>
-          <Arm palette={palette} side="left" pose={pose} />
-          <Body palette={palette} />
-          <Mouth palette={palette} pose={pose} />
-        </Layer>
-        <Layer animation={pose === "cheer" ? undefined : awakeAnimations?.blink} origin="50% 38%">
-          <Eyes palette={palette} pose={pose} />
-        </Layer>
-      </Overlay>
+      <Figure pose={pose} palette={isNight ? NIGHT_PALETTE : DAY_PALETTE} isMoving={isMoving} />
     </Frame>
   );
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import styled from "styled-components/native";
 
 import { FadeIn } from "../FadeIn";
@@ -28,11 +28,18 @@ const Backdrop = styled(FadeIn)`
 `;
 
 export function Scene({ variant, detail = "full", hasSun = false, children }: Props) {
+  // The landscape fades in from transparent, so the content does not wait for it to render.
+  const landscapeVariant = useDeferredValue<SceneVariant | null>(variant, null);
+
   return (
     <Root $variant={variant}>
-      {detail !== "plain" && (
-        <Backdrop key={variant} testID={`scene-${variant}-${detail}`} aria-hidden>
-          <Landscape variant={variant} hasDecorations={detail === "full"} hasSun={hasSun} />
+      {detail !== "plain" && landscapeVariant && (
+        <Backdrop key={landscapeVariant} testID={`scene-${landscapeVariant}-${detail}`} aria-hidden>
+          <Landscape
+            variant={landscapeVariant}
+            hasDecorations={detail === "full"}
+            hasSun={hasSun}
+          />
         </Backdrop>
       )}
       {children}

@@ -1,10 +1,8 @@
 import { millisecondsInMinute } from "date-fns/constants";
-import { useAtomValue } from "jotai";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styled, { useTheme } from "styled-components/native";
 
-import { comfortSettingsAtom } from "../../../atoms/tabletAtoms";
 import { useRobotSpeech } from "../../../atoms/useRobotSpeech";
 import { useChildLayout } from "../../../components/child/useChildLayout";
 import { ColoredText } from "../../../components/ColoredText";
@@ -58,7 +56,6 @@ function getWarningTone({ countdownTarget, isBeforeWarningPeriod }: Props["warni
 export function WarningBanner({ warning }: Props) {
   const { top } = useSafeAreaInsets();
   const { width, isCompact } = useChildLayout();
-  const { isRobotStill } = useAtomValue(comfortSettingsAtom);
   const tone = getWarningTone(warning);
   const color = useTheme().tones[tone].onContainer;
   const { title, body } = getWarningText(warning);
@@ -80,7 +77,7 @@ export function WarningBanner({ warning }: Props) {
         style={SHADOW_STYLE}
       >
         <View aria-hidden>
-          <Robot size={isCompact ? 46 : 64} isStill={isRobotStill} />
+          <Robot size={isCompact ? 46 : 64} isStill />
         </View>
         <Fill>
           <ColoredText variant={isCompact ? "titleMedium" : "headlineMedium"} $color={color}>

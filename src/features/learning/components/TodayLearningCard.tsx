@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import styled from "styled-components/native";
@@ -21,7 +22,7 @@ const TopicScroll = styled.ScrollView`
   flex-grow: 0;
 `;
 
-export function TodayLearningCard() {
+export const TodayLearningCard = memo(function TodayLearningCard() {
   const { t } = useTranslation("activity");
   const { isCompact } = useChildLayout();
   const lessons = useTodayTopics();
@@ -50,4 +51,4 @@ export function TodayLearningCard() {
       )}
     </Card>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { useAtomValue } from "jotai";
+import { useMemo } from "react";
 
 import { useTabletSettings } from "../../../atoms/tabletAtoms";
 import { useNow } from "../../../atoms/useNow";
@@ -12,7 +13,12 @@ import type { LessonContent } from "../../../models/lesson";
 export function useTodayTopics(): LessonContent[] {
   const { timeZone } = useTabletSettings().schedule;
   const { learningEvents } = useAtomValue(recentEventsAtom);
-  const dayStartMs = getLocalDayStart(useNow(millisecondsInMinute), timeZone);
+  const minuteIndex = Math.floor(useNow(millisecondsInMinute) / millisecondsInMinute);
+  // Every logged event renders this hook, and time zone lookups are slow with the Intl polyfill.
+  const dayStartMs = useMemo(
+    () => getLocalDayStart(minuteIndex * millisecondsInMinute, timeZone),
+    [minuteIndex, timeZone],
+  );
   return listTopics(
     learningEvents.filter(({ completedAt }) => Date.parse(completedAt) >= dayStartMs),
   );

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import styled, { useTheme } from "styled-components/native";
@@ -30,7 +31,7 @@ const Pill = styled(FadeIn)<{ $isCompact: boolean }>`
 `;
 
 /** Renders nothing while there is no recent weather. */
-export function WeatherBadge() {
+export const WeatherBadge = memo(function WeatherBadge() {
   const { t } = useTranslation("weather");
   const { tones } = useTheme();
   const { isCompact } = useChildLayout();
@@ -53,4 +54,4 @@ export function WeatherBadge() {
       </Text>
     </Pill>
   );
-}
+});
