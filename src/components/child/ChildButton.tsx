@@ -16,9 +16,14 @@ type Props = {
   isIconOnly?: boolean;
   /** Takes a share of the spare width of its row. */
   isFlexible?: boolean;
-  /** Puts the icon above a smaller label, so that more fits in a phone's row. */
+  /** Puts the icon above a smaller label, so that the button takes less width. */
   isStacked?: boolean;
 };
+
+const LABEL_VARIANTS = {
+  compact: { inline: "titleMedium", stacked: "labelLarge" },
+  regular: { inline: "headlineSmall", stacked: "titleMedium" },
+} as const;
 
 const Container = styled(PressableSurface)<{
   $background: string;
@@ -57,22 +62,22 @@ export function ChildButton({
     secondary: { background: colors.surface, foreground: tone.color },
     tinted: { background: tone.container, foreground: tone.onContainer },
   }[variant];
-  const rowLabelVariant = isCompact ? "titleMedium" : "headlineSmall";
-  const rowPadding = isCompact || isIconOnly ? 16 : 28;
+  const labelVariants = LABEL_VARIANTS[isCompact ? "compact" : "regular"];
+  const inlinePadding = isCompact || isIconOnly ? 16 : 28;
 
   return (
     <Container
       aria-label={label}
       onPress={() => onPress()}
       $background={background}
-      $padding={isStacked ? 8 : rowPadding}
+      $padding={isStacked ? 8 : inlinePadding}
       $isFlexible={isFlexible}
       $isStacked={isStacked}
     >
       <Icon name={icon} size={isCompact ? 28 : 32} color={foreground} />
       {!isIconOnly && (
         <ColoredText
-          variant={isStacked ? "labelLarge" : rowLabelVariant}
+          variant={isStacked ? labelVariants.stacked : labelVariants.inline}
           $color={foreground}
           $isCentered
         >

@@ -37,8 +37,8 @@ it("speaks its encouragement, and again on request", async () => {
 });
 
 it.each([
-  [true, /tap the puzzle piece.*tap the wind.*tap the light bulb/],
-  [false, /^(?!.*puzzle).*tap the wind.*tap the light bulb/s],
+  [true, /tap the puzzle piece.*tap the curly lines.*tap the light bulb/],
+  [false, /^(?!.*puzzle).*tap the curly lines.*tap the light bulb/s],
 ])("with learningOn %j names the picture of each button aloud", async (learningOn, expected) => {
   const device = await startBreak({ schedule: { learningOn } });
 

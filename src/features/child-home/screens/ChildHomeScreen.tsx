@@ -12,8 +12,8 @@ import {
   useWordingContext,
 } from "../../child-shell";
 import { WeatherBadge } from "../../weather";
-import { HomeExtras } from "../components/HomeExtras";
 import { HomePanel } from "../components/HomePanel";
+import { HomePictures } from "../components/HomePictures";
 import { HomeView } from "../components/HomeView";
 import { useHomeMessage } from "../hooks/useHomeMessage";
 import { getNextLockKind } from "../logic/nextLockKind";
@@ -64,7 +64,7 @@ export function ChildHomeScreen({ onStartPractice }: Props) {
           <ParentButton />
         </>
       }
-      secondaryRow={<HomeExtras />}
+      secondaryRow={<HomePictures />}
       panel={<HomePanel />}
       footnote={
         <ColoredText

@@ -27,8 +27,13 @@ const AppIcon = styled.Image`
   height: 42px;
 `;
 
-const Hint = styled(ColoredText)`
-  max-width: 180px;
+const Hint = styled.View<{ $background: string }>`
+  max-width: 232px;
+  min-height: 48px;
+  justify-content: center;
+  padding: 8px 16px;
+  border-radius: ${({ theme }) => theme.shape.card}px;
+  background-color: ${({ $background }) => $background};
 `;
 
 /** iPadOS neither names nor opens the chosen apps, so it gets a hint instead of buttons. */
@@ -40,6 +45,7 @@ export function AllowedAppButtons({ isNight = false }: Props) {
   const { count, apps } = useAllowedApps();
   const context = useWordingContext();
   const textColor = isNight ? tones.bedtime.onContainer : colors.onSurface;
+  const background = isNight ? tones.bedtime.container : colors.surface;
 
   async function openApp({ id, name }: AllowedApp) {
     if (!(await screenTime.openAllowedApp(id))) {
@@ -49,8 +55,10 @@ export function AllowedAppButtons({ isNight = false }: Props) {
 
   if (count > 0 && apps.length === 0) {
     return (
-      <Hint variant="labelMedium" $color={textColor}>
-        {t("allowedAppsHint")}
+      <Hint $background={background}>
+        <ColoredText variant="labelMedium" $color={textColor}>
+          {t("allowedAppsHint")}
+        </ColoredText>
       </Hint>
     );
   }
@@ -59,7 +67,7 @@ export function AllowedAppButtons({ isNight = false }: Props) {
       key={app.id}
       aria-label={t("openApp", { name: app.name })}
       onPress={() => openApp(app).catch(logError)}
-      $background={isNight ? tones.bedtime.container : colors.surface}
+      $background={background}
     >
       <AppIcon source={{ uri: app.iconUri }} aria-hidden />
       <ColoredText variant="labelMedium" numberOfLines={1} $color={textColor}>

@@ -15,7 +15,7 @@ const Card = styled(ChildCard)<{ $isCompact: boolean }>`
   flex-grow: 1;
   justify-content: center;
   gap: ${({ $isCompact }) => ($isCompact ? 6 : 12)}px;
-  padding: ${({ $isCompact }) => ($isCompact ? "12px 20px" : "20px 28px")};
+  padding: ${({ $isCompact }) => ($isCompact ? "12px 16px" : "20px 28px")};
 `;
 
 const TopicScroll = styled.ScrollView`
@@ -33,7 +33,7 @@ export const TodayLearningCard = memo(function TodayLearningCard() {
         {t("today.title")}
       </Text>
       {lessons.length === 0 ? (
-        <Row>
+        <Row $gap={isCompact ? "sm" : "md"}>
           <IconBadge icon="sprout" tone="break" size={isCompact ? 40 : 56} />
           <MutedText variant={isCompact ? "titleSmall" : "titleLarge"}>
             {t("today.empty")}

@@ -25,7 +25,7 @@ const Board = styled(ChildCard)<{ $isNarrow: boolean }>`
   flex-wrap: wrap;
   align-items: center;
   justify-content: center;
-  gap: 8px 12px;
+  gap: 8px 16px;
   padding: 12px ${({ $isNarrow }) => ($isNarrow ? 4 : 12)}px;
 `;
 
