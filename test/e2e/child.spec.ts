@@ -105,6 +105,43 @@ test("Back to the game appears only after a resume", async ({
   await expect(tablet.getByRole("timer", { name: /until your break/ })).toBeVisible();
 });
 
+test("changing the date and time zone, going offline and restarting do not end a break", async ({
+  tablet,
+  seedSingle,
+  advanceToNext,
+}) => {
+  await seedSingle({ age: 10, schedule: { breakMinutes: 10 } });
+  await advanceToNext("lock");
+  await expect(tablet.getByRole("timer", { name: /of break left/ })).toBeVisible();
+
+  await tablet.device.updateSettings({
+    isOnline: false,
+    wallOffsetMs: 3_600_000,
+    timeZone: "Asia/Tokyo",
+  });
+  await tablet.device.restart();
+
+  await expect(tablet.getByRole("timer", { name: /^(10|9) minutes of break left/ })).toBeVisible();
+  expect(await getActiveLock(tablet)).toMatchObject({ lockKind: "break" });
+});
+
+test("a lesson left open through the end of a break returns to the lock", async ({
+  tablet,
+  seedSingle,
+  advanceToNext,
+  advanceClock,
+}) => {
+  await seedSingle({ age: 10 });
+  await advanceToNext("lock");
+  await tablet.getByRole("button", { name: "Learn something" }).click();
+  await advanceClock(20);
+
+  await tablet.getByRole("button", { name: "Leave the lesson" }).click();
+
+  await expect(tablet.getByText("Waiting for a parent")).toBeVisible();
+  expect(await getActiveLock(tablet)).toMatchObject({ lockKind: "break" });
+});
+
 test("the practice run shows the whole cycle and locks nothing", async ({ tablet, seedSingle }) => {
   const nextButton = tablet.getByRole("button", { name: "Next" });
   await seedSingle({ schedule: { headsUpMinutes: 4 } });

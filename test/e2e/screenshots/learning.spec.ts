@@ -2,11 +2,13 @@ import type { PracticeType } from "../../../src/models/lesson";
 import {
   answerCheckQuestion,
   getButton,
+  playLesson,
   readLesson,
   solvePractice,
 } from "../learning/lessonActions";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
+import { postCommand } from "../support/postCommand";
 
 const AGES: Record<PracticeType, number> = { jigsaw: 5, dots: 7, wordsearch: 10, quiz: 4 };
 
@@ -41,3 +43,19 @@ for (const [practiceType, age] of Object.entries(AGES) as [PracticeType, number]
     await captureStep("wrap-up");
   });
 }
+
+test("Child Home after two lessons", async ({ tablet, seedPaired, advanceToNext }) => {
+  const household = await seedPaired({
+    schedule: { activityTypes: ["quiz"], timeRequestsOn: true },
+  });
+  await advanceToNext("lock");
+  for (let lessonCount = 0; lessonCount < 2; lessonCount += 1) {
+    await getButton(tablet, "Learn something").click();
+    await playLesson(tablet, "tapping");
+    await getButton(tablet, "Finish").click();
+  }
+
+  await postCommand(tablet, household, "resume");
+  await getButton(tablet, "Back to the game").click();
+  await captureScreen(tablet, "child-home-learned", { audience: "child" });
+});
