@@ -3,16 +3,16 @@ import { useWindowDimensions } from "react-native";
 import type { WordListPosition } from "../logic/wordSearchLayout";
 import { useActivityLayout } from "./useActivityLayout";
 
-/** At 100% text size, and the largest at which a nine-letter word fits. "none" is the sidebar. */
+/** At 100% text size, and the largest at which five words fit. "none" is the sidebar. */
 const FONT_SIZES = {
   phone: {
-    above: { base: 16, max: 32 },
+    above: { base: 16, max: 24 },
     beside: { base: 16, max: 24 },
     none: { base: 14, max: 19 },
   },
   tablet: {
-    above: { base: 26, max: 52 },
-    beside: { base: 34, max: 52 },
+    above: { base: 26, max: 40 },
+    beside: { base: 34, max: 46 },
     none: { base: 22, max: 24 },
   },
 };

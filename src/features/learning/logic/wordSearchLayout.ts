@@ -7,6 +7,7 @@ export type WordSearchLayout = { card: Rectangle; padding: number; wordList: Rec
 type LayoutOptions = {
   area: Size;
   gridSize: number;
+  words: readonly string[];
   listPosition: WordListPosition;
   /** The font size on screen, after the system's text scale. */
   listFontSize: number;
@@ -18,20 +19,36 @@ const GRID_INSET = 48;
 
 /** In multiples of the list's font size. */
 const LIST_WIDTH = 9;
-const LIST_HEIGHT = { min: 2, max: 4.5 };
+const ROW_HEIGHT = 2.25;
+const LETTER_WIDTH = 0.72;
+const WORD_PADDING = 2.5;
 
 /** Uses the window's shorter side, so that the grid still fits after a rotation. */
 export function getMaxGridSize({ width, height }: Size): number {
   return Math.floor((Math.min(width, height) - GRID_INSET) / MINIMUM_CELL_SIZE);
 }
 
-/** Two rows of words, or as few as one if the grid's cells would otherwise be too small. */
-function getListHeight({ area, gridSize, listFontSize }: LayoutOptions): number {
-  const spareHeight = area.height - gridSize * MINIMUM_CELL_SIZE - getBoardPadding(area);
-  return Math.max(
-    LIST_HEIGHT.min * listFontSize,
-    Math.min(LIST_HEIGHT.max * listFontSize, spareHeight),
-  );
+function estimateRowCount({ area, words, listFontSize }: LayoutOptions): number {
+  let rowCount = 0;
+  let remainingWidth = 0;
+  for (const word of words) {
+    const wordWidth = (WORD_PADDING + word.length * LETTER_WIDTH) * listFontSize;
+    if (wordWidth > remainingWidth) {
+      rowCount += 1;
+      remainingWidth = area.width;
+    }
+    remainingWidth -= wordWidth;
+  }
+  return rowCount;
+}
+
+/** Fits every row, unless that makes the grid's cells too small. The list then scrolls. */
+function getListHeight(options: LayoutOptions): number {
+  const { area, gridSize, listFontSize } = options;
+  const minCardSize = Math.min(area.width, gridSize * MINIMUM_CELL_SIZE + getBoardPadding(area));
+  const rowHeight = ROW_HEIGHT * listFontSize;
+  const fullHeight = estimateRowCount(options) * rowHeight;
+  return Math.max(rowHeight, Math.min(fullHeight, area.height - minCardSize));
 }
 
 /** Centres the square grid and its word list inside `area`. */

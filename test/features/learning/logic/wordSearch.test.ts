@@ -76,7 +76,7 @@ describe("generation", () => {
 
   test.each([
     [16, 432],
-    [32, 368],
+    [24, 368],
   ])(
     "with %i-point words, cells on a 360 x 640 phone are at least 48 points wide",
     (listFontSize, areaHeight) => {
@@ -86,6 +86,7 @@ describe("generation", () => {
       const { card, padding } = getWordSearchLayout({
         area,
         gridSize,
+        words: ["GALAXY", "SPIRAL", "PLANET", "COMET", "ORBIT"],
         listPosition: "above",
         listFontSize,
       });

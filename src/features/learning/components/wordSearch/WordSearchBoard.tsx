@@ -20,6 +20,7 @@ export function WordSearchBoard({ area, state, dispatch }: Props) {
   const { card, padding, wordList } = getWordSearchLayout({
     area,
     gridSize: state.grid.length,
+    words: state.placedWords.map(({ word }) => word),
     listPosition,
     listFontSize: fontSize,
   });
