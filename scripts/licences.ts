@@ -1,8 +1,10 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { NATIVE_LIBRARIES } from "./nativeLibraries";
+
 type Manifest = { name: string; license?: string; dependencies?: Record<string, string> };
-type Source = { name: string; licence: string; fileText: string | null };
+type Source = { name: string; licence: string; fileText: string | null; copyright?: string };
 
 export type LicenceList = {
   packages: { name: string; licence: string; copyright: string; textIndex: number }[];
@@ -18,7 +20,7 @@ const FONTS = [
   { name: "Material Design Icons", licence: "Apache-2.0", fileName: "Apache-2.0.txt" },
 ];
 const LICENCE_FILE_PATTERN = /^licen[cs]e(\.|-mit|$)/i;
-const COPYRIGHT_PATTERN = /^\s*(\(c\) |©|Copyright (?!\[|\{|notice|Holder|Statement))/;
+const COPYRIGHT_PATTERN = /^\s*(\(c\) \d|©|Copyright (?!\[|\{|notice|Holder|Statement))/;
 
 function readManifest(directory: string): Manifest {
   return JSON.parse(readFileSync(path.join(directory, "package.json"), "utf8"));
@@ -72,7 +74,7 @@ function splitLicenceFile(fileText: string): { copyright: string; text: string }
   };
 }
 
-/** The fonts, then the production dependencies of the project in `rootDirectory`, with theirs. */
+/** The fonts, the npm production dependencies of `rootDirectory`, then the native libraries. */
 export function buildLicenceList(rootDirectory: string): LicenceList {
   const sources = new Map<string, Source>();
   collectPackages(rootDirectory, sources);
@@ -81,7 +83,15 @@ export function buildLicenceList(rootDirectory: string): LicenceList {
     ...font,
     fileText: readFileSync(path.join(rootDirectory, "assets/fonts", fileName), "utf8"),
   }));
-  const allSources = [...fonts, ...libraries];
+  const nativeLibraries = NATIVE_LIBRARIES.map(
+    ({ name, licence, copyright, termsUrl }): Source => ({
+      name,
+      licence,
+      copyright,
+      fileText: termsUrl ?? null,
+    }),
+  );
+  const allSources = [...fonts, ...libraries, ...nativeLibraries];
   const texts: string[] = [];
 
   /** For a package that ships no licence file: the same licence's text from another package. */
@@ -92,10 +102,10 @@ export function buildLicenceList(rootDirectory: string): LicenceList {
     return fileText ? splitLicenceFile(fileText).text : `https://spdx.org/licenses/${licence}`;
   }
 
-  const packages = allSources.map(({ name, licence, fileText }) => {
+  const packages = allSources.map(({ name, licence, fileText, ...source }) => {
     const { copyright, text } = splitLicenceFile(fileText ?? getStandardText(licence));
     const textIndex = texts.includes(text) ? texts.indexOf(text) : texts.push(text) - 1;
-    return { name, licence, copyright, textIndex };
+    return { name, licence, copyright: source.copyright ?? copyright, textIndex };
   });
   return { packages, texts };
 }

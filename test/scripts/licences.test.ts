@@ -18,4 +18,19 @@ describe("assets/licences.json", () => {
       ]),
     );
   });
+
+  it("gives a native library its own copyright and its licence's text", () => {
+    const { copyright, textIndex } = licences.packages.find(({ name }) => name === "glog")!;
+
+    expect(copyright).toContain("Google Inc.");
+    expect(licences.texts[textIndex]).toContain(
+      "Redistribution and use in source and binary forms",
+    );
+  });
+
+  it("keeps clause 4(c) in the text of the Apache licence", () => {
+    const { textIndex } = licences.packages.find(({ licence }) => licence === "Apache-2.0")!;
+
+    expect(licences.texts[textIndex]).toContain("(c) You must retain");
+  });
 });
