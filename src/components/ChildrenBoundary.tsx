@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { useAccountQuery } from "../atoms/queries/account";
 import { listChildren } from "../atoms/queries/children";
-import { getErrorMessage } from "../core/api/getErrorMessage";
 import type { ApiSchemas } from "../core/api/types";
 import { Page } from "./Page";
-import { EmptyState, ErrorState, LoadingState } from "./StatusViews";
+import { QueryStatus } from "./QueryStatus";
+import { EmptyState } from "./StatusViews";
 
 type Child = ApiSchemas["Child"];
 
@@ -21,26 +21,19 @@ type Props = {
 /** Shows a loading, error or not-found page until the child is known. */
 export function ChildrenBoundary({ childId, title, onBack, renderScreen }: Props) {
   const { t } = useTranslation("setup");
-  const { data, error, isFetching, refetch } = useAccountQuery();
-  const allChildren = listChildren(data);
+  const query = useAccountQuery();
+  const allChildren = listChildren(query.data);
   const child = allChildren.find(({ id }) => childId === undefined || id === childId);
-
-  function renderStatus() {
-    if (isFetching) {
-      return <LoadingState />;
-    }
-    return error ? (
-      <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
-    ) : (
-      <EmptyState title={t("child.missingTitle")} message={t("child.missingMessage")} />
-    );
-  }
 
   return child ? (
     renderScreen(child, allChildren)
   ) : (
     <Page title={title} onBack={onBack}>
-      {renderStatus()}
+      {query.isFetching || query.isError ? (
+        <QueryStatus query={query} />
+      ) : (
+        <EmptyState title={t("child.missingTitle")} message={t("child.missingMessage")} />
+      )}
     </Page>
   );
 }
