@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import manifest from "../../../../package.json";
+import { MutedText } from "../../../components/ColoredText";
 import { Hero } from "../../../components/Hero";
 import { ListGroup } from "../../../components/ListGroup";
 import { ListRow } from "../../../components/ListRow";
@@ -28,6 +30,9 @@ export function AppInfoScreen({ onBack }: Props) {
           description={t("about.promise")}
         />
       </ListGroup>
+      <MutedText variant="bodyMedium" selectable $isCentered>
+        {t("about.version", { version: manifest.version })}
+      </MutedText>
     </Page>
   );
 }
