@@ -10,6 +10,9 @@ export type AppBarAction = { icon: IconName; label: string; onPress: () => void 
 
 type Props = { title?: string; onBack?: () => void; actions?: AppBarAction[] };
 
+/** At the headline size, a longer title is truncated on a narrow phone. */
+const MAX_HEADLINE_LENGTH = 32;
+
 const Bar = styled.View<{ $hasBackButton: boolean }>`
   min-height: 64px;
   padding: 8px 4px 8px ${({ $hasBackButton }) => ($hasBackButton ? 4 : 16)}px;
@@ -28,7 +31,7 @@ export function AppBar({ title, onBack, actions = [] }: Props) {
         {title !== undefined && (
           <Text
             role="heading"
-            variant="headlineSmall"
+            variant={title.length > MAX_HEADLINE_LENGTH ? "titleMedium" : "headlineSmall"}
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}
           >

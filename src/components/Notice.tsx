@@ -60,7 +60,7 @@ export function Notice({ message, title, tone = "neutral", icon, action }: Props
         </ColoredText>
         {action && (
           <ActionArea>
-            <Button variant="surface" tone={tone} {...action} />
+            <Button variant="surface" tone={tone === "neutral" ? "play" : tone} {...action} />
           </ActionArea>
         )}
       </Body>

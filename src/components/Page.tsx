@@ -69,6 +69,11 @@ const Footer = styled(Centered)`
   padding: 8px 16px 12px;
 `;
 
+const PinnedArea = styled.View`
+  border-top-width: 1px;
+  border-color: ${({ theme }) => theme.colors.outlineVariant};
+`;
+
 /** The frame of every parent screen. Its navigator must hide the native header. */
 export function Page({ title, onBack, actions, hero, secondaryColumn, footer, children }: Props) {
   const insets = useSafeAreaInsets();
@@ -110,7 +115,7 @@ export function Page({ title, onBack, actions, hero, secondaryColumn, footer, ch
           </Columns>
           {!isFooterPinned && footerBar}
         </ScrollView>
-        {isFooterPinned && footerBar}
+        {isFooterPinned && footerBar && <PinnedArea>{footerBar}</PinnedArea>}
       </SafeArea>
     </Root>
   );

@@ -33,6 +33,16 @@ const Container = styled.View`
   padding: ${({ theme }) => theme.spacing.lg}px;
 `;
 
+/** The robot is white, so it needs a tint behind it on the light page. */
+const RobotBackdrop = styled.View`
+  width: 152px;
+  height: 152px;
+  border-radius: 76px;
+  align-items: center;
+  justify-content: center;
+  background-color: ${({ theme }) => theme.colors.primaryContainer};
+`;
+
 export function LoadingState({ label }: { label?: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -54,7 +64,13 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps) 
 
   return (
     <Container>
-      {icon ? <IconBadge icon={icon} size={56} /> : <Robot pose="think" size={132} isStill />}
+      {icon ? (
+        <IconBadge icon={icon} size={56} />
+      ) : (
+        <RobotBackdrop>
+          <Robot pose="think" size={116} isStill />
+        </RobotBackdrop>
+      )}
       <ColoredText
         role="heading"
         variant={icon ? "titleMedium" : "titleLarge"}
