@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { createSibling, getActivityRows, getCommandRows } from "./support/parentActions";
+import { createSibling, getActivityRows, getCommandRows, openTab } from "./support/parentActions";
 
 test("the dashboard follows the tablet through a break", async ({
   phone,
@@ -47,6 +47,42 @@ test("an offline phone shows its last data, marked as such", async ({ phone, see
 
   await expect(phone.getByText("Not up to date")).toBeVisible();
   await expect(phone.getByRole("heading", { name: "Playing" })).toBeVisible();
+});
+
+test("a command that an offline phone could not send is sent again on request", async ({
+  tablet,
+  phone,
+  seedPaired,
+}) => {
+  await seedPaired();
+  await expect(phone.getByRole("heading", { name: "Playing" })).toBeVisible();
+  await phone.device.setOnline(false);
+  await phone.getByRole("button", { name: "+5 min" }).click();
+  await expect(phone.getByText("Not sent: 5 more minutes")).toBeVisible();
+  await phone.device.setOnline(true);
+
+  await phone.getByRole("button", { name: "Send again" }).click();
+
+  await expect(tablet.getByRole("timer", { name: "35 minutes until your break" })).toBeVisible();
+});
+
+test("a phone in another time zone sets bedtime in the child's time", async ({
+  phone,
+  seedPaired,
+}) => {
+  await seedPaired();
+  await phone.device.updateSettings({ timeZone: "Asia/Tokyo" });
+  await phone.device.restart();
+  await expect(phone.getByText(/shown in London time\. It is 3:0\d PM there/)).toBeVisible();
+
+  await openTab(phone, "Remote");
+  await phone.getByRole("button", { name: /Now or at a time/ }).click();
+  await phone.getByRole("radio", { name: "At a time" }).click();
+  await phone.getByRole("textbox", { name: "Hour" }).fill("7");
+  await phone.getByRole("button", { name: "Set bedtime" }).click();
+  await openTab(phone, "Today");
+
+  await expect(getActivityRows(phone).first()).toContainText("Bedtime moved to 7:00 PM");
 });
 
 test("failure case 11: a revoked permission raises a banner on the phone", async ({

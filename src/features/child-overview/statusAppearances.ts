@@ -3,7 +3,7 @@ import type { ToneName } from "../../components/toneTypes";
 import type { ChildStatus } from "../../core/overview/childStatus";
 
 export const STATUS_APPEARANCES: Record<ChildStatus["kind"], { icon: IconName; tone: ToneName }> = {
-  playing: { icon: "play", tone: "play" },
+  playing: { icon: "gamepad-variant", tone: "play" },
   warning: { icon: "bell-ring-outline", tone: "warning" },
   break: { icon: "leaf", tone: "break" },
   waiting: { icon: "hand-wave-outline", tone: "break" },

@@ -3,11 +3,11 @@ import { screen } from "@testing-library/react-native";
 import { type FetchedDashboard, getPollIntervalMs } from "../../../src/atoms/queries/dashboard";
 import { DEBOUNCE_MS } from "../../../src/atoms/queries/liveUpdates";
 import type { PushMessage } from "../../../src/core/platform/types";
+import { openPhoneRemote } from "../../features/child-overview/overviewScreens";
 import {
   DASHBOARD_ROUTE,
   flushQueries,
   getCommandList,
-  openPhoneRemote,
   preparePhone,
   publishChange,
   renderParentScreens,

@@ -2,15 +2,15 @@ import { screen } from "@testing-library/react-native";
 
 import { reduceSession, type Session } from "../../../src/core/session";
 import { buildChild, buildHousehold, HOUSEHOLD_ID, parseTestTime } from "../../support/builders";
+import { pressControl } from "../../support/setupActions";
 import type { TestDevice } from "../../support/TestDevice";
+import { openPhoneDashboard, renderDashboard } from "./overviewScreens";
 import {
   buildSession,
   buildSessionReport,
   buildTablet,
   openTab,
   preparePhone,
-  pressControl,
-  renderParentScreens,
   restartScreens,
   startPhoneScreens,
 } from "./parentScreens";
@@ -26,11 +26,11 @@ async function startWithTwoHouseholds(session: Session = buildSession()): Promis
   device.server.handle("GET /households/other/overview", () => [
     { child: OTHER_CHILD, session: null },
   ]);
-  return renderParentScreens(device);
+  return renderDashboard(device);
 }
 
 it("is absent with one child", async () => {
-  await startPhoneScreens();
+  await openPhoneDashboard();
 
   expect(screen.queryByRole("radio")).toBeNull();
 });
@@ -54,18 +54,18 @@ it("points out a child who is asking for more time", async () => {
 it("leads from a household without children to a child of another", async () => {
   await startPhoneScreens({ households: [buildHousehold(), { ...OTHER_HOUSEHOLD, children: [] }] });
   await openTab("Family");
-  await pressControl("button", /The Lees/);
+  await pressControl(/The Lees/);
   await openTab("Today");
   expect(screen.getByRole("heading", { name: "No children in The Lees yet" })).toBeOnTheScreen();
 
-  await pressControl("radio", /Mia/);
+  await pressControl(/Mia/, "radio");
 
   expect(screen.getByRole("heading", { name: "Mia’s day" })).toBeOnTheScreen();
 });
 
 it("remembers the selected child after a restart", async () => {
   const device = await startWithTwoHouseholds();
-  await pressControl("radio", /Leo/);
+  await pressControl(/Leo/, "radio");
 
   await restartScreens(device);
 

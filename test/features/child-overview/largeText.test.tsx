@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { setWindowSize } from "../../components/renderThemed";
-import { getCommandList, openPhoneRemote, pressControl, startPhoneScreens } from "./parentScreens";
+import { pressControl } from "../../support/setupActions";
+import { openPhoneDashboard, openPhoneRemote } from "./overviewScreens";
+import { getCommandList } from "./parentScreens";
 
 beforeEach(() => setWindowSize(360, 640, 2));
 
@@ -14,14 +16,14 @@ it("gives each control tile the full width", async () => {
 it("puts a command's status below its title", async () => {
   await openPhoneRemote();
 
-  await pressControl("button", "Add 5 minutes of play");
+  await pressControl("Add 5 minutes of play");
 
   const titleColumn = getCommandList().getByText("5 more minutes").parent!;
   expect(titleColumn).toContainElement(getCommandList().getByText("Sent"));
 });
 
 it("moves the status text below the countdown", async () => {
-  await startPhoneScreens();
+  await openPhoneDashboard();
 
   expect(screen.getByRole("heading", { name: "Playing" }).parent).toHaveStyle({ flexBasis: 300 });
 });

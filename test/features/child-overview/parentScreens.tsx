@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import type { ApiSchemas } from "../../../src/core/api/types";
 import { createSession, type Session } from "../../../src/core/session";
@@ -112,7 +112,7 @@ export async function startTabletScreens(options?: TabletOptions): Promise<TestD
 }
 
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(screen.getByRole(role, { name }));
+  await fireEvent.press(screen.getByRole(role, { name }));
   await flushQueries();
 }
 
@@ -121,12 +121,6 @@ export async function openTab(name: string): Promise<void> {
   const nativeEvent = { layout: { width: 390, height: 80 } };
   await fireEvent(screen.getByTestId("bottom-navigation-bar"), "layout", { nativeEvent });
   await pressControl("button", name);
-}
-
-export async function openPhoneRemote(options?: PhoneOptions): Promise<TestDevice> {
-  const device = await startPhoneScreens(options);
-  await openTab("Remote");
-  return device;
 }
 
 export async function restartScreens(device: TestDevice): Promise<void> {

@@ -1,39 +1,26 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 
-import { CONNECTION_TIMEOUT_MS } from "../../../src/core/overview/connectionCheck";
 import { reduceSession } from "../../../src/core/session";
-import type { CommandAcknowledgement } from "../../../src/core/sync/commandQueue";
 import { buildHousehold, buildMembership, parseTestTime } from "../../support/builders";
-import { runAndRender } from "../../support/renderOnDevice";
-import type { TestDevice } from "../../support/TestDevice";
+import { pressControl } from "../../support/setupActions";
+import { openPhoneDashboard, openPhoneRemote } from "../child-overview/overviewScreens";
 import {
   buildSession,
   COMMAND_ROUTE,
   formatTestInstant,
   getCommandList,
-  openPhoneRemote,
-  openTab,
-  pressControl,
-  publishChange,
-  startPhoneScreens,
 } from "../child-overview/parentScreens";
+import { acknowledgeLatest } from "./remoteActions";
 
 const SILENT_TABLET = { lastSeenAt: formatTestInstant("15:50:00") };
 const LAPSED_MEMBERSHIP = buildMembership({ status: "expired", isActive: false });
 
-async function acknowledgeLatest(device: TestDevice, outcome: Omit<CommandAcknowledgement, "id">) {
-  const { commandQueue } = device.server;
-  await commandQueue.acknowledge([{ id: commandQueue.commands.at(-1)!.id, ...outcome }]);
-  await publishChange(device);
-}
-
 async function enterBedtime(hour: string, minute: string): Promise<void> {
-  await pressControl("button", /Now or at a time/);
-  await pressControl("radio", "At a time");
+  await pressControl(/Now or at a time/);
+  await pressControl("At a time", "radio");
   await fireEvent.changeText(screen.getByLabelText("Hour"), hour);
   await fireEvent.changeText(screen.getByLabelText("Minute"), minute);
-  await pressControl("button", "Set bedtime");
+  await pressControl("Set bedtime");
 }
 
 describe("commands", () => {
@@ -46,7 +33,7 @@ describe("commands", () => {
   ])("sends $type $payload for $name", async ({ startTime, name, type, payload }) => {
     const device = await openPhoneRemote({ session: buildSession(startTime) });
 
-    await pressControl("button", name);
+    await pressControl(name);
 
     expect(device.server.commandQueue.commands).toMatchObject([{ type, payload }]);
   });
@@ -54,7 +41,7 @@ describe("commands", () => {
   it("shows a command as sent, delivered and applied", async () => {
     const device = await openPhoneRemote();
 
-    await pressControl("button", "Add 5 minutes of play");
+    await pressControl("Add 5 minutes of play");
     expect(getCommandList().getByText("Sent")).toBeOnTheScreen();
     await acknowledgeLatest(device, { status: "delivered" });
     expect(getCommandList().getByText("Delivered")).toBeOnTheScreen();
@@ -66,7 +53,7 @@ describe("commands", () => {
   it("names the sender of a command", async () => {
     await openPhoneRemote();
 
-    await pressControl("button", "Add 5 minutes of play");
+    await pressControl("Add 5 minutes of play");
 
     expect(getCommandList().getByText("By you, 4:00 PM")).toBeOnTheScreen();
   });
@@ -75,14 +62,14 @@ describe("commands", () => {
     const device = await openPhoneRemote();
     device.server.handle(COMMAND_ROUTE, () => new Promise(() => undefined));
 
-    await pressControl("button", "Add 5 minutes of play");
+    await pressControl("Add 5 minutes of play");
 
     expect(getCommandList().getByText("Sending")).toBeOnTheScreen();
   });
 
   it("gives the reason for a failure in plain words", async () => {
     const device = await openPhoneRemote();
-    await pressControl("button", "Take 5 minutes off play");
+    await pressControl("Take 5 minutes off play");
 
     await acknowledgeLatest(device, { status: "failed", failureReason: "notPlaying" });
 
@@ -92,7 +79,7 @@ describe("commands", () => {
   it("failure case 17: keeps every control usable for an offline tablet", async () => {
     await openPhoneRemote({ tablet: SILENT_TABLET });
 
-    await pressControl("button", /Unlocks the tablet/);
+    await pressControl(/Unlocks the tablet/);
 
     expect(getCommandList().getByText("Waiting for the tablet")).toBeOnTheScreen();
   });
@@ -100,8 +87,8 @@ describe("commands", () => {
   it("undoes a day without breaks that is still waiting", async () => {
     const device = await openPhoneRemote({ tablet: SILENT_TABLET });
 
-    await pressControl("switch", "A day without breaks");
-    await pressControl("switch", "A day without breaks");
+    await pressControl("A day without breaks", "switch");
+    await pressControl("A day without breaks", "switch");
 
     const types = device.server.commandQueue.commands.map(({ type }) => type);
     expect(types).toEqual(["pauseBreaks", "restoreBreaks"]);
@@ -110,9 +97,9 @@ describe("commands", () => {
   it("answers a request for more time once", async () => {
     const request = { type: "timeRequested", requestId: "request" } as const;
     const { session } = reduceSession(buildSession(), request, parseTestTime("15:59:00"));
-    const device = await startPhoneScreens({ session });
+    const device = await openPhoneDashboard({ session });
 
-    await pressControl("button", "Not this time");
+    await pressControl("Not this time");
 
     expect(device.server.commandQueue.commands).toMatchObject([
       { type: "answerTimeRequest", payload: { requestId: "request", isApproved: false } },
@@ -139,64 +126,6 @@ describe("bedtime", () => {
 
     expect(screen.getByText(/Choose a time later than now/)).toBeOnTheScreen();
     expect(device.server.commandQueue.commands).toEqual([]);
-  });
-});
-
-describe("the connection test", () => {
-  it("reports connected once the ping is delivered", async () => {
-    const device = await openPhoneRemote();
-    await pressControl("button", /Test connection/);
-
-    await acknowledgeLatest(device, { status: "delivered" });
-
-    expect(screen.getByRole("button", { name: /Connected, checked 4:00 PM/ })).toBeEnabled();
-  });
-
-  it("keeps not reachable when the phone learns of the delivery too late", async () => {
-    const device = await openPhoneRemote();
-    await pressControl("button", /Test connection/);
-    const { commandQueue } = device.server;
-    await commandQueue.acknowledge([{ id: commandQueue.commands[0]!.id, status: "applied" }]);
-
-    await runAndRender(() => device.advance(CONNECTION_TIMEOUT_MS));
-    await publishChange(device);
-
-    expect(screen.getByRole("button", { name: /Not reachable/ })).toBeEnabled();
-  });
-
-  it("says so when it is the phone that is offline", async () => {
-    const device = await openPhoneRemote();
-    await runAndRender(() => device.setOnline(false));
-
-    await pressControl("button", /Test connection/);
-
-    expect(screen.getByRole("button", { name: /Server not reachable/ })).toBeEnabled();
-  });
-});
-
-describe("announcements", () => {
-  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
-
-  it("announces a command's outcome once", async () => {
-    const device = await openPhoneRemote();
-    await pressControl("button", "Add 5 minutes of play");
-    announce.mockClear();
-
-    await acknowledgeLatest(device, { status: "applied" });
-
-    expect(announce.mock.calls).toEqual([["5 more minutes: Applied"]]);
-  });
-
-  it("does not repeat earlier results when the tab opens again", async () => {
-    const device = await openPhoneRemote();
-    await pressControl("button", /Test connection/);
-    await acknowledgeLatest(device, { status: "applied" });
-    await openTab("Today");
-    announce.mockClear();
-
-    await openTab("Remote");
-
-    expect(announce).not.toHaveBeenCalled();
   });
 });
 

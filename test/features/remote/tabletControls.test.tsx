@@ -3,36 +3,26 @@ import { screen } from "@testing-library/react-native";
 import { sessionAtom } from "../../../src/core/tablet/SessionStore";
 import { buildBedtimes, buildMembership, MINUTE_MS, parseTestTime } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
-import type { TabletOptions, TestDevice } from "../../support/TestDevice";
-import {
-  getCommandList,
-  openTab,
-  pressControl,
-  startTabletScreens,
-} from "../child-overview/parentScreens";
-
-async function openRemote(options?: TabletOptions): Promise<TestDevice> {
-  const device = await startTabletScreens(options);
-  await openTab("Remote");
-  return device;
-}
+import { pressControl } from "../../support/setupActions";
+import { openTabletRemote } from "../child-overview/overviewScreens";
+import { getCommandList } from "../child-overview/parentScreens";
 
 it("applies a command offline, without a parent's token or a membership", async () => {
   const membership = buildMembership({ status: "expired", isActive: false });
-  const device = await openRemote({ config: { mode: "paired", membership } });
+  const device = await openTabletRemote({ config: { mode: "paired", membership } });
   await runAndRender(() => device.setOnline(false));
 
-  await pressControl("button", "Add 5 minutes of play");
+  await pressControl("Add 5 minutes of play");
 
   expect(screen.getByRole("timer", { name: "35 min of play left" })).toBeOnTheScreen();
   expect(getCommandList().getByText("On the tablet, 4:00 PM")).toBeOnTheScreen();
 });
 
 it("starts bedtime after a one-minute warning", async () => {
-  const device = await openRemote();
+  const device = await openTabletRemote();
 
-  await pressControl("button", /Now or at a time/);
-  await pressControl("button", "Start bedtime");
+  await pressControl(/Now or at a time/);
+  await pressControl("Start bedtime");
 
   expect(device.read(sessionAtom)?.bedtimeAt).toBe(parseTestTime("16:01:00"));
 });
@@ -44,7 +34,7 @@ it.each([
   { minutes: 240, title: "Start break", cause: "It is already bedtime" },
   { minutes: 240, title: "Bedtime", cause: "It is already bedtime" },
 ])("disables $title after $minutes minutes: $cause", async ({ minutes, title, cause }) => {
-  const device = await openRemote();
+  const device = await openTabletRemote();
 
   await runAndRender(() => device.advance(minutes * MINUTE_MS));
 
@@ -52,17 +42,17 @@ it.each([
 });
 
 it("moves bedtime when the last break is skipped", async () => {
-  await openRemote({ startTime: "19:40:00" });
+  await openTabletRemote({ startTime: "19:40:00" });
 
-  await pressControl("button", "Move bedtime 5 minutes later");
+  await pressControl("Move bedtime 5 minutes later");
 
   expect(screen.getByRole("timer", { name: "25 min until bedtime" })).toBeOnTheScreen();
 });
 
 it("has no countdown on a day without breaks or bedtime", async () => {
-  await openRemote({ schedule: { bedtimes: buildBedtimes(null) } });
+  await openTabletRemote({ schedule: { bedtimes: buildBedtimes(null) } });
 
-  await pressControl("switch", "A day without breaks");
+  await pressControl("A day without breaks", "switch");
 
   expect(screen.getByRole("timer", { name: "No breaks and no bedtime tonight" })).toBeOnTheScreen();
 });
@@ -71,10 +61,10 @@ it.each([
   { isOnline: true, result: /Connected/ },
   { isOnline: false, result: /Server not reachable/ },
 ])("tests its own connection to the server: $result", async ({ isOnline, result }) => {
-  const device = await openRemote();
+  const device = await openTabletRemote();
   await runAndRender(() => device.setOnline(isOnline));
 
-  await pressControl("button", /Test connection/);
+  await pressControl(/Test connection/);
 
   expect(screen.getByRole("button", { name: result })).toBeEnabled();
 });

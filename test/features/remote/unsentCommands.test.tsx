@@ -3,21 +3,17 @@ import { screen } from "@testing-library/react-native";
 import { unsentCommandsAtom } from "../../../src/atoms/unsentCommandsAtom";
 import { CHILD_ID } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
+import { pressControl } from "../../support/setupActions";
 import { StubError } from "../../support/StubServer";
-import {
-  COMMAND_ROUTE,
-  openPhoneRemote,
-  pressControl,
-  publishChange,
-  restartScreens,
-} from "../child-overview/parentScreens";
+import { openPhoneRemote } from "../child-overview/overviewScreens";
+import { COMMAND_ROUTE, publishChange, restartScreens } from "../child-overview/parentScreens";
 
 it("failure case 18: repeats the id when an unsent command is retried", async () => {
   const device = await openPhoneRemote();
   device.server.refuse(COMMAND_ROUTE, 503, "serviceUnavailable");
-  await pressControl("button", "Add 5 minutes of play");
+  await pressControl("Add 5 minutes of play");
 
-  await pressControl("button", "Send again");
+  await pressControl("Send again");
 
   const [first, second] = device.server.listRequests(COMMAND_ROUTE);
   expect(second?.body).toEqual(first?.body);
@@ -29,7 +25,7 @@ it("withdraws the alert when a command whose response was lost turns out to be s
     await device.server.commandQueue.create(CHILD_ID, body);
     throw new StubError(502, "serverError");
   });
-  await pressControl("button", "Add 5 minutes of play");
+  await pressControl("Add 5 minutes of play");
   expect(screen.getByText("Not sent: 5 more minutes")).toBeOnTheScreen();
 
   await publishChange(device);
@@ -40,9 +36,9 @@ it("withdraws the alert when a command whose response was lost turns out to be s
 it("discards an unsent command on request", async () => {
   const device = await openPhoneRemote();
   await runAndRender(() => device.setOnline(false));
-  await pressControl("button", /Start break/);
+  await pressControl(/Start break/);
 
-  await pressControl("button", "Discard");
+  await pressControl("Discard");
 
   expect(screen.queryByText(/Not sent/)).toBeNull();
 });
@@ -50,7 +46,7 @@ it("discards an unsent command on request", async () => {
 it("keeps an unsent command, with its time, through a restart", async () => {
   const device = await openPhoneRemote();
   device.server.refuse(COMMAND_ROUTE, 503, "serviceUnavailable");
-  await pressControl("button", "Add 5 minutes of play");
+  await pressControl("Add 5 minutes of play");
 
   await restartScreens(device);
 
@@ -61,7 +57,7 @@ it("keeps an unsent command, with its time, through a restart", async () => {
 it("reports a command that was being sent when the app was killed", async () => {
   const device = await openPhoneRemote();
   device.server.handle(COMMAND_ROUTE, () => new Promise(() => undefined));
-  await pressControl("button", "Add 5 minutes of play");
+  await pressControl("Add 5 minutes of play");
 
   await restartScreens(device);
 
@@ -74,7 +70,7 @@ it("does not report a stored command again after it has left the recent list", a
     await device.server.commandQueue.create(CHILD_ID, body);
     throw new StubError(502, "serverError");
   });
-  await pressControl("button", "Add 5 minutes of play");
+  await pressControl("Add 5 minutes of play");
   await publishChange(device);
 
   device.server.commandQueue.commands.length = 0;
@@ -86,7 +82,7 @@ it("does not report a stored command again after it has left the recent list", a
 it("discards unsent commands when the parent signs out", async () => {
   const device = await openPhoneRemote();
   device.server.refuse(COMMAND_ROUTE, 503, "serviceUnavailable");
-  await pressControl("button", "Add 5 minutes of play");
+  await pressControl("Add 5 minutes of play");
 
   await runAndRender(() => device.services.account.signOut());
 

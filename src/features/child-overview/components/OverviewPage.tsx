@@ -4,15 +4,12 @@ import { Fragment, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type FetchedDashboard, useDashboardQuery } from "../../../atoms/queries/dashboard";
-import { useServices } from "../../../atoms/serviceAtoms";
 import { useSelectedChild } from "../../../atoms/useSelectedChild";
 import type { AppBarAction } from "../../../components/AppBar";
-import { Notice } from "../../../components/Notice";
 import { Page } from "../../../components/Page";
 import { QueryStatus } from "../../../components/QueryStatus";
 import { RefetchErrorNotice } from "../../../components/RefetchErrorNotice";
 import { buildLocalOverview, buildRemoteOverview } from "../../../core/overview/buildOverview";
-import { formatTimeZone, isSameLocalTime } from "../../../core/overview/formatTime";
 import type { ChildOverview } from "../../../core/overview/types";
 import { recentEventsAtom } from "../../../core/tablet/EventLog";
 import { sessionRecordAtom } from "../../../core/tablet/SessionStore";
@@ -21,6 +18,7 @@ import { useTimeFormatter } from "../hooks/useTimeFormatter";
 import type { ActiveOverview } from "../types";
 import { ChildSwitcher } from "./ChildSwitcher";
 import { NoSessionState } from "./NoSessionState";
+import { TimeZoneNotice } from "./TimeZoneNotice";
 
 type OverviewPageSlots = { primary: ReactNode; secondary: ReactNode };
 
@@ -84,7 +82,7 @@ function PageFrame(props: FrameProps) {
     >
       <ChildSwitcher />
       {children}
-      {slots && <TimeZoneLabel timeZone={overview.schedule.timeZone} />}
+      {slots && <TimeZoneNotice timeZone={overview.schedule.timeZone} />}
       {/* The key discards the state that belongs to the previous child. */}
       <Fragment key={props.childId}>{slots?.primary}</Fragment>
       {overview && !slots && (
@@ -102,16 +100,5 @@ function StaleDataNotice({ query, dashboard }: StaleDataProps) {
   const { formatPastTime } = useTimeFormatter(dashboard.schedule.timeZone);
   const message = t("stale", { time: formatPastTime(dashboard.fetchedAtMs) });
 
-  return <RefetchErrorNotice query={query} message={message} />;
-}
-
-function TimeZoneLabel({ timeZone }: { timeZone: string }) {
-  const { t } = useTranslation("dashboard");
-  const { clock, dependencies } = useServices();
-
-  return (
-    !isSameLocalTime(timeZone, dependencies.clock.getTimeZone(), clock.getNowMs()) && (
-      <Notice icon="earth" message={t("timeZone.label", { zone: formatTimeZone(timeZone) })} />
-    )
-  );
+  return <RefetchErrorNotice query={query} title={t("staleTitle")} message={message} />;
 }

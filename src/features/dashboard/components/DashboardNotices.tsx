@@ -11,6 +11,7 @@ import type { ChildOverview } from "../../../core/overview/types";
 import { isServerReachableAtom } from "../../../core/sync/TabletSync";
 import { tabletNoticesAtom } from "../../../core/tablet/notices";
 import { protectionStatusAtom } from "../../../core/tablet/Protection";
+import { useIsScheduleLocked } from "../../child-overview";
 
 type Props = { overview: ChildOverview; onOpenProtection: () => void };
 
@@ -18,6 +19,7 @@ export function DashboardNotices({ overview, onOpenProtection }: Props) {
   const { t } = useTranslation("dashboard");
   const { remoteTablet, child } = overview;
   const localProtection = useAtomValue(protectionStatusAtom);
+  const isScheduleLocked = useIsScheduleLocked();
 
   return (
     <>
@@ -33,7 +35,7 @@ export function DashboardNotices({ overview, onOpenProtection }: Props) {
         />
       )}
       {!remoteTablet && <TabletNotices />}
-      <TimeZoneOffer overview={overview} />
+      {!isScheduleLocked && <TimeZoneOffer overview={overview} />}
     </>
   );
 }

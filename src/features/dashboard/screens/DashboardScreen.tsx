@@ -65,12 +65,12 @@ function DetailColumn({ overview, links }: ColumnProps) {
   return (
     <>
       <LearningCard overview={overview} onOpenMembership={links.onOpenMembership} />
+      <DashboardShortcuts hasSession {...links} />
       {overview.remoteTablet ? (
         <ProtectionCard tablet={overview.remoteTablet} />
       ) : (
         <ProtectionCard onOpen={links.onOpenProtection} />
       )}
-      <DashboardShortcuts hasSession {...links} />
     </>
   );
 }

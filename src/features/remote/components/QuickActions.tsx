@@ -24,7 +24,7 @@ function getMainCommandType({ session }: ChildStatus): "resume" | "restoreBreaks
 /** The two likeliest commands, for use on the dashboard's status card. */
 export function QuickActions({ overview, status }: Props) {
   const { t } = useTranslation("remote");
-  const { tones } = useTheme();
+  const { dark, tones } = useTheme();
   const getControl = useControls(overview, status);
   const type = getMainCommandType(status);
   const subject = getAdjustmentSubject(status);
@@ -38,7 +38,7 @@ export function QuickActions({ overview, status }: Props) {
       <Row $gap="sm" $isWrapping>
         <ButtonSlot>
           <Button
-            variant={tone === "bedtime" ? "surface" : "primary"}
+            variant={tone === "bedtime" && !dark ? "surface" : "primary"}
             tone={buttonTone}
             icon={COMMAND_APPEARANCES[type].icon}
             label={t(`commands.${type}`)}

@@ -14,10 +14,10 @@ import {
   type Weekday,
   WEEKDAYS,
 } from "../../../core/session";
+import { TimeZoneNotice } from "../../child-overview";
 import { getUsualBedtime } from "../logic/bedtimes";
 import { BedtimeDialog } from "./BedtimeDialog";
 import { BedtimeStrip } from "./BedtimeStrip";
-import { TimeZoneNotice } from "./TimeZoneNotice";
 
 type Props = {
   /** The schedule in force. With it, the card says when a change applies. */

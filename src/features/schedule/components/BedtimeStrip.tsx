@@ -33,6 +33,7 @@ const Strip = styled.View`
 const tileLayout = css<TileProps>`
   flex-grow: 1;
   flex-basis: ${({ $isSingleRow }) => ($isSingleRow ? 12 : 22)}%;
+  max-width: 24.2%;
   min-width: ${({ $fontScale }) => 40 * $fontScale}px;
   min-height: 60px;
   padding: 8px 0;

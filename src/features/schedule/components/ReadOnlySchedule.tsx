@@ -4,9 +4,9 @@ import { Card } from "../../../components/Card";
 import { MutedText } from "../../../components/ColoredText";
 import { Notice } from "../../../components/Notice";
 import type { ChildSchedule } from "../../../core/api/types";
+import { TimeZoneNotice } from "../../child-overview";
 import { BedtimeStrip } from "./BedtimeStrip";
 import { RhythmBar } from "./RhythmBar";
-import { TimeZoneNotice } from "./TimeZoneNotice";
 
 type Props = { schedule: ChildSchedule; nickname: string };
 
@@ -24,7 +24,7 @@ export function ReadOnlySchedule({ schedule, nickname }: Props) {
       />
       <Card title={t("rhythm.title")}>
         <RhythmBar rhythm={schedule} />
-        <MutedText variant="bodyMedium">
+        <MutedText variant="bodySmall">
           {t("rhythm.breakLength", { minutes: schedule.breakMinutes })}
         </MutedText>
       </Card>

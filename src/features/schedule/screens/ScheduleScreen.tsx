@@ -8,7 +8,7 @@ import { QueryStatus } from "../../../components/QueryStatus";
 import { RefetchErrorNotice } from "../../../components/RefetchErrorNotice";
 import { useShowSnackbar } from "../../../components/SnackbarHost";
 import type { ApiSchemas } from "../../../core/api/types";
-import { ChildSwitcher } from "../../child-overview";
+import { ChildSwitcher, useIsScheduleLocked } from "../../child-overview";
 import { ReadOnlySchedule } from "../components/ReadOnlySchedule";
 import { ScheduleEditor } from "../components/ScheduleEditor";
 import { TabletSyncNotices } from "../components/TabletSyncNotices";
@@ -25,6 +25,7 @@ export function ScheduleScreen({ child, actions, onSaved, onOpenMembership }: Pr
   const { t } = useTranslation("schedule");
   const showSnackbar = useShowSnackbar();
   const { household, isLocal, role } = useSelectedChild();
+  const isLocked = useIsScheduleLocked();
   const { schedule, query } = useSchedule(child.id);
   const isMembershipActive = household?.membership.isActive === true;
   const title = t("title", { name: child.nickname });
@@ -54,7 +55,7 @@ export function ScheduleScreen({ child, actions, onSaved, onOpenMembership }: Pr
     </>
   );
 
-  if (role === "coparent" && !isMembershipActive && !isLocal) {
+  if (isLocked) {
     return (
       <Page title={title} actions={actions}>
         {notices}
