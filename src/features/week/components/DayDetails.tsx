@@ -20,7 +20,6 @@ type Props = {
   textOptions: WeekTextOptions;
 };
 
-/** Has its own day buttons, because the chart's columns are narrow targets on a small phone. */
 export function DayDetails({ days, day, onSelectDay, textOptions }: Props) {
   const { t } = useTranslation("week");
   const { timeZone, uses24HourClock, playContext } = textOptions;

@@ -1,16 +1,18 @@
-import { useState } from "react";
+import { millisecondsInHour } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
 import styled, { useTheme } from "styled-components/native";
 
 import { Card } from "../../../components/Card";
 import { ColoredText, MutedText } from "../../../components/ColoredText";
+import { useIsTextLarge } from "../../../components/hooks/useIsTextLarge";
 import { Icon } from "../../../components/Icon";
 import { PressableSurface } from "../../../components/PressableSurface";
-import { formatClockTime } from "../../../core/overview/formatTime";
+import { Fill } from "../../../components/Stack";
+import { formatClockTime, formatHoursAndMinutes } from "../../../core/overview/formatTime";
 import type { DaySummary } from "../logic/weekSummary";
 import { describeDay, formatDate, type WeekTextOptions } from "../logic/weekText";
 import { METRIC_STYLES } from "./metrics";
-import { PlayBars } from "./PlayBars";
 
 type Props = {
   days: DaySummary[];
@@ -19,115 +21,120 @@ type Props = {
   textOptions: WeekTextOptions;
 };
 
-const AXIS_WIDTH = 26;
-const PLOT_HEIGHT = 160;
-const ROW_HEIGHT = 28;
-const ROW_METRICS = ["breaks", "bedtime", "topics"] as const;
-/** Seven columns leave no room for larger text. The day's details scale without limit. */
-const MAX_FONT_SCALE = 1.1;
+const WEEKDAY_WIDTH = 40;
+const METRIC_COLUMNS = [
+  { metric: "breaks", width: 32 },
+  { metric: "bedtime", width: 60 },
+  { metric: "topics", width: 24 },
+] as const;
 
-const Chart = styled.View`
+const Header = styled.View`
   flex-direction: row;
-  margin: 0 -8px 0 -4px;
+  justify-content: flex-end;
+  padding-bottom: ${({ theme }) => theme.spacing.xs}px;
 `;
 
-const Plot = styled.View`
-  position: absolute;
-  pointer-events: none;
-`;
-
-const Axis = styled.View`
-  width: ${AXIS_WIDTH}px;
-  padding-top: ${PLOT_HEIGHT + ROW_HEIGHT}px;
-`;
-
-const DayColumn = styled(PressableSurface)<{ $isSelected: boolean }>`
-  flex: 1;
-  padding: ${PLOT_HEIGHT}px 0 4px;
+const DayRow = styled(PressableSurface)<{ $isSelected: boolean }>`
+  min-height: ${({ theme }) => theme.touchTarget.parent}px;
+  margin: 0 -8px;
+  padding: 4px 8px;
+  flex-direction: row;
+  align-items: center;
   border-radius: ${({ theme }) => theme.shape.small}px;
   background-color: ${({ theme, $isSelected }) =>
     $isSelected ? theme.colors.surfaceVariant : "transparent"};
 `;
 
-const Cell = styled.View`
-  height: ${ROW_HEIGHT}px;
-  align-items: center;
-  justify-content: center;
+const Cell = styled.View<{ $width: number }>`
+  width: ${({ $width }) => $width}px;
 `;
 
-/** Each column is a button whose label is the text equivalent of its day. */
+const MetricCell = styled(Cell)`
+  align-items: center;
+`;
+
+const Bar = styled.View<{ $fraction: number; $isSelected: boolean }>`
+  width: ${({ $fraction }) => ($fraction * 100).toFixed(1)}%;
+  min-width: 12px;
+  height: 12px;
+  border-radius: 6px;
+  background-color: ${({ theme, $isSelected }) =>
+    $isSelected ? theme.tones.play.fill : theme.tones.bedtime.fill};
+`;
+
+/** Each day is a row, because seven columns on a phone are narrower than a touch target. */
 export function WeekChart({ days, selectedDay, onSelectDay, textOptions }: Props) {
   const { t } = useTranslation("week");
   const { colors, tones } = useTheme();
-  const [width, setWidth] = useState(0);
-  const { timeZone, uses24HourClock } = textOptions;
+  const { fontScale } = useWindowDimensions();
+  // Large text leaves room for the bars only. The day's details have the other metrics.
+  const columns = useIsTextLarge() ? [] : METRIC_COLUMNS;
+  const { timeZone, uses24HourClock, playContext } = textOptions;
+  const fullBarMs = Math.max(millisecondsInHour, ...days.map(({ playMs }) => playMs));
 
-  function getRowValues({ breakCount, bedtimeAtMs, topicCount }: DaySummary) {
-    const bedtime = bedtimeAtMs && formatClockTime(bedtimeAtMs, timeZone, uses24HourClock);
-    return { breaks: breakCount, bedtime: bedtime && bedtime.split(" ")[0], topics: topicCount };
-  }
+  function renderDay(day: DaySummary) {
+    const { startMs, playMs, breakCount, bedtimeAtMs, topicCount } = day;
+    const isSelected = day === selectedDay;
+    const values = {
+      breaks: breakCount,
+      bedtime: bedtimeAtMs && formatClockTime(bedtimeAtMs, timeZone, uses24HourClock),
+      topics: topicCount,
+    };
 
-  function renderCell(key: string, text: string | number, color: string) {
     return (
-      <Cell key={key}>
-        <ColoredText variant="labelSmall" maxFontSizeMultiplier={MAX_FONT_SCALE} $color={color}>
-          {text}
-        </ColoredText>
-      </Cell>
+      <DayRow
+        key={startMs}
+        aria-label={describeDay(day, textOptions)}
+        accessibilityState={{ selected: isSelected }}
+        onPress={() => onSelectDay(day)}
+        $isSelected={isSelected}
+      >
+        <Cell $width={WEEKDAY_WIDTH * fontScale}>
+          <ColoredText variant="labelMedium" $color={colors.onSurface}>
+            {formatDate(startMs, timeZone, "weekday")}
+          </ColoredText>
+        </Cell>
+        <Fill>
+          <MutedText variant="labelMedium">
+            {playMs > 0 ? formatHoursAndMinutes(playMs) : t("chart.noValue")}
+          </MutedText>
+          {playMs > 0 && (
+            <Bar testID="play-bar" $fraction={playMs / fullBarMs} $isSelected={isSelected} />
+          )}
+        </Fill>
+        {columns.map(({ metric, width }) => (
+          <MetricCell key={metric} $width={width * fontScale}>
+            <ColoredText
+              variant="labelMedium"
+              $color={
+                values[metric] ? tones[METRIC_STYLES[metric].tone].color : colors.onSurfaceVariant
+              }
+            >
+              {values[metric] || t("chart.noValue")}
+            </ColoredText>
+          </MetricCell>
+        ))}
+      </DayRow>
     );
   }
 
   return (
     <Card title={t("chart.label")}>
-      <Chart testID="week-chart" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        <Axis aria-hidden>
-          {ROW_METRICS.map((metric) => (
-            <Cell key={metric}>
+      <View>
+        <Header aria-hidden>
+          {columns.map(({ metric, width }) => (
+            <MetricCell key={metric} $width={width * fontScale}>
               <Icon
                 name={METRIC_STYLES[metric].icon}
                 size={18}
                 color={tones[METRIC_STYLES[metric].tone].color}
               />
-            </Cell>
+            </MetricCell>
           ))}
-        </Axis>
-        {days.map((day) => {
-          const rowValues = getRowValues(day);
-          return (
-            <DayColumn
-              key={day.startMs}
-              aria-label={describeDay(day, textOptions)}
-              onPress={() => onSelectDay(day)}
-              $isSelected={day === selectedDay}
-            >
-              {renderCell(
-                "weekday",
-                formatDate(day.startMs, timeZone, "weekday"),
-                colors.onSurface,
-              )}
-              {ROW_METRICS.map((metric) =>
-                rowValues[metric]
-                  ? renderCell(metric, rowValues[metric], tones[METRIC_STYLES[metric].tone].color)
-                  : renderCell(metric, t("chart.noValue"), colors.onSurfaceVariant),
-              )}
-            </DayColumn>
-          );
-        })}
-        {width > 0 && (
-          <Plot aria-hidden>
-            <PlayBars
-              playDurationsMs={days.map(({ playMs }) => playMs)}
-              selectedIndex={days.indexOf(selectedDay)}
-              width={width}
-              height={PLOT_HEIGHT}
-              axisWidth={AXIS_WIDTH}
-            />
-          </Plot>
-        )}
-      </Chart>
-      <MutedText variant="bodySmall">
-        {t("chart.hint", { context: textOptions.playContext })}
-      </MutedText>
+        </Header>
+        {days.map(renderDay)}
+      </View>
+      <MutedText variant="bodySmall">{t("chart.hint", { context: playContext })}</MutedText>
     </Card>
   );
 }

@@ -5,13 +5,12 @@ import { useTranslation } from "react-i18next";
 import { useActivityQuery } from "../../../atoms/queries/activity";
 import { useServices } from "../../../atoms/serviceAtoms";
 import { useNow } from "../../../atoms/useNow";
-import { MutedText } from "../../../components/ColoredText";
 import { Page } from "../../../components/Page";
 import { QueryStatus } from "../../../components/QueryStatus";
 import { RefetchErrorNotice } from "../../../components/RefetchErrorNotice";
 import { EmptyState } from "../../../components/StatusViews";
 import type { ApiSchemas } from "../../../core/api/types";
-import { formatTimeZone } from "../../../core/overview/formatTime";
+import { TimeZoneNotice } from "../../child-overview";
 import type { WeekContext } from "../hooks/useWeekContext";
 import { getWeekRange } from "../logic/weekRange";
 import { buildWeekSummary, type DaySummary, isDayEmpty } from "../logic/weekSummary";
@@ -31,7 +30,7 @@ type Props = {
 
 export function WeekReport({ child, context, ...pageProps }: Props) {
   const { t } = useTranslation("week");
-  const { clock, uses24HourClock } = useServices().dependencies;
+  const { uses24HourClock } = useServices().dependencies;
   const [weeksAgo, setWeeksAgo] = useState(0);
   const [selectedDayStartMs, setSelectedDayStartMs] = useState<number | null>(null);
   const { timeZone, session, isIpad } = context;
@@ -88,16 +87,12 @@ export function WeekReport({ child, context, ...pageProps }: Props) {
             onSelectDay={selectDay}
             textOptions={textOptions}
           />
-          {timeZone !== clock.getTimeZone() && (
-            <MutedText variant="bodyMedium" $isCentered>
-              {t("timeZone", { city: formatTimeZone(timeZone) })}
-            </MutedText>
-          )}
           <ShareButton getText={() => buildShareText(child.nickname, range, week, textOptions)} />
         </>
       }
     >
       {header}
+      <TimeZoneNotice timeZone={timeZone} />
       <WeekTotals week={week} playContext={textOptions.playContext} />
       <WeekChart
         days={week.days}
