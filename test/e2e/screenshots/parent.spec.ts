@@ -5,6 +5,7 @@ import { captureScreen } from "../support/captureScreen";
 import { captureWithText } from "../support/captureWithText";
 import { openFamilyTab } from "../support/familyActions";
 import { expect, test } from "../support/fixtures";
+import { holdRequests } from "../support/holdRequests";
 import { createSibling, getCommandRows, openParentArea, openTab } from "../support/parentActions";
 
 async function captureBothTabs(page: Page, text: string | RegExp, state: string): Promise<void> {
@@ -65,6 +66,18 @@ test("notices and locks", async ({ tablet, phone, seedPaired, server }) => {
   await captureWithText(phone, "dashboard-notices", "Use New York time");
 });
 
+test("a phone in another time zone", async ({ tablet, phone, seedPaired, advanceClock }) => {
+  await seedPaired();
+  await phone.device.updateSettings({ timeZone: "America/Los_Angeles" });
+  await phone.device.restart();
+  await tablet.device.evaluate(({ services }) =>
+    services.tablet.recordLearningEvent("stars", true),
+  );
+  await advanceClock(12);
+  await captureWithText(phone, "dashboard-other-time-zone", "Times are shown in London time");
+  await captureWithText(phone, "dashboard-end", "Keep running");
+});
+
 test("several children", async ({ phone, seedPaired, openDevice }) => {
   const household = await seedPaired();
   const sibling = await createSibling(phone, household, "Leo");
@@ -106,10 +119,11 @@ test("a day without breaks", async ({ phone, seedPaired }) => {
 });
 
 test("loading and errors", async ({ phone, createHousehold }) => {
-  await phone.route("**/dashboard", () => undefined);
+  await holdRequests(phone, "**/dashboard");
   await phone.device.seedPhone(await createHousehold());
   await expect(phone.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureScreen(phone, "dashboard-loading", { audience: "parent" });
+  await expect(phone.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await phone.route("**/dashboard", (route) => route.abort());
   await phone.device.restart();
   await captureWithText(phone, "dashboard-error", "Try again");

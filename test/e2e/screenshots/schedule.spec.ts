@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { captureScreen } from "../support/captureScreen";
 import { type DevicePage, expect, test } from "../support/fixtures";
+import { holdRequests } from "../support/holdRequests";
 import {
   getField,
   openScheduleTab,
@@ -122,7 +123,7 @@ test("week", async ({ phone, tablet, seedPaired, advanceClock }) => {
 
 test("schedule that is loading, then cannot be refreshed", async ({ phone, createHousehold }) => {
   const household = await createHousehold({ nickname: "Maximiliana-Josephine Featherstonehaugh" });
-  await phone.route("**/children/*/schedule", () => undefined);
+  await holdRequests(phone, "**/children/*/schedule");
   await phone.device.seedPhone(household);
   await openScheduleTab(phone);
   await captureParentScreen(phone, "schedule-loading");
