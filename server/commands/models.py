@@ -1,6 +1,7 @@
 from datetime import datetime, timedelta
 
 from django.db import models
+from django.db.models.expressions import RawSQL
 
 from accounts.models import User
 from common.clock import get_current_time
@@ -30,6 +31,8 @@ class CommandStatus(models.TextChoices):
 
 
 PENDING_STATUSES = (CommandStatus.SENT, CommandStatus.DELIVERED)
+# A prepared query can use the partial index `command_pending` only if these are literals.
+PENDING_STATUS_LITERALS = RawSQL(", ".join(f"'{value}'" for value in PENDING_STATUSES), [])  # noqa: S611
 
 
 class FailureReason(models.TextChoices):
@@ -48,10 +51,14 @@ class FailureReason(models.TextChoices):
 
 class CommandQuerySet(models.QuerySet["Command"]):
     def filter_pending(self, now: datetime) -> "CommandQuerySet":
-        return self.filter(status__in=PENDING_STATUSES, created_at__gte=now - COMMAND_LIFETIME)
+        return self.filter(
+            status__in=PENDING_STATUS_LITERALS, created_at__gte=now - COMMAND_LIFETIME
+        )
 
     def filter_overdue(self, now: datetime) -> "CommandQuerySet":
-        return self.filter(status__in=PENDING_STATUSES, created_at__lt=now - COMMAND_LIFETIME)
+        return self.filter(
+            status__in=PENDING_STATUS_LITERALS, created_at__lt=now - COMMAND_LIFETIME
+        )
 
 
 class Command(models.Model):

@@ -204,3 +204,9 @@ def test_the_job_keeps_the_reason_of_a_removed_tablet(
     expire_commands()
 
     assert fetch_outcome(command) == ("failed", "tabletRemoved")
+
+
+def test_the_pending_filter_has_no_status_parameter_that_would_hide_its_index() -> None:
+    _, parameters = Command.objects.filter_pending(START_TIME).query.sql_with_params()
+
+    assert parameters == (START_TIME - timedelta(minutes=30),)
