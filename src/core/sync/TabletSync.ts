@@ -38,6 +38,8 @@ export class TabletSync {
   private readonly pollTimer: Timer;
   /** Monotonic time at which commands are fetched, unless a keepalive arrives first. */
   private pollAtMs = 0;
+  /** True when the server asked for a fetch, and the fetch failed. */
+  private isFetchOverdue = false;
 
   constructor(private readonly options: Options) {
     this.pollTimer = new Timer(options.context.clock);
@@ -90,15 +92,18 @@ export class TabletSync {
     if (!this.options.getDeviceToken()) {
       return;
     }
-    if (message.type !== "keepalive") {
+    const configVersion = message.type === "keepalive" ? message.configVersion : undefined;
+    // Only a keepalive with a version says that no command is pending.
+    if (message.type !== "keepalive" || (this.isFetchOverdue && configVersion === undefined)) {
       await this.poll();
+      this.isFetchOverdue = this.failedTasks.has("commands");
       return;
     }
+    this.isFetchOverdue = false;
     this.postponePoll();
-    // A keepalive without a version means that the database is slow, which retries would worsen.
-    if (message.configVersion !== undefined) {
-      await this.retryFailedUploads();
-      await this.syncSettingsIfStale(message.configVersion);
+    await this.retryFailedUploads();
+    if (configVersion !== undefined) {
+      await this.syncSettingsIfStale(configVersion);
     }
   }
 
@@ -117,7 +122,7 @@ export class TabletSync {
     ]);
   }
 
-  /** A keepalive says that no command is pending, so a failed poll needs no repeat. */
+  /** A failed poll is not repeated: every connected tablet doing so would prolong an overload. */
   private async retryFailedUploads(): Promise<void> {
     await Promise.all([
       this.failedTasks.has("commands") && this.syncOutcomes(),

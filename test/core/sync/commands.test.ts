@@ -93,7 +93,7 @@ describe("remote commands", () => {
     expect(device.read(sessionAtom)?.stateEndsAt).toBe(parseTestTime("16:40:00"));
   });
 
-  it("are not applied again when the tablet dies before acknowledging", async () => {
+  it("failure case 19: are not applied again when the tablet dies before acknowledging", async () => {
     const device = await startPairedTablet();
     device.server.refuse("POST /tablet/acknowledgements", 503, "serviceUnavailable");
     await sendCommand(device, "first", ...ADD_PLAY_TIME);
@@ -125,6 +125,18 @@ describe("remote commands", () => {
     );
 
     device.dependencies.pushChannel.publish({ type: "keepalive", configVersion: 1 });
+    await flushAsyncWork();
+
+    expect(findCommand(device, "first")?.status).toBe("applied");
+  });
+
+  it("are fetched again at a keepalive without a version when the fetch failed", async () => {
+    const device = await startPairedTablet();
+    device.server.refuse("GET /tablet/commands", 503, "serviceUnavailable");
+    await sendCommand(device, "first", ...ADD_PLAY_TIME);
+    device.server.handle("GET /tablet/commands", () => device.server.commandQueue.listPending());
+
+    device.dependencies.pushChannel.publish({ type: "keepalive" });
     await flushAsyncWork();
 
     expect(findCommand(device, "first")?.status).toBe("applied");

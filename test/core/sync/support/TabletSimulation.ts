@@ -29,6 +29,7 @@ function buildAction<Type extends string, Value>(type: Type, value: fc.Arbitrary
 const actionArbitrary = fc.oneof(
   { weight: 4, arbitrary: buildAction("sendCommand", commandArbitrary) },
   { weight: 3, arbitrary: buildAction("pushMessage", fc.constant(null)) },
+  { weight: 2, arbitrary: buildAction("keepalive", fc.constantFrom(1, undefined)) },
   { weight: 2, arbitrary: buildAction("advance", fc.integer({ min: 1, max: 20 * SECOND_MS })) },
   { weight: 2, arbitrary: buildAction("advance", fc.integer({ min: 1, max: 40 * MINUTE_MS })) },
   { weight: 3, arbitrary: buildAction("addFaults", fc.array(fc.constantFrom(...NETWORK_FAULTS))) },
@@ -118,6 +119,8 @@ export class TabletSimulation {
       }
       case "pushMessage":
         return dependencies.pushChannel.publish({ type: "fetch" });
+      case "keepalive":
+        return dependencies.pushChannel.publish({ type: "keepalive", configVersion: action.value });
       case "advance":
         return clock.advance(action.value);
       case "addFaults":
