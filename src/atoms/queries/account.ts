@@ -8,6 +8,9 @@ import { useServices } from "../serviceAtoms";
 
 export const ACCOUNT_QUERY_KEY = ["account"];
 
+/** Most screens read the account, and need not each refetch it: every change invalidates it. */
+const STALE_TIME_MS = 30_000;
+
 /** The signed-in parent's households and children. Disabled while nobody is signed in. */
 export function useAccountQuery(): UseQueryResult<ApiSchemas["Account"]> {
   const { account } = useServices();
@@ -16,5 +19,6 @@ export function useAccountQuery(): UseQueryResult<ApiSchemas["Account"]> {
     queryKey: [...ACCOUNT_QUERY_KEY, parent?.id],
     queryFn: () => getResponseData(account.api.GET("/api/v1/me")),
     enabled: parent !== null,
+    staleTime: STALE_TIME_MS,
   });
 }

@@ -60,6 +60,7 @@ export function useDashboardQuery(childId: string): UseQueryResult<FetchedDashbo
       return { ...dashboard, fetchedAtMs: clock.getNowMs() };
     },
     enabled: account.getToken() !== null,
+    staleTime: POLL_INTERVAL_MS,
     refetchInterval: (query) => getPollIntervalMs(query.state.data, clock.getNowMs()),
   });
 }

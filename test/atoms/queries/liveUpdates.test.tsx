@@ -57,6 +57,13 @@ it("refetches the dashboard for each change, and the account once for a burst", 
   ]);
 });
 
+it("sends one request for the account and one for the dashboard to reach the controls", async () => {
+  const device = await openPhoneRemote();
+
+  expect(device.server.listRequests("GET /me")).toHaveLength(1);
+  expect(device.server.listRequests(DASHBOARD_ROUTE)).toHaveLength(1);
+});
+
 it("does not refetch the account for the tablet's activity", async () => {
   const device = await startPhoneScreens();
   device.server.requests.length = 0;
