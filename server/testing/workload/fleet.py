@@ -8,13 +8,15 @@ from common.clock import get_current_time
 from common.hashing import hash_token
 from households.models import Child, Household, Member, Role
 from memberships.models import Membership, MembershipStatus, Plan
-from schedules.models import Schedule
+from schedules.models import Schedule, build_default_bedtimes
 from tablets.models import Platform, Tablet, TabletMode
 from tablets.tokens import issue_device_token
 from testing.workload.history import insert_history
 from testing.workload.scenario import build_email
 
 BATCH_SIZE = 2000
+# A bedtime would refuse the commands of a run in the evening.
+NO_BEDTIMES = dict.fromkeys(build_default_bedtimes())
 
 
 class PairedHousehold(TypedDict):
@@ -63,7 +65,8 @@ def create_fleet(household_count: int) -> list[PairedHousehold]:
     )
     Child.objects.bulk_create(children, BATCH_SIZE)
     Schedule.objects.bulk_create(
-        (Schedule(child=child, time_zone="UTC") for child in children), BATCH_SIZE
+        (Schedule(child=child, time_zone="UTC", bedtimes=NO_BEDTIMES) for child in children),
+        BATCH_SIZE,
     )
     Tablet.objects.bulk_create(tablets, BATCH_SIZE)
     insert_history([tablet.id for tablet in tablets], day_count=1)
