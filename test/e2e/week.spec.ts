@@ -12,7 +12,7 @@ test("the week shows what the tablet recorded and shares it as text", async ({
   const daySummary = "Tuesday 5 March: 30 min of play, 1 break, bedtime at 8:00 PM";
 
   await pressButton(phone, /This week/);
-  await expect(phone.getByRole("button", { name: daySummary })).toBeVisible();
+  await expect(phone.getByRole("radio", { name: daySummary })).toBeVisible();
   await pressButton(phone, "Share a summary");
 
   const sharedTexts = await phone.device.evaluate(
@@ -31,7 +31,9 @@ test.describe("on an iPad", () => {
     await pressButton(tablet, /This week/);
 
     await pressButton(tablet, "Earlier week");
-    await pressButton(tablet, /^Saturday 23 February: 3 h 30 min elapsed, 6 breaks/);
+    await tablet
+      .getByRole("radio", { name: /^Saturday 23 February: 3 h 30 min elapsed, 6 breaks/ })
+      .click();
 
     await expectHeading(tablet, "Saturday 23 February");
     await expect(tablet.getByLabel("Elapsed time: 11 h 30 min")).toBeVisible();

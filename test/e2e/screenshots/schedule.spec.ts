@@ -108,7 +108,7 @@ test("week", async ({ phone, tablet, seedPaired, advanceClock }) => {
   await reportPastDays(tablet, "2030-02-27T20:00:00Z");
   await advanceClock(20);
   await pressButton(phone, /This week/);
-  await pressButton(phone, /^Saturday 2 March/);
+  await phone.getByRole("radio", { name: /^Saturday 2 March/ }).click();
   await captureParentScreen(phone, "week");
 
   await pressButton(phone, "Earlier week");

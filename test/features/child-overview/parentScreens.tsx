@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, within } from "@testing-library/react-native";
 
 import type { ApiSchemas } from "../../../src/core/api/types";
 import { createSession, type Session } from "../../../src/core/session";
@@ -120,7 +120,9 @@ export async function pressControl(role: string, name: string | RegExp): Promise
 export async function openTab(name: string): Promise<void> {
   const nativeEvent = { layout: { width: 390, height: 80 } };
   await fireEvent(screen.getByTestId("bottom-navigation-bar"), "layout", { nativeEvent });
-  await pressControl("button", name);
+  // The press lasts long enough for the tab transition to finish.
+  await userEvent.press(screen.getByRole("button", { name }));
+  await flushQueries();
 }
 
 export async function restartScreens(device: TestDevice): Promise<void> {

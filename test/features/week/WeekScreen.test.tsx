@@ -39,7 +39,7 @@ it("labels each day of the chart with its text equivalent", async () => {
   await renderWeek(await startChildTablet());
 
   const name = "Friday 26 February: 1 h 30 min of play, 1 break, bedtime at 8:00 PM, 1 topic";
-  expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name })).toBeOnTheScreen();
 });
 
 it("draws one bar for each day with play, in proportion", async () => {
@@ -61,7 +61,7 @@ it("makes each day a touch target of 48 points", async () => {
 it("marks the selected day for a screen reader", async () => {
   await renderWeek(await startChildTablet());
 
-  expect(screen.getByRole("button", { selected: true })).toHaveAccessibleName(/^Saturday/);
+  expect(screen.getByRole("radio", { checked: true })).toHaveAccessibleName(/^Saturday/);
 });
 
 it("leaves only the bars in the chart at 200% text", async () => {
@@ -81,7 +81,7 @@ it("opens on the latest day with activity", async () => {
 it("shows the details of a tapped day", async () => {
   await renderWeek(await startChildTablet());
 
-  await pressControl(/^Friday 26 February/);
+  await pressControl(/^Friday 26 February/, "radio");
 
   expect(screen.getByLabelText("Play time: 1 h 30 min")).toBeOnTheScreen();
   expect(screen.getByLabelText("Bedtime: 8:00 PM")).toBeOnTheScreen();
@@ -217,7 +217,7 @@ describe("on a phone", () => {
 
     await renderWeek(device);
 
-    expect(await screen.findByRole("button", { name: /bedtime at 2:00 PM/ })).toBeOnTheScreen();
+    expect(await screen.findByRole("radio", { name: /bedtime at 2:00 PM/ })).toBeOnTheScreen();
     expect(screen.getByText(/Times are shown in New York time/)).toBeOnTheScreen();
   });
 

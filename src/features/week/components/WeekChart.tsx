@@ -24,7 +24,7 @@ type Props = {
 const WEEKDAY_WIDTH = 40;
 const METRIC_COLUMNS = [
   { metric: "breaks", width: 32 },
-  { metric: "bedtime", width: 60 },
+  { metric: "bedtime", width: 68 },
   { metric: "topics", width: 24 },
 ] as const;
 
@@ -84,8 +84,9 @@ export function WeekChart({ days, selectedDay, onSelectDay, textOptions }: Props
     return (
       <DayRow
         key={startMs}
+        role="radio"
         aria-label={describeDay(day, textOptions)}
-        accessibilityState={{ selected: isSelected }}
+        aria-checked={isSelected}
         onPress={() => onSelectDay(day)}
         $isSelected={isSelected}
       >
@@ -120,7 +121,7 @@ export function WeekChart({ days, selectedDay, onSelectDay, textOptions }: Props
 
   return (
     <Card title={t("chart.label")}>
-      <View>
+      <View role="radiogroup" aria-label={t("chart.label")}>
         <Header aria-hidden>
           {columns.map(({ metric, width }) => (
             <MetricCell key={metric} $width={width * fontScale}>
