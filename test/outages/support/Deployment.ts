@@ -122,8 +122,10 @@ export class Deployment {
 
   /** Starts whichever of the usual processes is not running. */
   async start(): Promise<void> {
-    await Promise.all([this.postgres.start(), this.redis.start(), this.smtp.start()]);
-    await Promise.all([this.api.start(), this.worker.start()]);
+    // Sequential, so that no start is still pending when a failure leads to `remove`.
+    for (const service of [this.postgres, this.redis, this.smtp, this.api, this.worker]) {
+      await service.start();
+    }
   }
 
   async remove(): Promise<void> {
