@@ -38,6 +38,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     locale: "en-GB",
     timezoneId: "Europe/London",
+    // Otherwise `vite preview` compresses 5 MB of scripts again for every page.
+    extraHTTPHeaders: { "Accept-Encoding": "identity" },
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: environment.CHROMIUM_PATH || findChromium(),
