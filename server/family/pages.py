@@ -19,7 +19,7 @@ REFUSAL_TEXTS = {
         "Ask the person who invited you to send it again from the Lullwing app.",
     ),
     ErrorCode.INVITE_REVOKED: (
-        "This invite was cancelled",
+        "This invite was withdrawn",
         "If that's a surprise, ask the person who invited you for a new one.",
     ),
     ErrorCode.INVITE_USED: (

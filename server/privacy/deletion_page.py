@@ -94,7 +94,7 @@ def handle_target_form(request: HttpRequest) -> HttpResponse:
         error = "Choose what to delete, and tick the box to confirm."
         return render_form(request, "target", error=error, grant=grant, targets=targets)
     target.delete()
-    return render_page(request, "privacy/delete_done.html")
+    return render_page(request, "privacy/delete_done.html", {"label": target.label})
 
 
 def handle_csrf_failure(request: HttpRequest, reason: str = "") -> HttpResponse:

@@ -45,7 +45,7 @@ def test_markup_in_the_household_name_stays_text(client: Client, token: str) -> 
     [
         ({"token_hash": None}, "use the newest e-mail"),
         ({"expires_at": "2027-06-01T00:00Z"}, "has expired"),
-        ({"status": "revoked"}, "was cancelled"),
+        ({"status": "revoked"}, "was withdrawn"),
         ({"status": "accepted"}, "has been accepted"),
     ],
 )

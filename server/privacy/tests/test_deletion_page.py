@@ -39,6 +39,12 @@ def test_deletes_a_child(owner: User, child: Child) -> None:
     assert (Child.objects.count(), Household.objects.count()) == (0, 1)
 
 
+def test_the_last_page_names_what_was_deleted(owner: User, child: Child) -> None:
+    response = submit_form(grant=request_grant(owner), target=f"child:{child.id}", confirmed="on")
+
+    assert f"Child: {child.nickname}" in response.text
+
+
 def test_deletes_a_household(owner: User, household: Household) -> None:
     submit_form(grant=request_grant(owner), target=f"household:{household.id}", confirmed="on")
 

@@ -19,5 +19,6 @@
     <input type="hidden" name="email" value="{{ email }}" />
     <button class="button secondary">Send a new code</button>
   </form>
+  <small><a href="{% url 'deletion-page' %}">Use a different address</a></small>
 </section>
 {% endblock %}

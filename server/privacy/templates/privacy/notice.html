@@ -44,7 +44,7 @@
     <dd>The invited e-mail address, until {{ invite_days }} days after the invite runs out.</dd>
     <dt>Membership</dt>
     <dd>
-      Your plan, its dates and the store's reference for the purchase, until the household is
+      Your plan, its dates, whether it renews and the store's reference, until the household is
       deleted. We never see your card or your store account.
     </dd>
     <dt>Exports</dt>
