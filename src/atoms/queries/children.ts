@@ -1,23 +1,16 @@
-import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
+import type { UseMutationResult } from "@tanstack/react-query";
 
 import { type ApiClient, getResponseData } from "../../core/api/client";
 import type { ApiSchemas } from "../../core/api/types";
 import { hashPin } from "../../core/pin/pinHash";
 import { useServices } from "../serviceAtoms";
+import { useInvalidatingMutation } from "./useInvalidatingMutation";
 
 type Child = ApiSchemas["Child"];
 type ChildUpdate = Pick<Child, "id" | "nickname" | "age">;
 type NewChild = ChildUpdate & Pick<Child, "householdId">;
 
 export type TabletAssignment = { childId: string; replaceTablet: boolean };
-
-/** A child is part of the account, overview and dashboard responses, so all are refetched. */
-export function useChildMutation<Result, Input>(
-  mutationFn: (input: Input) => Promise<Result>,
-): UseMutationResult<Result, Error, Input> {
-  const queryClient = useQueryClient();
-  return useMutation({ mutationFn, onSuccess: () => queryClient.invalidateQueries() });
-}
 
 function updateChild(api: ApiClient, { id, nickname, age }: ChildUpdate): Promise<Child> {
   return getResponseData(
@@ -31,7 +24,7 @@ function updateChild(api: ApiClient, { id, nickname, age }: ChildUpdate): Promis
 /** A retry with the same `id` creates no second child, and applies values edited meanwhile. */
 export function useCreateChildMutation(): UseMutationResult<Child, Error, NewChild> {
   const { account, dependencies } = useServices();
-  return useChildMutation(async ({ householdId, ...child }: NewChild) => {
+  return useInvalidatingMutation(async ({ householdId, ...child }: NewChild) => {
     const stored = await getResponseData(
       account.api.POST("/api/v1/households/{householdId}/children", {
         params: { path: { householdId } },
@@ -45,13 +38,13 @@ export function useCreateChildMutation(): UseMutationResult<Child, Error, NewChi
 
 export function useUpdateChildMutation(): UseMutationResult<Child, Error, ChildUpdate> {
   const { account } = useServices();
-  return useChildMutation((child: ChildUpdate) => updateChild(account.api, child));
+  return useInvalidatingMutation((child: ChildUpdate) => updateChild(account.api, child));
 }
 
 /** Sets the PIN from a parent's phone. The tablet receives it at its next contact. */
 export function useSetChildPinMutation(childId: string): UseMutationResult<void, Error, string> {
   const { account } = useServices();
-  return useChildMutation(async (pin: string) => {
+  return useInvalidatingMutation(async (pin: string) => {
     await account.api.PUT("/api/v1/children/{childId}/pin", {
       params: { path: { childId } },
       body: hashPin(pin),
@@ -62,7 +55,7 @@ export function useSetChildPinMutation(childId: string): UseMutationResult<void,
 /** Makes this device the child's tablet, in single mode. */
 export function useRegisterTabletMutation(): UseMutationResult<void, Error, TabletAssignment> {
   const { account, tablet, dependencies } = useServices();
-  return useChildMutation(async ({ childId, replaceTablet }: TabletAssignment) => {
+  return useInvalidatingMutation(async ({ childId, replaceTablet }: TabletAssignment) => {
     const { platform, clock } = dependencies;
     const credentials = await getResponseData(
       account.api.POST("/api/v1/children/{childId}/tablet", {
@@ -76,7 +69,7 @@ export function useRegisterTabletMutation(): UseMutationResult<void, Error, Tabl
 
 export function useRemoveTabletMutation(): UseMutationResult<void, Error, string> {
   const { account, tablet } = useServices();
-  return useChildMutation(async (childId: string) => {
+  return useInvalidatingMutation(async (childId: string) => {
     await account.api.DELETE("/api/v1/children/{childId}/tablet", {
       params: { path: { childId } },
     });

@@ -4,7 +4,7 @@ import { getResponseData } from "../../core/api/client";
 import type { ApiSchemas } from "../../core/api/types";
 import { useServices } from "../serviceAtoms";
 import { useAccountQuery } from "./account";
-import { useChildMutation } from "./children";
+import { useInvalidatingMutation } from "./useInvalidatingMutation";
 
 type Invite = ApiSchemas["Invite"];
 
@@ -28,7 +28,7 @@ export function useRenameHouseholdMutation(
   householdId: string,
 ): UseMutationResult<unknown, Error, string> {
   const { api } = useServices().account;
-  return useChildMutation((name: string) =>
+  return useInvalidatingMutation((name: string) =>
     api.PATCH("/api/v1/households/{householdId}", {
       params: { path: { householdId } },
       body: { name },
@@ -40,7 +40,7 @@ export function useCreateInviteMutation(
   householdId: string,
 ): UseMutationResult<Invite, Error, string> {
   const { api } = useServices().account;
-  return useChildMutation((email: string) =>
+  return useInvalidatingMutation((email: string) =>
     getResponseData(
       api.POST("/api/v1/households/{householdId}/invites", {
         params: { path: { householdId } },
@@ -52,7 +52,7 @@ export function useCreateInviteMutation(
 
 export function useResendInviteMutation(inviteId: string): UseMutationResult<Invite, Error, void> {
   const { api } = useServices().account;
-  return useChildMutation(() =>
+  return useInvalidatingMutation(() =>
     getResponseData(
       api.POST("/api/v1/invites/{inviteId}/resend", { params: { path: { inviteId } } }),
     ),
@@ -61,7 +61,7 @@ export function useResendInviteMutation(inviteId: string): UseMutationResult<Inv
 
 export function useRevokeInviteMutation(inviteId: string): UseMutationResult<unknown, Error, void> {
   const { api } = useServices().account;
-  return useChildMutation(() =>
+  return useInvalidatingMutation(() =>
     api.DELETE("/api/v1/invites/{inviteId}", { params: { path: { inviteId } } }),
   );
 }
@@ -70,7 +70,7 @@ export function useRemoveMemberMutation(
   memberId: string,
 ): UseMutationResult<unknown, Error, string> {
   const { api } = useServices().account;
-  return useChildMutation((confirmationCode: string) =>
+  return useInvalidatingMutation((confirmationCode: string) =>
     api.POST("/api/v1/members/{memberId}/remove", {
       params: { path: { memberId } },
       body: { confirmationCode },
@@ -82,7 +82,7 @@ export function useLeaveHouseholdMutation(
   householdId: string,
 ): UseMutationResult<unknown, Error, void> {
   const { api } = useServices().account;
-  return useChildMutation(() =>
+  return useInvalidatingMutation(() =>
     api.POST("/api/v1/households/{householdId}/leave", { params: { path: { householdId } } }),
   );
 }

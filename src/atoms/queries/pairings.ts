@@ -5,7 +5,8 @@ import type { ApiSchemas } from "../../core/api/types";
 import type { Services } from "../../core/services/createServices";
 import { tabletSettingsAtom } from "../../core/tablet/SettingsStore";
 import { useServices } from "../serviceAtoms";
-import { type TabletAssignment, useChildMutation } from "./children";
+import type { TabletAssignment } from "./children";
+import { useInvalidatingMutation } from "./useInvalidatingMutation";
 
 type PairingClaim = TabletAssignment & { code: string };
 
@@ -23,7 +24,7 @@ export function useClaimPairingMutation(): UseMutationResult<
   PairingClaim
 > {
   const { account } = useServices();
-  return useChildMutation((body: PairingClaim) =>
+  return useInvalidatingMutation((body: PairingClaim) =>
     getResponseData(account.api.POST("/api/v1/pairings/claim", { body })),
   );
 }
