@@ -58,6 +58,17 @@ describe("lockout", () => {
     expect(screen.queryByRole("button", { name: "1" })).toBeNull();
   });
 
+  test.each([
+    ["paired", 1],
+    ["single", 0],
+  ] as const)("in %s mode shows %d hints about resuming from a phone", async (mode, hintCount) => {
+    await openGate({ config: { mode } });
+
+    await enterWrongPins(5);
+
+    expect(screen.queryAllByText(/from their phone/)).toHaveLength(hintCount);
+  });
+
   test("restores the keypad when the countdown ends", async () => {
     const device = await openGate();
     await enterWrongPins(5);

@@ -13,7 +13,7 @@ type Props = {
 };
 
 const DIGIT_ROWS = ["123", "456", "789"];
-const KEY_ASPECT_RATIO = 1.4;
+const KEY_ASPECT_RATIO = 1.25;
 
 const Key = styled(PressableSurface)<{ $height: number; $isFilled?: boolean }>`
   width: ${({ $height }) => $height * KEY_ASPECT_RATIO}px;

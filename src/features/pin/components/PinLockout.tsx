@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
-import { ColoredText } from "../../../components/ColoredText";
+import { useTabletSettings } from "../../../atoms/tabletAtoms";
+import { ColoredText, MutedText } from "../../../components/ColoredText";
 import { formatMinutesAndSeconds } from "../../../components/formatMinutesAndSeconds";
 import { useAnnouncement } from "../../../components/hooks/useAnnouncement";
 import { EmptyState } from "../../../components/StatusViews";
@@ -15,6 +16,7 @@ const RemainingTime = styled(ColoredText)`
 export function PinLockout({ remainingMs }: Props) {
   const { t } = useTranslation("pin");
   const { colors } = useTheme();
+  const { mode, membership } = useTabletSettings();
   const time = formatMinutesAndSeconds(remainingMs);
   useAnnouncement(t("lockout.title"));
 
@@ -28,6 +30,11 @@ export function PinLockout({ remainingMs }: Props) {
       >
         {time}
       </RemainingTime>
+      {mode === "paired" && membership.isActive && (
+        <MutedText variant="bodyMedium" $isCentered>
+          {t("lockout.remoteResume")}
+        </MutedText>
+      )}
     </EmptyState>
   );
 }

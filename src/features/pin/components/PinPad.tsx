@@ -26,7 +26,7 @@ const Container = styled.View<{ $isLandscape: boolean }>`
   flex-direction: ${({ $isLandscape }) => ($isLandscape ? "row" : "column")};
   align-items: center;
   justify-content: center;
-  gap: ${({ theme, $isLandscape }) => ($isLandscape ? theme.spacing.xl : theme.spacing.md)}px;
+  gap: ${({ theme, $isLandscape }) => ($isLandscape ? theme.spacing.xxl : theme.spacing.md)}px;
 `;
 
 const Prompt = styled.View`
@@ -35,6 +35,16 @@ const Prompt = styled.View`
   max-width: 100%;
   align-items: center;
   gap: ${({ theme }) => theme.spacing.md}px;
+`;
+
+/** The robot is white, like the page. */
+const RobotBackdrop = styled.View`
+  width: 144px;
+  height: 144px;
+  align-items: center;
+  justify-content: center;
+  border-radius: 72px;
+  background-color: ${({ theme }) => theme.colors.primaryContainer};
 `;
 
 /** Has a minimum height, so that an error does not move the keys under the user's finger. */
@@ -64,7 +74,11 @@ export function PinPad({ title, message, error, isBusy, onComplete }: Props) {
   return (
     <Container $isLandscape={isLandscape}>
       <Prompt>
-        {(isLandscape || height >= ROBOT_MIN_WINDOW_HEIGHT) && <Robot size={120} isStill />}
+        {(isLandscape || height >= ROBOT_MIN_WINDOW_HEIGHT) && (
+          <RobotBackdrop>
+            <Robot size={104} isStill />
+          </RobotBackdrop>
+        )}
         <ColoredText
           role="heading"
           variant="headlineSmall"
@@ -85,7 +99,7 @@ export function PinPad({ title, message, error, isBusy, onComplete }: Props) {
         </MessageArea>
       </Prompt>
       <Keypad
-        keyHeight={width >= LARGE_KEY_MIN_WINDOW_WIDTH ? 76 : 60}
+        keyHeight={width >= LARGE_KEY_MIN_WINDOW_WIDTH ? 76 : 64}
         onDigit={appendDigit}
         onDelete={() => setDigits(digits.slice(0, -1))}
       />

@@ -19,7 +19,7 @@ type Props = {
   message: string;
   /** Called after a correct PIN or a completed reset. */
   onAccepted: () => void | Promise<void>;
-  /** Also called after the idle timeout. Without it the prompt has no close button. */
+  /** Also called after the idle timeout. Without it the prompt has no cancel button. */
   onCancel?: () => void;
 };
 
@@ -46,15 +46,22 @@ export function PinPromptScreen({ message, onAccepted, onCancel }: Props) {
         <PinResetScreen onBack={closeReset} onDone={onAccepted} />
       ) : (
         <Page
-          actions={
-            onCancel && [{ icon: "close", label: t("common:actions.cancel"), onPress: onCancel }]
-          }
           footer={
-            <Button
-              variant={hasPin ? "text" : "primary"}
-              label={t(hasPin ? "entry.forgotten" : "notSet.action")}
-              onPress={() => setIsResetting(true)}
-            />
+            <>
+              <Button
+                variant={hasPin ? "text" : "primary"}
+                label={t(hasPin ? "entry.forgotten" : "notSet.action")}
+                onPress={() => setIsResetting(true)}
+              />
+              {onCancel && (
+                <Button
+                  variant="secondary"
+                  icon="arrow-left"
+                  label={t("common:actions.cancel")}
+                  onPress={onCancel}
+                />
+              )}
+            </>
           }
         >
           {hasPin ? (

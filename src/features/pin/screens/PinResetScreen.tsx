@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../../../atoms/serviceAtoms";
 import { useTabletSettings } from "../../../atoms/tabletAtoms";
 import { Button } from "../../../components/Button";
-import { MutedText } from "../../../components/ColoredText";
+import { Hero } from "../../../components/Hero";
+import { Notice } from "../../../components/Notice";
 import { Page } from "../../../components/Page";
 import { useShowSnackbar } from "../../../components/SnackbarHost";
 import { EmptyState } from "../../../components/StatusViews";
@@ -53,14 +54,19 @@ export function PinResetScreen({ onBack, onDone }: Props) {
     await onDone();
   }
 
+  if (state.stage === "signIn") {
+    return (
+      <Page
+        hero={<Hero pose="think" title={t("reset.title")} message={t("reset.message")} />}
+        onBack={onBack}
+      >
+        <SignInForm onSignedIn={checkHouseholdAccess} />
+        <Notice message={t("reset.sitterHint", { nickname: child.nickname })} />
+      </Page>
+    );
+  }
   return (
     <Page title={t("reset.title")} onBack={onBack}>
-      {state.stage === "signIn" && (
-        <>
-          <MutedText variant="bodyLarge">{t("reset.message")}</MutedText>
-          <SignInForm onSignedIn={checkHouseholdAccess} />
-        </>
-      )}
       {state.stage === "refused" && (
         <EmptyState
           title={t("reset.refusedTitle")}
