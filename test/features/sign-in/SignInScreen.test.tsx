@@ -29,6 +29,14 @@ test("signs in with an address typed in capitals and with spaces", async () => {
   expect(device.read(signedInParentAtom)?.email).toBe(PARENT.email);
 });
 
+test("links to the privacy notice before an address is given", async () => {
+  const device = await renderSignIn();
+
+  await pressControl("Privacy notice");
+
+  expect(device.dependencies.deepLinks.openedUrls).toEqual(["http://localhost/privacy"]);
+});
+
 test.each(["١٢٣٤٥٦", "１２３４５６", " 123 456 ", "123-456"])(
   "failure case 15: accepts the code written as %p",
   async (code) => {

@@ -55,12 +55,16 @@ export function HouseholdPage(props: Props) {
     <Page
       title={t("title")}
       actions={actions}
-      secondaryColumn={parentSections ?? <QueryStatus query={familyQuery} />}
+      secondaryColumn={
+        <>
+          {parentSections ?? <QueryStatus query={familyQuery} />}
+          <OtherHouseholdList onCreate={props.onCreateHousehold} />
+        </>
+      }
     >
       {family && <ErrorNotice error={familyQuery.error} onRetry={familyQuery.refetch} />}
       <HouseholdHeader household={household} onOpenMembership={onOpenMembership} />
       <ChildList household={household} onAddChild={onAddChild} onEditChild={onEditChild} />
-      <OtherHouseholdList onCreate={props.onCreateHousehold} />
     </Page>
   );
 }

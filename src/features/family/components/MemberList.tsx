@@ -27,7 +27,7 @@ export function MemberList({ members, onRemove }: Props) {
         return (
           <ListRow
             key={member.id}
-            icon={isOwner ? "account-star" : "account"}
+            icon={isOwner ? "crown-outline" : "account"}
             title={member.email}
             description={member.userId === ownUserId ? t("members.you", { role }) : role}
             trailing={

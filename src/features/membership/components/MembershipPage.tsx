@@ -28,13 +28,14 @@ export function MembershipPage({ role, ...offerProps }: Props) {
   const { title, detail } = useMembershipSummary(membership);
   const [wasActive] = useState(membership.isActive);
   const onContinue = membership.isActive && !wasActive ? onBack : onSkip;
+  const pose = membership.isActive && !membership.isCancelled ? "cheer" : "idle";
 
   if (role === "owner" && !membership.isActive) {
     return <OfferPage {...offerProps} />;
   }
   return (
     <Page
-      hero={<Hero title={title} message={detail} pose={membership.isActive ? "cheer" : "idle"} />}
+      hero={<Hero title={title} message={detail} pose={pose} />}
       onBack={onBack}
       footer={onContinue && <Button label={t("common:actions.continue")} onPress={onContinue} />}
     >

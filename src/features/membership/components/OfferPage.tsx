@@ -40,29 +40,34 @@ export function OfferPage({ householdId, membership, onBack, onSkip }: Props) {
   const runningAction = storeAction.isPending ? storeAction.variables.type : null;
   const offerTitle = count > 0 ? t("offer.trialTitle", { count }) : t("offer.title");
   const title = membership.plan === "none" ? offerTitle : summary.title;
+  const hasFooter = Boolean(plan || onSkip) || !storeAction.isIdle;
 
   return (
     <Page
       hero={<Hero title={title} message={summary.detail} pose="wave" />}
       onBack={onBack}
       footer={
-        <>
-          <StoreActionNotice mutation={storeAction} />
-          {plan && (
-            <>
-              <Button
-                label={t(count > 0 ? "offer.startTrial" : "offer.subscribe")}
-                isLoading={runningAction === "purchase"}
-                isDisabled={runningAction === "restore"}
-                onPress={() => storeAction.mutate({ type: "purchase", planId: plan.id })}
-              />
-              <MutedText variant="bodySmall" $isCentered>
-                {count > 0 ? t("offer.trialPrice", { count, price }) : t("offer.price", { price })}
-              </MutedText>
-            </>
-          )}
-          {onSkip && <Button variant="text" label={t("offer.skip")} onPress={onSkip} />}
-        </>
+        hasFooter && (
+          <>
+            <StoreActionNotice mutation={storeAction} />
+            {plan && (
+              <>
+                <Button
+                  label={t(count > 0 ? "offer.startTrial" : "offer.subscribe")}
+                  isLoading={runningAction === "purchase"}
+                  isDisabled={runningAction === "restore"}
+                  onPress={() => storeAction.mutate({ type: "purchase", planId: plan.id })}
+                />
+                <MutedText variant="bodySmall" $isCentered>
+                  {count > 0
+                    ? t("offer.trialPrice", { count, price })
+                    : t("offer.price", { price })}
+                </MutedText>
+              </>
+            )}
+            {onSkip && <Button variant="text" label={t("offer.skip")} onPress={onSkip} />}
+          </>
+        )
       }
     >
       {plansQuery.isPending && <LoadingState label={t("plans.loading")} />}

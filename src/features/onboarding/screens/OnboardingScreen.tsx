@@ -1,5 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import styled from "styled-components/native";
 
 import { useServices } from "../../../atoms/serviceAtoms";
@@ -10,8 +11,12 @@ import { Notice } from "../../../components/Notice";
 import { Page } from "../../../components/Page";
 import { logError } from "../../../core/async/logError";
 import { tabletNoticesAtom } from "../../../core/tablet/notices";
+import { WelcomeHighlights } from "../components/WelcomeHighlights";
 
 type Props = { onSignIn: () => void; onPair: () => void };
+
+/** In a shorter window the highlights would be cut off by the buttons. */
+const HIGHLIGHTS_MIN_WINDOW_HEIGHT = 800;
 
 const Disclaimer = styled(MutedText)`
   padding: 4px 40px;
@@ -21,6 +26,7 @@ export function OnboardingScreen({ onSignIn, onPair }: Props) {
   const { t } = useTranslation(["setup", "common"]);
   const { tablet } = useServices();
   const wasRemoved = useAtomValue(tabletNoticesAtom).includes("tabletRemoved");
+  const { height, fontScale } = useWindowDimensions();
 
   return (
     <Page
@@ -52,6 +58,7 @@ export function OnboardingScreen({ onSignIn, onPair }: Props) {
           }}
         />
       )}
+      {height / fontScale >= HIGHLIGHTS_MIN_WINDOW_HEIGHT && <WelcomeHighlights />}
     </Page>
   );
 }

@@ -49,7 +49,7 @@ export function PairingClaimPage(props: Props) {
   return (
     <FormikProvider value={form}>
       <Page
-        title={t("entry.title")}
+        hero={<Hero title={t("entry.title")} pose="idle" />}
         onBack={onBack}
         footer={
           <>

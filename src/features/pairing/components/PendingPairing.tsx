@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useNow } from "../../../atoms/useNow";
 import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
 import { EmptyState } from "../../../components/StatusViews";
 import type { ApiSchemas } from "../../../core/api/types";
 import { usePairingExchange } from "../hooks/usePairingExchange";
@@ -19,13 +20,15 @@ export function PendingPairing({ pairing, onRenew, onPaired }: Props) {
 
   if (status === "expired" || remainingMs <= 0) {
     return (
-      <EmptyState
-        icon="timer-sand-complete"
-        title={t("code.expiredTitle")}
-        message={t("code.expiredMessage")}
-      >
-        <Button icon="refresh" label={t("code.renew")} onPress={onRenew} />
-      </EmptyState>
+      <Card>
+        <EmptyState
+          icon="timer-sand-complete"
+          title={t("code.expiredTitle")}
+          message={t("code.expiredMessage")}
+        >
+          <Button icon="refresh" label={t("code.renew")} onPress={onRenew} />
+        </EmptyState>
+      </Card>
     );
   }
   return (

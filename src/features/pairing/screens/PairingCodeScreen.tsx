@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { createPairing } from "../../../atoms/queries/pairings";
 import { useServices } from "../../../atoms/serviceAtoms";
 import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
 import { Hero } from "../../../components/Hero";
 import { Page } from "../../../components/Page";
 import { EmptyState, LoadingState } from "../../../components/StatusViews";
@@ -42,13 +43,15 @@ export function PairingCodeScreen({ onBack, onPaired }: Props) {
   function renderContent() {
     if (error) {
       return (
-        <EmptyState
-          icon="cloud-off-outline"
-          title={t("code.failedTitle")}
-          message={getErrorMessage(error)}
-        >
-          <Button icon="refresh" label={t("common:actions.retry")} onPress={mutate} />
-        </EmptyState>
+        <Card>
+          <EmptyState
+            icon="cloud-off-outline"
+            title={t("code.failedTitle")}
+            message={getErrorMessage(error)}
+          >
+            <Button icon="refresh" label={t("common:actions.retry")} onPress={mutate} />
+          </EmptyState>
+        </Card>
       );
     }
     return pairing && !isPending ? (

@@ -6,7 +6,8 @@ import { Button } from "../../../../components/Button";
 import { ErrorNotice } from "../../../../components/ErrorNotice";
 import { Hero } from "../../../../components/Hero";
 import { useHardwareBack } from "../../../../components/hooks/useHardwareBack";
-import { Notice } from "../../../../components/Notice";
+import { ListGroup } from "../../../../components/ListGroup";
+import { ListRow } from "../../../../components/ListRow";
 import { usePermissionRequest } from "../../../protection";
 import type { StepProps } from "../../hooks/useTabletSteps";
 import { SetupPage } from "../SetupPage";
@@ -47,7 +48,19 @@ export function AuthorisationDeniedStep({ onNext, ...pageProps }: StepProps) {
       }
     >
       <ErrorNotice error={modeSwitch.error ?? request.error} />
-      <Notice message={t(isPaired ? "permissions.laterPaired" : "permissions.later")} />
+      <ListGroup title={t("permissions.inAppLock.title")}>
+        <ListRow
+          icon="timer-outline"
+          tone="break"
+          title={t("permissions.inAppLock.timersTitle")}
+          description={t("permissions.inAppLock.timersDescription")}
+        />
+        <ListRow
+          icon="shield-check-outline"
+          title={t("permissions.inAppLock.laterTitle")}
+          description={t(isPaired ? "permissions.laterPaired" : "permissions.later")}
+        />
+      </ListGroup>
     </SetupPage>
   );
 }
