@@ -5,8 +5,17 @@ import {
   openFamilyTab,
   sendInvite,
 } from "./support/familyActions";
-import { expect, test } from "./support/fixtures";
-import { createUniqueEmail, expectHeading, pressButton } from "./support/setupActions";
+import { DEMO_PIN, expect, test } from "./support/fixtures";
+import {
+  createUniqueEmail,
+  enterPin,
+  enterSignInCode,
+  expectHeading,
+  fillChildForm,
+  openParentArea,
+  pressButton,
+  requestSignInCode,
+} from "./support/setupActions";
 
 test("acceptance check 8: a co-parent signs in from the e-mailed link and sees the dashboard", async ({
   phone,
@@ -66,4 +75,52 @@ test("a revoked invite's link says so in the app", async ({ phone, inbox, create
   await phone.device.openUrl(`lullwing://invite/${link.split("/").at(-1)}`);
 
   await expectHeading(phone, "This invite was withdrawn");
+});
+
+test("a co-parent starts a household of their own and switches back", async ({
+  phone,
+  inbox,
+  createHousehold,
+  openDevice,
+}) => {
+  const email = createUniqueEmail();
+  const coparentPhone = await openDevice("phone");
+  await phone.device.seedPhone(await createHousehold());
+  await openFamilyTab(phone);
+  await followInviteLink(coparentPhone, await sendInvite(phone, inbox, email));
+  await acceptInviteAs(coparentPhone, inbox, email);
+  await openFamilyTab(coparentPhone);
+
+  await pressButton(coparentPhone, "Start your own household");
+  await fillChildForm(coparentPhone, "Leo", 4);
+  await pressButton(coparentPhone, "Create household");
+
+  await expectHeading(coparentPhone, "Leo’s day");
+  await openFamilyTab(coparentPhone);
+  await expect(coparentPhone.getByText("Owner (you)")).toBeVisible();
+  await pressButton(coparentPhone, /^Demo family/);
+  await expect(coparentPhone.getByText("Co-parent (you)")).toBeVisible();
+});
+
+test("an invite on a tablet continues with its code after a relock", async ({
+  tablet,
+  phone,
+  inbox,
+  seedPaired,
+  advanceClock,
+}) => {
+  await seedPaired();
+  const email = createUniqueEmail();
+  await openFamilyTab(phone);
+  await followInviteLink(tablet, await sendInvite(phone, inbox, email));
+  await enterPin(tablet, DEMO_PIN);
+  await requestSignInCode(tablet, email);
+  const code = await inbox.readSignInCode(email);
+  await advanceClock(3);
+
+  await openParentArea(tablet);
+  await enterSignInCode(tablet, code);
+  await pressButton(tablet, "Accept invite");
+
+  await expectHeading(tablet, "You’ve joined Demo family");
 });

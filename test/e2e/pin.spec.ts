@@ -61,6 +61,21 @@ test("a forgotten PIN is reset during a lockout with an e-mailed code", async ({
   expect((await inbox.readMail(email, /PIN/)).text).toContain("Mia");
 });
 
+test("a sitter ends a break with the PIN on a paired tablet that is offline", async ({
+  tablet,
+  seedPaired,
+  advanceClock,
+}) => {
+  await seedPaired({ schedule: { playMinutes: 10 } });
+  await tablet.device.setOnline(false);
+  await advanceClock(15);
+
+  await pressButton(tablet, "Grown-up PIN");
+  await enterPin(tablet, DEMO_PIN);
+
+  await expect(tablet.getByRole("button", { name: "Back to the game" })).toBeVisible();
+});
+
 test("someone outside the household cannot reset the PIN", async ({
   tablet,
   inbox,

@@ -13,6 +13,7 @@ import { expect, test } from "../support/fixtures";
 import {
   createUniqueEmail,
   expectHeading,
+  fillChildForm,
   openParentArea,
   openSetting,
   pressButton,
@@ -48,6 +49,16 @@ test("family and invites", async ({ phone, inbox, server, createHousehold, openD
   await captureWithText(coparentPhone, "family-coparent", "Leave this household");
   await pressButton(coparentPhone, /Free trial/);
   await captureWithText(coparentPhone, "membership-coparent", /Only the household’s owner/);
+  await goBack(coparentPhone);
+  await pressButton(coparentPhone, "Leave this household");
+  await captureWithText(coparentPhone, "family-leave", /need a new invite/);
+  await pressButton(coparentPhone, "Cancel");
+  await pressButton(coparentPhone, "Start your own household");
+  await fillChildForm(coparentPhone, "Leo", 4);
+  await captureWithText(coparentPhone, "family-new-household", "Create household");
+  await pressButton(coparentPhone, "Create household");
+  await openFamilyTab(coparentPhone);
+  await captureWithText(coparentPhone, "family-two-households", "Other households");
 
   await pressButton(phone, `Remove ${email}`);
   await captureWithText(phone, "family-remove-member", "What happens");
@@ -84,7 +95,7 @@ test("membership", async ({ phone, server, createHousehold }) => {
   await pressButton(phone, "Try again");
   await captureWithText(phone, "membership-offer", "Start free trial");
   await pressButton(phone, "Start free trial");
-  await captureWithText(phone, "membership-pending", /You pay through/);
+  await captureWithText(phone, "membership-pending", /waiting for approval/);
   await phone.device.updateSettings({ billingOutcome: "trial" });
   await captureWithText(phone, "membership-trial", /The paid plan starts/);
   await phone.device.updateSettings({ billingOutcome: "active" });

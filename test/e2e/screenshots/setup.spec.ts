@@ -45,6 +45,9 @@ test("tablet setup", async ({ tablet, inbox, createHousehold }) => {
   await signInFromOnboarding(tablet, inbox, (await createHousehold()).email);
   await pressButton(tablet, "This tablet only");
   await capture(tablet, "setup-pin");
+  await pressButton(tablet, /^Back$/);
+  await capture(tablet, "setup-stop");
+  await pressButton(tablet, "Keep going");
   await enterPin(tablet, "1234");
   await enterPin(tablet, "4321");
   await capture(tablet, "setup-pin-mismatch");
@@ -105,8 +108,8 @@ test("pairing", async ({ tablet, phone, inbox, createHousehold, advanceClock }) 
   await capture(phone, "pairing-done");
 });
 
-test("PIN entry and reset", async ({ tablet, inbox, seedSingle }) => {
-  await seedSingle();
+test("PIN entry and reset", async ({ tablet, inbox, seedPaired }) => {
+  const { email } = await seedPaired();
   await pressButton(tablet, "Grown-ups");
   await capture(tablet, "pin-entry");
   await enterPin(tablet, "0000");
@@ -119,4 +122,8 @@ test("PIN entry and reset", async ({ tablet, inbox, seedSingle }) => {
   await capture(tablet, "pin-reset");
   await signIn(tablet, inbox, createUniqueEmail());
   await capture(tablet, "pin-reset-refused");
+  await pressButton(tablet, "Use a different e-mail");
+  await signIn(tablet, inbox, email);
+  await expectHeading(tablet, "Choose a new PIN");
+  await capture(tablet, "pin-reset-new-pin");
 });
