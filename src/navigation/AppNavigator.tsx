@@ -7,6 +7,7 @@ import { AppThemeProvider } from "../app/theme/AppThemeProvider";
 import { useServices } from "../atoms/serviceAtoms";
 import { type DeviceRole, deviceRoleAtom, useSession } from "../atoms/tabletAtoms";
 import { parentGateAtom, type ParentGateState } from "../core/pin/ParentGate";
+import { hasPinAtom } from "../core/pin/PinGuard";
 import { WarningOverlay } from "../features/child-home";
 import { InviteAcceptScreen, pendingInviteAtom, useInviteLinks } from "../features/family";
 import { PurchaseRecovery } from "../features/membership";
@@ -59,10 +60,12 @@ export function AppNavigator() {
   const theme = useTheme();
   const { parentGate } = useServices();
   const role = useAtomValue(deviceRoleAtom);
-  const area = selectArea(role, useAtomValue(parentGateAtom));
+  const gate = useAtomValue(parentGateAtom);
+  const hasPin = useAtomValue(hasPinAtom);
+  const area = selectArea(role, gate);
   const AreaComponent = AREA_COMPONENTS[area];
   const [invite, setInvite] = useAtom(pendingInviteAtom);
-  const isUnlocked = area === "parent" || area === "setup";
+  const isUnlocked = area === "parent" || (area === "setup" && (!hasPin || gate.status === "open"));
   useInviteLinks();
 
   function observeTouch(): boolean {

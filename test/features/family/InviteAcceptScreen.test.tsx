@@ -181,6 +181,18 @@ describe("on a child's tablet", () => {
     expect(device.server.listRequests(PREVIEW_ROUTE)).toEqual([]);
   });
 
+  it("hides the invite while an unfinished setup is locked", async () => {
+    const device = stubInvite(await startNewDevice());
+    const { tablet, parentGate } = device.services;
+    await tablet.register({ deviceToken: "device-token", config: device.server.config });
+    await tablet.setPin(TEST_PIN);
+    await openInvite(device);
+
+    await runAndRender(() => parentGate.close());
+
+    expect(screen.queryByRole("heading", { name: "Join The Lees" })).toBeNull();
+  });
+
   it("drops the link when the PIN is cancelled", async () => {
     const device = stubInvite(await startChildTablet());
     await openInvite(device);
