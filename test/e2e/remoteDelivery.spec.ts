@@ -86,6 +86,8 @@ test("failure case 18: retrying after a lost response adds nothing", async ({
   await seedPaired();
   await openTab(phone, "Remote");
   await expect(phone.getByRole("timer", { name: "30 min of play left" })).toBeVisible();
+  // A pushed or polled update would show the stored command and withdraw the retry.
+  await phone.device.setPushDelivery("never");
   await phone.route("**/dashboard", (route) => route.abort());
   await phone.route(
     "**/commands",
