@@ -2,7 +2,7 @@ import type { Mail } from "../devServer";
 import { DEVICE_NAMES, findDevice, server } from "./previewActions";
 import { usePolledValue } from "./usePolledValue";
 
-const APP_LINK_PATTERN = /\b(?:lullwing|https?):\/\/\S+/g;
+const INVITE_PAGE_PATTERN = /\bhttps?:\/\/\S+\/invite\/(\S+)/g;
 const VISIBLE_MAIL_COUNT = 10;
 
 export function InboxSection() {
@@ -21,7 +21,10 @@ export function InboxSection() {
 type MailItemProps = { message: Mail; isExpanded: boolean };
 
 function MailItem({ message, isExpanded }: MailItemProps) {
-  const urls = [...new Set(message.text.match(APP_LINK_PATTERN))];
+  // A mail links to the server's invite page, whose button opens this address in the app.
+  const urls = [...message.text.matchAll(INVITE_PAGE_PATTERN)].map(
+    ([, token]) => `lullwing://invite/${token}`,
+  );
   return (
     <details className="mail" open={isExpanded}>
       <summary>
