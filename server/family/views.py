@@ -43,7 +43,7 @@ class FamilyView(APIView):
     @extend_schema(operation_id="getFamily", responses=FamilySerializer)
     def get(self, request: Request, household_id: UUID) -> Response:
         """List a household's members and, for its owner, its invites."""
-        return Response(FamilySerializer(get_family(get_member(request, household_id))).data)
+        return Response(FamilySerializer.serialize(get_family(get_member(request, household_id))))
 
 
 class InviteListView(APIView):
@@ -57,7 +57,7 @@ class InviteListView(APIView):
             client_address=get_client_address(request),
             **NewInviteSerializer.parse(request.data),
         )
-        return Response(InviteSerializer(invite).data, status=status.HTTP_201_CREATED)
+        return Response(InviteSerializer.serialize(invite), status=status.HTTP_201_CREATED)
 
 
 class InviteView(APIView):
@@ -78,7 +78,7 @@ class InviteResendView(APIView):
             invite_id=invite_id,
             client_address=get_client_address(request),
         )
-        return Response(InviteSerializer(invite).data)
+        return Response(InviteSerializer.serialize(invite))
 
 
 class InvitePreviewView(PublicView):
@@ -90,7 +90,7 @@ class InvitePreviewView(PublicView):
     def post(self, request: Request) -> Response:
         """Describe a pending invite without accepting it."""
         invite = get_pending_invite(parse_invite_token(request))
-        return Response(InvitePreviewSerializer(invite).data)
+        return Response(InvitePreviewSerializer.serialize(invite))
 
 
 class InviteAcceptView(APIView):
@@ -102,7 +102,7 @@ class InviteAcceptView(APIView):
         user = get_user(request)
         household = services.accept_invite(user=user, token=parse_invite_token(request))
         member = list_members_of_user(user).get(household=household)
-        return Response(HouseholdSerializer(member).data)
+        return Response(HouseholdSerializer.serialize(member))
 
 
 class MemberRemovalView(APIView):

@@ -37,13 +37,13 @@ class ExportListView(APIView):
     def get(self, request: Request, household_id: UUID) -> Response:
         """List a household's unexpired exports, newest first."""
         exports = get_member(request, household_id).household.exports.filter_unexpired()
-        return Response(ExportSerializer(exports.order_by("-created_at"), many=True).data)
+        return Response(ExportSerializer.serialize_many(exports.order_by("-created_at")))
 
     @extend_schema(operation_id="createExport", request=None, responses={202: ExportSerializer})
     def post(self, request: Request, household_id: UUID) -> Response:
         """Start an export of the household's data, or return the one that is being built."""
         export = request_export(get_member(request, household_id).household_id)
-        return Response(ExportSerializer(export).data, status=status.HTTP_202_ACCEPTED)
+        return Response(ExportSerializer.serialize(export), status=status.HTTP_202_ACCEPTED)
 
 
 class ExportLinkView(APIView):
@@ -52,7 +52,7 @@ class ExportLinkView(APIView):
         """Return a download URL that is valid for 5 minutes while the caller is a member."""
         export = get_object_or_404(Export.objects.filter_unexpired(), pk=export_id)
         url = create_download_url(export=export, member=get_member(request, export.household_id))
-        return Response(ExportLinkSerializer({"url": url}).data)
+        return Response(ExportLinkSerializer.serialize({"url": url}))
 
 
 class ChildDeletionView(APIView):

@@ -22,4 +22,4 @@ class PurchaseListView(APIView):
         household = get_owned_household(request, household_id)
         register_purchase(household=household, **NewPurchaseSerializer.parse(request.data))
         household.membership.refresh_from_db()
-        return Response(MembershipSerializer(household.membership).data)
+        return Response(MembershipSerializer.serialize(household.membership))
