@@ -12,6 +12,8 @@ from common.middleware import add_server_time
 # An overloaded process is neither restarted nor taken out of service.
 PROBE_PATHS = {"/health", "/ready"}
 
+Header = tuple[bytes, bytes]
+
 
 async def send_error(code: ErrorCode, send: Any) -> None:
     response = build_error_response(code)
@@ -21,10 +23,18 @@ async def send_error(code: ErrorCode, send: Any) -> None:
     await send({"type": "http.response.body", "body": response.content})
 
 
+def build_wsgi_headers(headers: list[Header], body_length: int) -> list[Header]:
+    """WSGI needs the length of a chunked body, and takes `X_Forwarded_For` for the real header."""
+    kept_headers = [
+        (name, value) for name, value in headers if b"_" not in name and name != b"content-length"
+    ]
+    return [*kept_headers, (b"content-length", b"%d" % body_length)]
+
+
 class BodyLimitMiddleware:
     """Receives the whole body before `application` starts, up to `DATA_UPLOAD_MAX_MEMORY_SIZE`.
 
-    Django's ASGI handler spools a whole body to disk before it applies that setting.
+    A slow upload then occupies no thread.
     """
 
     def __init__(self, application: Any) -> None:
@@ -48,14 +58,15 @@ class BodyLimitMiddleware:
         async def receive_buffered() -> Any:
             return unread_messages.pop() if unread_messages else await receive()
 
-        await self.application(scope, receive_buffered, send)
+        headers = build_wsgi_headers(scope["headers"], len(body))
+        await self.application({**scope, "headers": headers}, receive_buffered, send)
 
 
 class ConcurrencyLimitMiddleware:
     """Runs a few requests at a time, queues the others, and answers 503 to those that time out.
 
-    Django gives every request a thread. Many threads would starve the event loop of the GIL,
-    and late keepalives would make every connected tablet poll.
+    Many running threads would starve the event loop of the GIL, and late keepalives would make
+    every connected tablet poll.
     """
 
     def __init__(self, application: Any) -> None:

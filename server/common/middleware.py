@@ -1,6 +1,5 @@
-from collections.abc import Awaitable, Callable
+from collections.abc import Callable
 
-from asgiref.sync import markcoroutinefunction
 from django.http import HttpRequest, HttpResponseBase
 
 from common.clock import convert_to_epoch_ms, get_current_time
@@ -14,14 +13,8 @@ def add_server_time(response: HttpResponseBase) -> HttpResponseBase:
 
 
 class ServerTimeMiddleware:
-    """Asynchronous, because each synchronous hook costs a request one thread switch."""
-
-    async_capable = True
-    sync_capable = False
-
-    def __init__(self, get_response: Callable[[HttpRequest], Awaitable[HttpResponseBase]]) -> None:
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponseBase]) -> None:
         self.get_response = get_response
-        markcoroutinefunction(self)
 
-    async def __call__(self, request: HttpRequest) -> HttpResponseBase:
-        return add_server_time(await self.get_response(request))
+    def __call__(self, request: HttpRequest) -> HttpResponseBase:
+        return add_server_time(self.get_response(request))

@@ -12,7 +12,7 @@ from common.redis import get_redis_client
 
 
 @require_safe
-async def report_liveness(request: HttpRequest) -> JsonResponse:
+def report_liveness(request: HttpRequest) -> JsonResponse:
     return JsonResponse({})
 
 

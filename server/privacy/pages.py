@@ -39,7 +39,7 @@ def download_export(request: HttpRequest, token: str) -> HttpResponse:
             message="Links last a few minutes. Go back to the Lullwing app to get a new one.",
             status=HTTPStatus.GONE,
         )
-    # Under ASGI, `FileResponse` also reads the whole file, and logs a warning about it.
+    # `FileResponse` would occupy a thread for as long as the download takes.
     with default_storage.open(export.file_name) as file:
         response = HttpResponse(file.read(), content_type="application/json")
     download_name = f"lullwing-export-{export.created_at:%Y-%m-%d}.json"

@@ -5,10 +5,11 @@ A client can fetch all that a message says, so losing one loses nothing and neve
 
 import asyncio
 import logging
+from functools import cache
+from threading import Thread
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.conf import settings
@@ -56,7 +57,20 @@ def close_sockets(group: str, code: CloseCode) -> None:
 
 
 def publish_on_commit(groups: list[str], event: dict[str, Any]) -> None:
-    transaction.on_commit(lambda: async_to_sync(send_to_groups)(groups, event), robust=True)
+    def publish() -> None:
+        asyncio.run_coroutine_threadsafe(
+            send_to_groups(groups, event), get_publisher_loop()
+        ).result()
+
+    transaction.on_commit(publish, robust=True)
+
+
+@cache
+def get_publisher_loop() -> asyncio.AbstractEventLoop:
+    """Return one lasting loop, because the channel layer opens a Redis connection for each loop."""
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, name="publisher", daemon=True).start()
+    return loop
 
 
 async def send_to_groups(groups: list[str], event: dict[str, Any]) -> bool:

@@ -5,7 +5,9 @@ import pytest
 from asgiref.testing import ApplicationCommunicator
 from channels.testing import HttpCommunicator
 
-from common.admission import BodyLimitMiddleware, ConcurrencyLimitMiddleware
+from common.admission import BodyLimitMiddleware, ConcurrencyLimitMiddleware, build_wsgi_headers
+
+SCOPE = {"path": "/", "headers": []}
 
 
 class HeldApplication:
@@ -91,7 +93,7 @@ async def test_a_probe_needs_no_slot(limiter, application, path):
 
 async def test_passes_on_a_chunked_body_in_one_message(application):
     application.is_released.set()
-    communicator = ApplicationCommunicator(BodyLimitMiddleware(application), {"path": "/"})
+    communicator = ApplicationCommunicator(BodyLimitMiddleware(application), SCOPE)
 
     await communicator.send_input({"type": "http.request", "body": b"ab", "more_body": True})
     await communicator.send_input({"type": "http.request", "body": b"cd"})
@@ -101,10 +103,20 @@ async def test_passes_on_a_chunked_body_in_one_message(application):
 
 
 async def test_drops_a_request_whose_client_disconnects_during_the_body(application):
-    communicator = ApplicationCommunicator(BodyLimitMiddleware(application), {"path": "/"})
+    communicator = ApplicationCommunicator(BodyLimitMiddleware(application), SCOPE)
 
     await communicator.send_input({"type": "http.request", "body": b"ab", "more_body": True})
     await communicator.send_input({"type": "http.disconnect"})
     await communicator.wait(60)
 
     assert application.started_paths == []
+
+
+def test_gives_a_chunked_body_its_length():
+    assert (b"content-length", b"4") in build_wsgi_headers([(b"transfer-encoding", b"chunked")], 4)
+
+
+def test_drops_a_header_that_wsgi_would_merge_with_the_proxys():
+    headers = build_wsgi_headers([(b"x_forwarded_for", b"192.0.2.1")], 0)
+
+    assert b"x_forwarded_for" not in dict(headers)
