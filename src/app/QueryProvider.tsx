@@ -51,6 +51,8 @@ export function QueryProvider({ children }: Props) {
         // The default drops a query whose latest refetch failed, which is the offline case.
         dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
       }}
+      // No socket reported changes while the app was closed, so restored data is never fresh.
+      onSuccess={() => client.invalidateQueries({ refetchType: "none" })}
     >
       {children}
     </PersistQueryClientProvider>

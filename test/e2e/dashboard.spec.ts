@@ -1,9 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { createSibling, getActivityRows, getCommandRows, openTab } from "./support/parentActions";
 
-/** Recent cached data is not refetched until the first poll, after 15 seconds. */
-const FIRST_POLL_TIMEOUT = { timeout: 25_000 };
-
 test("the dashboard follows the tablet through a break", async ({
   phone,
   seedPaired,
@@ -48,7 +45,7 @@ test("an offline phone shows its last data, marked as such", async ({ phone, see
   await phone.device.setOnline(false);
   await phone.device.restart();
 
-  await expect(phone.getByText("Not up to date")).toBeVisible(FIRST_POLL_TIMEOUT);
+  await expect(phone.getByText("Not up to date")).toBeVisible();
   await expect(phone.getByRole("heading", { name: "Playing" })).toBeVisible();
 });
 
