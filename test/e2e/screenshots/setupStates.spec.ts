@@ -1,5 +1,6 @@
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
+import { holdRequests } from "../support/holdRequests";
 import {
   enterNewPin,
   expectHeading,
@@ -29,7 +30,7 @@ test.describe("on an iPad", () => {
 });
 
 test("account loading and failure", async ({ phone, inbox, createHousehold }) => {
-  await phone.route("**/api/v1/me", () => undefined);
+  await holdRequests(phone, "**/api/v1/me");
   await signInFromOnboarding(phone, inbox, (await createHousehold()).email);
   await expect(phone.getByText("Loading your household")).toBeVisible();
   await captureScreen(phone, "setup-account-loading", PARENT_SCREEN);
