@@ -23,7 +23,7 @@ from realtime.routing import websocket_router  # noqa: E402
 
 # The views are synchronous, and Django's ASGI handler would start a thread for each request and
 # switch to it several times. Most of these threads are a reserve for slow calls to the stores.
-http_application = WSGIMiddleware(django_application, workers=64)
+http_application = WSGIMiddleware(django_application, workers=64)  # type: ignore[arg-type]
 
 application = ProtocolTypeRouter(
     {
