@@ -4,6 +4,7 @@ import asyncio
 from typing import Any
 
 from django.conf import settings
+from django.utils.http import parse_header_parameters
 
 from common.error_handlers import build_error_response
 from common.errors import ErrorCode
@@ -31,6 +32,15 @@ def build_wsgi_headers(headers: list[Header], body_length: int) -> list[Header]:
     return [*kept_headers, (b"content-length", b"%d" % body_length)]
 
 
+def is_content_type_valid(headers: list[Header]) -> bool:
+    """Django parses this header before its error handling starts."""
+    try:
+        parse_header_parameters(dict(headers).get(b"content-type", b"").decode("latin-1"))
+    except ValueError:
+        return False
+    return True
+
+
 class BodyLimitMiddleware:
     """Receives the whole body before `application` starts, up to `DATA_UPLOAD_MAX_MEMORY_SIZE`.
 
@@ -41,6 +51,10 @@ class BodyLimitMiddleware:
         self.application = application
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        if not is_content_type_valid(scope["headers"]):
+            await send_error(ErrorCode.MALFORMED_REQUEST, send)
+            return
+
         body = bytearray()
         has_more_body = True
         while has_more_body:
@@ -69,13 +83,14 @@ class ConcurrencyLimitMiddleware:
     every connected tablet poll.
     """
 
-    def __init__(self, application: Any) -> None:
+    def __init__(self, application: Any, *, probe_application: Any) -> None:
         self.application = application
+        self.probe_application = probe_application
         self.slots = asyncio.Semaphore(settings.REQUEST_SLOT_COUNT)
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         if scope["path"] in PROBE_PATHS:
-            await self.application(scope, receive, send)
+            await self.probe_application(scope, receive, send)
             return
         try:
             async with asyncio.timeout(settings.REQUEST_QUEUE_TIMEOUT_SECONDS):

@@ -23,11 +23,14 @@ from realtime.routing import websocket_router  # noqa: E402
 
 # The views are synchronous, and Django's ASGI handler would start a thread for each request and
 # switch to it several times. Most of these threads are a reserve for slow calls to the stores.
-http_application = WSGIMiddleware(django_application, workers=64)  # type: ignore[arg-type]
+http_application = ConcurrencyLimitMiddleware(
+    WSGIMiddleware(django_application, workers=64),  # type: ignore[arg-type]
+    probe_application=WSGIMiddleware(django_application, workers=8),  # type: ignore[arg-type]
+)
 
 application = ProtocolTypeRouter(
     {
-        "http": BodyLimitMiddleware(ConcurrencyLimitMiddleware(http_application)),
+        "http": BodyLimitMiddleware(http_application),
         "websocket": ChannelLayerCheckMiddleware(websocket_router),
     }
 )

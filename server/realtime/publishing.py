@@ -6,7 +6,7 @@ A client can fetch all that a message says, so losing one loses nothing and neve
 import asyncio
 import logging
 from functools import cache
-from threading import Thread
+from threading import Lock, Thread
 from typing import Any
 from uuid import UUID
 
@@ -20,6 +20,7 @@ from households.models import Member
 from realtime.protocol import CloseCode, get_tablet_group, get_user_group
 
 logger = logging.getLogger(__name__)
+publisher_lock = Lock()
 
 
 def notify_tablet(tablet_id: UUID) -> None:
@@ -58,9 +59,10 @@ def close_sockets(group: str, code: CloseCode) -> None:
 
 def publish_on_commit(groups: list[str], event: dict[str, Any]) -> None:
     def publish() -> None:
-        asyncio.run_coroutine_threadsafe(
-            send_to_groups(groups, event), get_publisher_loop()
-        ).result()
+        # `cache` alone would let concurrent first calls each start a loop.
+        with publisher_lock:
+            loop = get_publisher_loop()
+        asyncio.run_coroutine_threadsafe(send_to_groups(groups, event), loop).result()
 
     transaction.on_commit(publish, robust=True)
 

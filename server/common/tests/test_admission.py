@@ -35,7 +35,7 @@ def limiter(settings, application):
     settings.REQUEST_SLOT_COUNT = 1
     settings.REQUEST_SLOT_TIMEOUT_SECONDS = 60
     settings.REQUEST_QUEUE_TIMEOUT_SECONDS = 60
-    return ConcurrencyLimitMiddleware(application)
+    return ConcurrencyLimitMiddleware(application, probe_application=application)
 
 
 async def start_request(application, path):

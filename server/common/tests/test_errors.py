@@ -88,3 +88,12 @@ async def test_limits_the_body_size(
 
     await communicator.wait()
     assert json.loads(response["body"])["code"] == expected_code
+
+
+async def test_a_malformed_content_type_has_the_error_shape() -> None:
+    headers = [(b"content-type", b"application/json; a*=unknown''%41")]
+    communicator = HttpCommunicator(application, "POST", "/api/v1/auth/codes", b"{}", headers)
+
+    response = await communicator.get_response(timeout=10)
+
+    assert json.loads(response["body"])["code"] == "malformedRequest"
