@@ -14,6 +14,21 @@ test("the connection test reports a connected tablet", async ({ phone, seedPaire
   await expect(phone.getByRole("button", { name: /Connected, checked 3:0/ })).toBeVisible();
 });
 
+test("the dashboard shows the last connection check", async ({ phone, seedPaired }) => {
+  await seedPaired();
+  await openTab(phone, "Remote");
+  await phone.getByRole("button", { name: /Test connection/ }).click();
+
+  await openTab(phone, "Today");
+
+  await expect(
+    phone
+      .getByText(/Connected, checked 3:0/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
+});
+
 test("the connection test stays at not reachable after a late reply", async ({
   tablet,
   phone,

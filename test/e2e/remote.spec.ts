@@ -3,7 +3,7 @@ import { getActivityRows, getCommandRows, openParentArea, openTab } from "./supp
 
 const COMMAND_TIMEOUT = { timeout: 15_000 };
 
-for (const pushDelivery of ["instant", "never"] as const) {
+for (const pushDelivery of ["instant", "delayed", "never"] as const) {
   test(`acceptance check 5: a remote resume is applied with push set to ${pushDelivery}`, async ({
     tablet,
     phone,

@@ -45,6 +45,18 @@ it.each([
   expect(device.dependencies.speech.listTexts().at(-1)).toMatch(expected);
 });
 
+it("shows the robot", async () => {
+  await startBreak();
+
+  expect(screen.getByRole("img", { name: /Pim/ })).toBeOnTheScreen();
+});
+
+it("offers no lesson when learning is off", async () => {
+  await startBreak({ schedule: { learningOn: false } });
+
+  expect(screen.queryByRole("button", { name: "Learn something" })).toBeNull();
+});
+
 it("has no replay button when the voice is off", async () => {
   await startBreak({ schedule: { voiceOn: false } });
 

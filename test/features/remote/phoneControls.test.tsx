@@ -109,6 +109,17 @@ describe("commands", () => {
 });
 
 describe("bedtime", () => {
+  it("sends no time for a bedtime now", async () => {
+    const device = await openPhoneRemote();
+
+    await pressControl(/Now or at a time/);
+    await pressControl("Start bedtime");
+
+    expect(device.server.commandQueue.commands).toMatchObject([
+      { type: "setBedtime", payload: { bedtimeAt: null } },
+    ]);
+  });
+
   it("sends a time tonight", async () => {
     const device = await openPhoneRemote();
 

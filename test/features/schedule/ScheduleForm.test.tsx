@@ -113,3 +113,12 @@ describe("a rejected submission", () => {
     expect(screen.getByLabelText("Play for")).toHaveDisplayValue("45");
   });
 });
+
+it("saves the robot's voice as off", async () => {
+  const onSubmit = await renderScheduleForm();
+
+  await pressControl(/Pim speaks aloud/, "switch");
+  await pressControl("Start");
+
+  expect(onSubmit).toHaveBeenCalledWith(buildChildSchedule({ voiceOn: false }));
+});
