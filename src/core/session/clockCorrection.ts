@@ -1,7 +1,10 @@
 import { moveBedtime } from "./bedtime";
 import { getNextBedtime, getNightEnd } from "./calendar";
+import { MINUTE_MS } from "./constants";
 import { deriveState } from "./state";
 import type { Lock, Session } from "./types";
+
+const MAX_DRIFT_MS = MINUTE_MS;
 
 function shiftInstant(atMs: number | null, offsetMs: number): number | null {
   return atMs === null ? null : atMs + offsetMs;
@@ -35,17 +38,28 @@ export function shiftSession(session: Session, offsetMs: number): Session {
   });
 }
 
+/** The original bedtime, unless the correction leaves its night or returns to an earlier one. */
+function getCorrectedBedtime(original: Session, correctedNowMs: number): number | null {
+  const { bedtimeAt, schedule } = original;
+  const scheduledAt = getNextBedtime(schedule, correctedNowMs);
+  if (bedtimeAt === null || getNightEnd(bedtimeAt, schedule.timeZone) <= correctedNowMs) {
+    return scheduledAt;
+  }
+  const isEarlierBedtimeDueAgain =
+    scheduledAt !== null &&
+    scheduledAt <= original.updatedAt &&
+    getNightEnd(scheduledAt, schedule.timeZone) <= bedtimeAt;
+  return isEarlierBedtimeDueAgain ? scheduledAt : bedtimeAt;
+}
+
 /** Bedtime is a wall time, so it returns from its shifted instant to the one that is really due. */
 export function restoreBedtime(shifted: Session, original: Session): Session {
   if (shifted.lock?.kind === "bedtime") {
     return shifted;
   }
-  const { schedule, updatedAt } = shifted;
-  const scheduledAt = getNextBedtime(schedule, updatedAt);
-  const isScheduledBedtimeDueAgain = scheduledAt !== null && scheduledAt <= original.updatedAt;
-  const isPendingNightOver =
-    original.bedtimeAt !== null && getNightEnd(original.bedtimeAt, schedule.timeZone) <= updatedAt;
-  const bedtimeAt =
-    isScheduledBedtimeDueAgain || isPendingNightOver ? scheduledAt : original.bedtimeAt;
-  return deriveState(moveBedtime(shifted, bedtimeAt));
+  const { interval, updatedAt } = shifted;
+  const restored = moveBedtime(shifted, getCorrectedBedtime(original, updatedAt));
+  // Clock drift is not a change of bedtime, so it does not restore a skipped break.
+  const isDrift = Math.abs(updatedAt - original.updatedAt) < MAX_DRIFT_MS;
+  return deriveState(isDrift && interval.isBreakSkipped ? { ...restored, interval } : restored);
 }

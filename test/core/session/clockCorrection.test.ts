@@ -33,6 +33,30 @@ describe("a clock correction", () => {
     expect(session.bedtimeAt).toBe(bedtimeAt);
   });
 
+  it("keeps a bedtime that a parent set when it goes back past the scheduled one", () => {
+    const bedtimeAt = parseTime("21:00");
+    const moved = sendCommand(startSession("18:50"), "18:51", "setBedtime", { bedtimeAt }).session;
+
+    const { session } = correctClock(moved, parseTime("19:05"), parseTime("18:55"));
+
+    expect(session.bedtimeAt).toBe(bedtimeAt);
+  });
+
+  it.each([
+    ["keeps a break skipped when it is under a minute", "18:34:57", "19:05"],
+    ["restores a skipped break when it goes back further", "15:35", "15:46"],
+  ])("%s", (_name, correctedTime, expectedStopTime) => {
+    const extended = sendCommand(startSession("18:26"), "18:30", "addTime", { target: "play" });
+
+    const { session } = correctClock(
+      extended.session,
+      parseTime("18:35"),
+      parseTime(correctedTime),
+    );
+
+    expect(session.stateEndsAt).toBe(parseTime(expectedStopTime));
+  });
+
   it("gives a minute's notice when it jumps past tonight's bedtime", () => {
     const result = correctClock(startSession("15:00"), parseTime("15:05"), parseTime("19:30"));
 
