@@ -1,4 +1,6 @@
-import { BEDTIME_WINDOW_MS, MINUTE_MS } from "./constants";
+import { millisecondsInMinute } from "date-fns/constants";
+
+import { BEDTIME_WINDOW_MS } from "./constants";
 import { getIntervalBeforeBreak, postponeInterval, startInterval } from "./interval";
 import { deriveState } from "./state";
 import { expireRequest, getPendingRequest, getRequestExpiry } from "./timeRequest";
@@ -67,7 +69,7 @@ function startBedtime(session: Session): SessionUpdate {
 
 function startBreak(session: Session): SessionUpdate {
   const startedAt = session.updatedAt;
-  const endsAt = startedAt + session.schedule.breakMinutes * MINUTE_MS;
+  const endsAt = startedAt + session.schedule.breakMinutes * millisecondsInMinute;
   return recordChange({ ...session, lock: { kind: "break", startedAt, endsAt } }, "breakStart");
 }
 

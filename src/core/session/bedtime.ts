@@ -1,5 +1,7 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { getNextBedtime, getNightDate, getNightEnd, getScheduledBedtime } from "./calendar";
-import { BEDTIME_WINDOW_MS, MINUTE_MS } from "./constants";
+import { BEDTIME_WINDOW_MS } from "./constants";
 import { moveBreak } from "./interval";
 import { applyMinimumNotice } from "./notice";
 import type { Schedule, Session } from "./types";
@@ -23,7 +25,7 @@ export function moveBedtime(session: Session, requestedAt: number | null): Sessi
     return session;
   }
   const breakAt = interval.isBreakSkipped
-    ? Math.max(interval.endsAt, updatedAt + interval.headsUpMinutes * MINUTE_MS)
+    ? Math.max(interval.endsAt, updatedAt + interval.headsUpMinutes * millisecondsInMinute)
     : interval.endsAt;
   return moveBreak({ ...session, bedtimeAt }, breakAt);
 }

@@ -1,10 +1,11 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { moveBedtime } from "./bedtime";
 import { getNextBedtime, getNightEnd } from "./calendar";
-import { MINUTE_MS } from "./constants";
 import { deriveState } from "./state";
 import type { Lock, Session } from "./types";
 
-const MAX_DRIFT_MS = MINUTE_MS;
+const MAX_DRIFT_MS = millisecondsInMinute;
 
 function shiftInstant(atMs: number | null, offsetMs: number): number | null {
   return atMs === null ? null : atMs + offsetMs;

@@ -1,8 +1,6 @@
-import type { Weekday } from "./types";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import type { Weekday } from "./types";
 
 export const WEEKDAYS: readonly Weekday[] = [
   "monday",
@@ -20,10 +18,10 @@ export const FINAL_WARNING_MINUTES = 1;
 export const BEDTIME_WARNING_MINUTES: readonly number[] = [15, 10, 5];
 
 /** The period before bedtime in which the state is `bedtimeWarning` and no break starts. */
-export const BEDTIME_WINDOW_MS = Math.max(...BEDTIME_WARNING_MINUTES) * MINUTE_MS;
+export const BEDTIME_WINDOW_MS = Math.max(...BEDTIME_WARNING_MINUTES) * millisecondsInMinute;
 /** The minimum time between a change and the stop or break end that it causes. */
-export const MIN_NOTICE_MS = FINAL_WARNING_MINUTES * MINUTE_MS;
-export const IDLE_RESET_MS = HOUR_MS;
-export const MAX_COMMAND_AGE_MS = 30 * MINUTE_MS;
+export const MIN_NOTICE_MS = FINAL_WARNING_MINUTES * millisecondsInMinute;
+export const IDLE_RESET_MS = millisecondsInHour;
+export const MAX_COMMAND_AGE_MS = 30 * millisecondsInMinute;
 export const MAX_WARNING_DELAY_MS = 5_000;
-export const TIME_REQUEST_TIMEOUT_MS = 3 * MINUTE_MS;
+export const TIME_REQUEST_TIMEOUT_MS = 3 * millisecondsInMinute;

@@ -1,4 +1,6 @@
-import { BEDTIME_WINDOW_MS, MINUTE_MS } from "./constants";
+import { millisecondsInMinute } from "date-fns/constants";
+
+import { BEDTIME_WINDOW_MS } from "./constants";
 import type { PlayInterval, Schedule, Session } from "./types";
 
 export function isTooCloseToBedtime(breakAt: number, bedtimeAt: number | null): boolean {
@@ -11,7 +13,7 @@ export function createInterval(
   bedtimeAt: number | null,
   adjustMinutes = 0,
 ): PlayInterval {
-  const endsAt = startedAt + (schedule.playMinutes + adjustMinutes) * MINUTE_MS;
+  const endsAt = startedAt + (schedule.playMinutes + adjustMinutes) * millisecondsInMinute;
   return {
     startedAt,
     endsAt,

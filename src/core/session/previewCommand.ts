@@ -12,8 +12,5 @@ export function previewCommand(
   const command = { id: "preview", type, createdAt: nowMs, payload };
   const { entries, failureReason } = reduceSession(current, { type: "command", command }, nowMs);
   // A command logs an entry exactly when it changes the timing.
-  const isNoOp = entries.length === 0;
-  return failureReason
-    ? { status: "failed", failureReason, isNoOp }
-    : { status: "applied", isNoOp };
+  return { failureReason, isNoOp: entries.length === 0 };
 }

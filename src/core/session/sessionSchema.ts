@@ -1,13 +1,14 @@
 import { tzOffset } from "@date-fns/tz";
 import Joi from "joi";
 
+import { WALL_TIME_PATTERN } from "../time/wallTime";
 import { WEEKDAYS } from "./constants";
 import type { PlayInterval, Schedule, Session, TimeRequest } from "./types";
 
 const instantSchema = Joi.number();
 const optionalInstantSchema = instantSchema.allow(null);
 const minutesSchema = Joi.number().integer().positive();
-const wallTimeSchema = Joi.string().pattern(/^([01]\d|2[0-3]):[0-5]\d$/);
+const wallTimeSchema = Joi.string().pattern(WALL_TIME_PATTERN);
 
 const timeZoneSchema = Joi.string().custom((timeZone: string, helpers) =>
   Number.isNaN(tzOffset(timeZone, new Date(0))) ? helpers.error("any.invalid") : timeZone,

@@ -1,5 +1,7 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { isBedtimeNear } from "./bedtime";
-import { FINAL_WARNING_MINUTES, MINUTE_MS } from "./constants";
+import { FINAL_WARNING_MINUTES } from "./constants";
 import { getIntervalBeforeBreak } from "./interval";
 import type { Countdown, LockKind, Session, SessionState } from "./types";
 
@@ -49,7 +51,7 @@ function getState(session: Session): SessionState {
   if (interval === null) {
     return isBedtimeNear(session) ? "bedtimeWarning" : "playing";
   }
-  const remainingMinutes = (interval.endsAt - updatedAt) / MINUTE_MS;
+  const remainingMinutes = (interval.endsAt - updatedAt) / millisecondsInMinute;
   if (remainingMinutes <= FINAL_WARNING_MINUTES) {
     return "finalWarning";
   }

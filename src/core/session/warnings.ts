@@ -1,5 +1,7 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { isBedtimeNear } from "./bedtime";
-import { BEDTIME_WARNING_MINUTES, FINAL_WARNING_MINUTES, MINUTE_MS } from "./constants";
+import { BEDTIME_WARNING_MINUTES, FINAL_WARNING_MINUTES } from "./constants";
 import { getIntervalBeforeBreak } from "./interval";
 import { type Deadline, getBedtimeDeadline, getVisibleDeadline } from "./state";
 import type { Session, Warning, WarningKind } from "./types";
@@ -10,14 +12,16 @@ function createWarning(deadline: Deadline, at: number, isBeforeWarningPeriod = f
     id: `warning-${deadline.target}-${deadline.at}-${at}`,
     at,
     countdownTarget: deadline.target,
-    remainingMinutes: Math.ceil((deadline.at - at) / MINUTE_MS),
+    remainingMinutes: Math.ceil((deadline.at - at) / millisecondsInMinute),
     isBeforeWarningPeriod,
   };
 }
 
 function createWarningsBefore(deadline: Deadline | null, minutes: readonly number[]): Warning[] {
   return deadline
-    ? minutes.map((leadMinutes) => createWarning(deadline, deadline.at - leadMinutes * MINUTE_MS))
+    ? minutes.map((leadMinutes) =>
+        createWarning(deadline, deadline.at - leadMinutes * millisecondsInMinute),
+      )
     : [];
 }
 

@@ -77,8 +77,8 @@ describe("isBedtimeMorning", () => {
     ["05:59:59", false],
     ["06:00", true],
     ["19:00", false],
-  ])("at %s on the next day is %s", (time, isExpected) => {
-    expect(isBedtimeMorning(session, parseTime(time, 1))).toBe(isExpected);
+  ])("at %s on the next day is %s", (time, expected) => {
+    expect(isBedtimeMorning(session, parseTime(time, 1))).toBe(expected);
   });
 
   it("is false outside bedtime", () => {

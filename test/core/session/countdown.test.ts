@@ -1,5 +1,7 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { getCountdown } from "../../../src/core/session";
-import { MINUTE_MS, parseTime, sendScreenOff, startSession } from "./support/builders";
+import { parseTime, sendScreenOff, startSession } from "./support/builders";
 
 describe("getCountdown", () => {
   it.each([
@@ -9,8 +11,8 @@ describe("getCountdown", () => {
   ])("from %s at %s counts to %s", (startTime, time, target, remainingMinutes, totalMinutes) => {
     expect(getCountdown(startSession(startTime), parseTime(time))).toEqual({
       target,
-      remainingMs: remainingMinutes * MINUTE_MS,
-      totalMs: totalMinutes * MINUTE_MS,
+      remainingMs: remainingMinutes * millisecondsInMinute,
+      totalMs: totalMinutes * millisecondsInMinute,
       isRunning: true,
     });
   });
@@ -19,12 +21,12 @@ describe("getCountdown", () => {
     expect(getCountdown(startSession("10:00"), parseTime(time))).toBeNull();
   });
 
-  it("holds still with the screen off", () => {
+  it("does not run with the screen off", () => {
     const { session } = sendScreenOff(startSession("10:00"), "10:05");
 
     expect(getCountdown(session, parseTime("10:45"))).toMatchObject({
-      remainingMs: 15 * MINUTE_MS,
-      totalMs: 20 * MINUTE_MS,
+      remainingMs: 15 * millisecondsInMinute,
+      totalMs: 20 * millisecondsInMinute,
       isRunning: false,
     });
   });

@@ -1,3 +1,4 @@
+import { millisecondsInMinute, millisecondsInWeek } from "date-fns/constants";
 import fc from "fast-check";
 
 import {
@@ -11,9 +12,7 @@ import {
   sessionSchema,
 } from "../../../src/core/session";
 import { delayArbitrary, historyArbitrary, type Step } from "./support/arbitraries";
-import { MINUTE_MS } from "./support/builders";
 
-const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
 const SETTINGS = { seed: 20270609, numRuns: 300 };
 
 function checkSteps(isRelevant: (step: Step) => boolean, checkStep: (step: Step) => void): void {
@@ -51,7 +50,7 @@ function advanceThrough(session: Session, instants: number[]): SessionResult[] {
 
 /** The stops and break ends that ticks produce in less than a minute. */
 function listImminentDeadlines(session: Session): string[] {
-  return advanceTo(session, session.updatedAt + MINUTE_MS - 1)
+  return advanceTo(session, session.updatedAt + millisecondsInMinute - 1)
     .entries.filter(({ kind }) => ["breakStart", "breakEnd", "bedtime"].includes(kind))
     .map(({ kind, at }) => `${kind} ${at}`);
 }
@@ -90,7 +89,9 @@ describe("in any history", () => {
     checkSteps(
       ({ before }) => isSessionLocked(before),
       ({ before }) =>
-        expect(isSessionLocked(advanceTo(before, before.updatedAt + WEEK_MS).session)).toBe(true),
+        expect(
+          isSessionLocked(advanceTo(before, before.updatedAt + millisecondsInWeek).session),
+        ).toBe(true),
     );
   });
 
@@ -142,7 +143,7 @@ describe("in any history", () => {
           kind: { break: "breakStart", bedtime: "bedtime" }[lockKind],
           at,
         }));
-      const { entries } = advanceTo(session, session.updatedAt + 2 * WEEK_MS);
+      const { entries } = advanceTo(session, session.updatedAt + 2 * millisecondsInWeek);
 
       expect(
         entries.filter(({ kind }) => kind === "breakStart" || kind === "bedtime"),
@@ -155,7 +156,7 @@ describe("in any history", () => {
       ({ result }) => result.session.isScreenOn,
       ({ result: { session } }) => {
         const predicted = listTransitions(session).filter(({ type }) => type === "warning");
-        const { entries } = advanceTo(session, session.updatedAt + 2 * WEEK_MS);
+        const { entries } = advanceTo(session, session.updatedAt + 2 * millisecondsInWeek);
         const instants = entries.filter(({ kind }) => kind === "warning").map(({ at }) => at);
 
         const banners = advanceThrough(session, instants).map(({ warning }) => ({
@@ -170,7 +171,7 @@ describe("in any history", () => {
 
   it("nothing happens before getNextChangeAt", () => {
     checkSessions((session) => {
-      const changeAt = getNextChangeAt(session) ?? session.updatedAt + WEEK_MS;
+      const changeAt = getNextChangeAt(session) ?? session.updatedAt + millisecondsInWeek;
 
       expect(changeAt).toBeGreaterThan(session.updatedAt);
       expect(advanceTo(session, changeAt - 1)).toMatchObject({
@@ -180,7 +181,7 @@ describe("in any history", () => {
     });
   });
 
-  it("a countdown fits its disc", () => {
+  it("remainingMs is positive and at most totalMs", () => {
     checkSteps(
       ({ before }) => before.stateEndsAt !== null && !before.areBreaksPaused,
       ({ before }) => {
@@ -192,7 +193,7 @@ describe("in any history", () => {
     );
   });
 
-  it("the session survives storage and validation", () => {
+  it("the session is valid and equal after a JSON round trip", () => {
     checkSessions((session) => {
       expect(sessionSchema.validate(JSON.parse(JSON.stringify(session)))).toEqual({
         value: session,

@@ -14,13 +14,16 @@ describe("new lengths", () => {
   const changes = { playMinutes: 40, headsUpMinutes: 12, breakMinutes: 3 };
   const { session: changed } = sendSchedule(startSession("10:00"), "10:05", changes);
 
-  it("leave the current interval alone and apply to the next break", () => {
-    expect(listEntryTimes(sendTick(changed, "11:00"))).toEqual([
+  it("do not change the current interval", () => {
+    expect(listEntryTimes(sendTick(changed, "10:20"))).toEqual([
       ["warning", parseTime("10:16")],
       ["warning", parseTime("10:19")],
       ["breakStart", parseTime("10:20")],
-      ["breakEnd", parseTime("10:23")],
     ]);
+  });
+
+  it("apply to the next break", () => {
+    expect(sendTick(changed, "10:20").session.stateEndsAt).toBe(parseTime("10:23"));
   });
 
   it("apply to the next interval", () => {
@@ -32,7 +35,7 @@ describe("new lengths", () => {
     });
   });
 
-  it("leave a running break alone", () => {
+  it("do not change a running break", () => {
     expect(sendSchedule(startSession("10:00"), "10:21", changes).session.stateEndsAt).toBe(
       parseTime("10:30"),
     );
@@ -100,12 +103,10 @@ describe("a new bedtime", () => {
     ["19:00", false],
     ["22:00", false],
     [null, false],
-  ])("of %s starts tomorrow: %s", (time, isExpected) => {
+  ])("of %s starts tomorrow: %s", (time, expected) => {
     const schedule = buildSchedule({ bedtimes: buildBedtimes(time) });
 
-    expect(doesBedtimeChangeStartTomorrow(overridden, schedule, parseTime("19:30"))).toBe(
-      isExpected,
-    );
+    expect(doesBedtimeChangeStartTomorrow(overridden, schedule, parseTime("19:30"))).toBe(expected);
   });
 });
 

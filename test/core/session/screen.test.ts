@@ -9,31 +9,33 @@ import {
 } from "./support/builders";
 
 describe("screen off", () => {
-  const sleeping = sendScreenOff(startSession("13:00"), "13:05").session;
+  const screenOffSession = sendScreenOff(startSession("13:00"), "13:05").session;
 
   it("does not count as play time", () => {
-    expect(sendScreenOn(sleeping, "14:04:59").session.stateEndsAt).toBe(parseTime("14:19:59"));
+    expect(sendScreenOn(screenOffSession, "14:04:59").session.stateEndsAt).toBe(
+      parseTime("14:19:59"),
+    );
   });
 
   it.each([
     ["14:05", "14:25"],
     ["17:30", "17:50"],
   ])("ends in a full interval at %s, after an hour or more", (time, breakTime) => {
-    const { session } = sendScreenOn(sleeping, time);
+    const { session } = sendScreenOn(screenOffSession, time);
 
     expect(session).toMatchObject({ state: "playing", stateEndsAt: parseTime(breakTime) });
   });
 
   it("restarts the hour on an applied command", () => {
-    const { session } = sendCommand(sleeping, "14:00", "removeTime", { target: "play" });
+    const { session } = sendCommand(screenOffSession, "14:00", "removeTime", { target: "play" });
 
     expect(sendScreenOn(session, "14:30").session.stateEndsAt).toBe(parseTime("14:40"));
   });
 
   it.each([
-    ["a ping", sendCommand(sleeping, "14:00", "ping")],
-    ["a failed command", sendCommand(sleeping, "14:00", "addTime", { target: "break" })],
-    ["a repeated screenOff", sendScreenOff(sleeping, "14:00")],
+    ["a ping", sendCommand(screenOffSession, "14:00", "ping")],
+    ["a failed command", sendCommand(screenOffSession, "14:00", "addTime", { target: "break" })],
+    ["a repeated screenOff", sendScreenOff(screenOffSession, "14:00")],
   ])("does not restart the hour on %s", (_name, { session }) => {
     expect(sendScreenOn(session, "14:30").session.stateEndsAt).toBe(parseTime("14:50"));
   });
@@ -48,7 +50,9 @@ describe("screen off", () => {
   });
 
   it("starts bedtime on time and logs no unseen warning", () => {
-    expect(listEntryTimes(sendTick(sleeping, "21:00"))).toEqual([["bedtime", parseTime("19:00")]]);
+    expect(listEntryTimes(sendTick(screenOffSession, "21:00"))).toEqual([
+      ["bedtime", parseTime("19:00")],
+    ]);
   });
 
   it("skips a break that is postponed to within 15 minutes of bedtime", () => {

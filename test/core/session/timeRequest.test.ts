@@ -86,7 +86,7 @@ describe("the answer", () => {
   it.each([
     ["after 3 minutes", "10:05", "10:08"],
     ["when the stop arrives", "10:18", "10:20"],
-  ])("is recorded as missing %s", (_name, requestTime, closeTime) => {
+  ])("is recorded as unanswered %s", (_name, requestTime, closeTime) => {
     const { entries } = sendTick(sendTimeRequest(playing, requestTime, "first").session, "10:25");
 
     expect(entries.filter(({ kind }) => kind === "timeRequest")).toMatchObject([

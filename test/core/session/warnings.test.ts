@@ -66,13 +66,13 @@ describe("banner for a change", () => {
   it.each([
     ["10:05", true],
     ["10:12", false],
-  ])("after removeTime at %s is before the warning period: %s", (time, isExpected) => {
+  ])("after removeTime at %s is before the warning period: %s", (time, expected) => {
     const { warning } = sendCommand(startSession("10:00"), time, "removeTime", { target: "play" });
 
-    expect(warning?.isBeforeWarningPeriod).toBe(isExpected);
+    expect(warning?.isBeforeWarningPeriod).toBe(expected);
   });
 
-  it("is absent when a new bedtime leaves the countdown alone", () => {
+  it("is absent when a new bedtime does not change the countdown", () => {
     const result = sendSchedule(startSession("10:00"), "10:05", {
       bedtimes: buildBedtimes("20:00"),
     });

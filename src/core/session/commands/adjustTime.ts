@@ -1,25 +1,31 @@
-import { MINUTE_MS, TIME_STEP_MINUTES } from "../constants";
+import { millisecondsInMinute } from "date-fns/constants";
+
+import { TIME_STEP_MINUTES } from "../constants";
 import { moveBreak } from "../interval";
 import { applyMinimumNotice } from "../notice";
 import { getVisibleDeadline, isSessionLocked } from "../state";
-import { getPendingRequest, recordRequest } from "../timeRequest";
 import type { ActivityDetails, Command, CommandPayload, Session } from "../types";
-import { chainUpdate, createEmptyUpdate, recordChange, type SessionUpdate } from "../update";
-import { type CommandOutcome, isFailure } from "./outcome";
+import { createEmptyUpdate, recordChange, type SessionUpdate } from "../update";
+import type { CommandOutcome } from "./outcome";
 
 /** Moves `currentAt` by `minutes`, as far as the minimum notice allows, and logs the actual size. */
-function shiftInstant(
+function moveDeadline(
   session: Session,
   currentAt: number,
   minutes: number,
   applyInstant: (at: number) => { changed: Session; details: ActivityDetails },
 ): SessionUpdate {
-  const at = applyMinimumNotice(currentAt + minutes * MINUTE_MS, currentAt, session.updatedAt);
+  const at = applyMinimumNotice(
+    currentAt + minutes * millisecondsInMinute,
+    currentAt,
+    session.updatedAt,
+  );
   if (at === currentAt) {
     return createEmptyUpdate(session);
   }
   const { changed, details } = applyInstant(at);
-  const shiftedMinutes = Math.sign(minutes) * Math.ceil(Math.abs(at - currentAt) / MINUTE_MS);
+  const shiftedMinutes =
+    Math.sign(minutes) * Math.ceil(Math.abs(at - currentAt) / millisecondsInMinute);
   return recordChange(changed, "timeChange", { ...details, minutes: shiftedMinutes });
 }
 
@@ -28,7 +34,7 @@ function adjustBreakTime(session: Session, minutes: number): CommandOutcome {
   if (lock?.kind !== "break" || session.state !== "onBreak") {
     return "notOnBreak";
   }
-  return shiftInstant(session, lock.endsAt, minutes, (endsAt) => ({
+  return moveDeadline(session, lock.endsAt, minutes, (endsAt) => ({
     changed: { ...session, lock: { ...lock, endsAt } },
     details: { target: "break" },
   }));
@@ -39,7 +45,7 @@ function creditNextInterval(session: Session, minutes: number): SessionUpdate {
   return recordChange(changed, "timeChange", { target: "play", minutes });
 }
 
-function adjustPlayTime(session: Session, minutes: number): CommandOutcome {
+export function adjustPlayTime(session: Session, minutes: number): CommandOutcome {
   if (isSessionLocked(session)) {
     return minutes > 0 ? creditNextInterval(session, minutes) : "notPlaying";
   }
@@ -47,7 +53,7 @@ function adjustPlayTime(session: Session, minutes: number): CommandOutcome {
   if (deadline === null) {
     return "breaksPaused";
   }
-  return shiftInstant(session, deadline.at, minutes, (at) =>
+  return moveDeadline(session, deadline.at, minutes, (at) =>
     deadline.target === "bedtime"
       ? { changed: { ...session, bedtimeAt: at }, details: { target: "bedtime", bedtimeAt: at } }
       : { changed: moveBreak(session, at), details: { target: "play" } },
@@ -70,21 +76,4 @@ export function applyAddTime(session: Session, { payload }: Command): CommandOut
 
 export function applyRemoveTime(session: Session, { payload }: Command): CommandOutcome {
   return adjustTime(session, payload, -TIME_STEP_MINUTES);
-}
-
-export function applyTimeRequestAnswer(session: Session, { payload }: Command): CommandOutcome {
-  const { requestId, isApproved } = payload;
-  if (typeof requestId !== "string" || typeof isApproved !== "boolean") {
-    return "invalidPayload";
-  }
-  const request = getPendingRequest(session);
-  if (request?.id !== requestId) {
-    return "requestClosed";
-  }
-  if (!isApproved) {
-    return recordRequest(session, { ...request, status: "declined" });
-  }
-  const approved = recordRequest(session, { ...request, status: "approved" });
-  const extended = adjustPlayTime(approved.session, TIME_STEP_MINUTES);
-  return isFailure(extended) ? extended : chainUpdate(approved, () => extended);
 }

@@ -1,10 +1,12 @@
 import { MAX_COMMAND_AGE_MS } from "../constants";
 import type { Command, CommandType, Session } from "../types";
 import { createEmptyUpdate } from "../update";
-import { applyAddTime, applyRemoveTime, applyTimeRequestAnswer } from "./adjustTime";
+import { applyAddTime, applyRemoveTime } from "./adjustTime";
+import { applyTimeRequestAnswer } from "./answerTimeRequest";
 import { type CommandOutcome, isFailure } from "./outcome";
+import { applyPauseBreaks, applyRestoreBreaks } from "./pauseBreaks";
+import { applyResume } from "./resume";
 import { applySetBedtime, applyStartBreak } from "./stop";
-import { applyPauseBreaks, applyRestoreBreaks, applyResume } from "./unlock";
 
 type CommandHandler = (session: Session, command: Command) => CommandOutcome;
 

@@ -3,10 +3,13 @@ import { parseTime, sendCommand, startSession } from "../support/builders";
 
 describe("startBreak", () => {
   it("gives the final warning now and the break in a minute", () => {
-    const { session, entries } = sendCommand(startSession("10:00"), "10:03", "startBreak");
+    const { session } = sendCommand(startSession("10:00"), "10:03", "startBreak");
 
     expect(session).toMatchObject({ state: "finalWarning", stateEndsAt: parseTime("10:04") });
-    expect(entries).toMatchObject([
+  });
+
+  it("logs the final warning with the command's id", () => {
+    expect(sendCommand(startSession("10:00"), "10:03", "startBreak").entries).toMatchObject([
       { details: { warningKind: "finalWarning", commandId: "command-id" } },
     ]);
   });

@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import fc from "fast-check";
 
 import {
@@ -10,7 +11,7 @@ import {
   type SessionEvent,
   type SessionResult,
 } from "../../../../src/core/session";
-import { buildBedtimes, MINUTE_MS } from "./builders";
+import { buildBedtimes } from "./builders";
 
 type EventFactory = (nowMs: number) => SessionEvent;
 export type Step = { before: Session; event: SessionEvent; result: SessionResult };
@@ -49,13 +50,13 @@ const startArbitrary = fc
     ),
     fc.integer({ min: 0, max: 90 }),
   )
-  .map(([instant, minutes]) => Date.parse(instant) + minutes * MINUTE_MS);
+  .map(([instant, minutes]) => Date.parse(instant) + minutes * millisecondsInMinute);
 
 /** Whole half minutes are frequent so that events often fall exactly on a boundary. */
 export const delayArbitrary = fc.oneof(
-  { weight: 3, arbitrary: fc.nat(MINUTE_MS) },
-  { weight: 6, arbitrary: fc.nat(30).map((count) => (count * MINUTE_MS) / 2) },
-  { weight: 1, arbitrary: fc.nat(12 * 60 * MINUTE_MS) },
+  { weight: 3, arbitrary: fc.nat(millisecondsInMinute) },
+  { weight: 6, arbitrary: fc.nat(30).map((count) => (count * millisecondsInMinute) / 2) },
+  { weight: 1, arbitrary: fc.nat(12 * millisecondsInHour) },
 );
 
 const commandArbitrary = fc
@@ -71,9 +72,11 @@ const commandArbitrary = fc
       "restoreBreaks",
       "answerTimeRequest",
     ),
-    ageMs: fc.oneof(fc.constant(0), fc.nat(35 * MINUTE_MS)),
+    ageMs: fc.oneof(fc.constant(0), fc.nat(35 * millisecondsInMinute)),
     target: fc.constantFrom<CommandPayload["target"]>("play", "play", "break"),
-    bedtimeDelayMs: fc.option(fc.integer({ min: -MINUTE_MS, max: 40 * MINUTE_MS })),
+    bedtimeDelayMs: fc.option(
+      fc.integer({ min: -millisecondsInMinute, max: 40 * millisecondsInMinute }),
+    ),
     isApproved: fc.boolean(),
   })
   .map(({ type, ageMs, target, bedtimeDelayMs, isApproved }): EventFactory => (nowMs) => {

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import {
   type CommandPayload,
   type CommandType,
@@ -9,11 +11,9 @@ import {
   WEEKDAYS,
 } from "../../../../src/core/session";
 
-export const MINUTE_MS = 60_000;
-
 /** The instant of "HH:mm[:ss]" in New York, `dayOffset` days after Wednesday 9 June 2027. */
 export function parseTime(time: string, dayOffset = 0): number {
-  return Date.parse(`2027-06-09T${time}-04:00`) + dayOffset * 24 * 60 * MINUTE_MS;
+  return Date.parse(`2027-06-09T${time}-04:00`) + dayOffset * millisecondsInDay;
 }
 
 export function buildBedtimes(

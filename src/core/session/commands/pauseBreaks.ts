@@ -1,22 +1,9 @@
 import { endBreakPause } from "../advance";
-import { planBedtime } from "../bedtime";
 import { getNightEnd } from "../calendar";
-import { startInterval } from "../interval";
 import type { Command, Session } from "../types";
 import { chainUpdate, createEmptyUpdate, recordChange } from "../update";
 import { type CommandOutcome, isFailure } from "./outcome";
-
-export function applyResume(session: Session, { createdAt }: Command): CommandOutcome {
-  if (session.lock === null) {
-    return createEmptyUpdate(session);
-  }
-  if (createdAt < session.lock.startedAt) {
-    return "createdBeforeLock";
-  }
-  const bedtimeAt = planBedtime(session.schedule, session.bedtimeAt, session.updatedAt);
-  const unlocked = { ...session, lock: null, bedtimeAt, lastResumeCreatedAt: createdAt };
-  return recordChange(startInterval(unlocked), "resume");
-}
+import { applyResume } from "./resume";
 
 export function applyPauseBreaks(session: Session, command: Command): CommandOutcome {
   if (session.state === "bedtime") {
