@@ -20,7 +20,7 @@ const FONTS = [
   { name: "Material Design Icons", licence: "Apache-2.0", fileName: "Apache-2.0.txt" },
 ];
 const LICENCE_FILE_PATTERN = /^licen[cs]e(\.|-mit|$)/i;
-const COPYRIGHT_PATTERN = /^\s*(\(c\) \d|©|Copyright (?!\[|\{|notice|Holder|Statement))/;
+const COPYRIGHT_PATTERN = /^\s*(\(c\) \d|©|Copyright (?!\[|\{|and |notice|Holder|Statement))/;
 
 function readManifest(directory: string): Manifest {
   return JSON.parse(readFileSync(path.join(directory, "package.json"), "utf8"));
@@ -83,14 +83,12 @@ export function buildLicenceList(rootDirectory: string): LicenceList {
     ...font,
     fileText: readFileSync(path.join(rootDirectory, "assets/fonts", fileName), "utf8"),
   }));
-  const nativeLibraries = NATIVE_LIBRARIES.map(
-    ({ name, licence, copyright, termsUrl }): Source => ({
-      name,
-      licence,
-      copyright,
-      fileText: termsUrl ?? null,
-    }),
-  );
+  const nativeLibraries = NATIVE_LIBRARIES.map(({ name, licence, copyright, notice }): Source => ({
+    name,
+    licence,
+    copyright,
+    fileText: notice ?? null,
+  }));
   const allSources = [...fonts, ...libraries, ...nativeLibraries];
   const texts: string[] = [];
 

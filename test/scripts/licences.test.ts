@@ -28,6 +28,12 @@ describe("assets/licences.json", () => {
     );
   });
 
+  it("takes no sentence of a licence for a copyright line", () => {
+    const { copyright } = licences.packages.find(({ licence }) => licence === "CC0-1.0")!;
+
+    expect(copyright).toBe("");
+  });
+
   it("keeps clause 4(c) in the text of the Apache licence", () => {
     const { textIndex } = licences.packages.find(({ licence }) => licence === "Apache-2.0")!;
 

@@ -14,10 +14,11 @@ function listMatches(filePath: string, pattern: RegExp): string[] {
 function listGradleCoordinates(): string[] {
   return Object.keys(manifest.dependencies)
     .map((name) => `node_modules/${name}/android/build.gradle`)
+    .flatMap((filePath) => [filePath, `${filePath}.kts`])
     .concat("android/app/build.gradle")
     .filter((filePath) => existsSync(filePath))
     .flatMap((filePath) =>
-      listMatches(filePath, /^\s*(?:api|implementation)[ (]["']([\w.-]+:[\w.-]+)/gm),
+      listMatches(filePath, /^\s*"?(?:api|implementation)"?[ (]["']([\w.-]+:[\w.-]+)/gm),
     );
 }
 
