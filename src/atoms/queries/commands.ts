@@ -14,7 +14,7 @@ import { tabletSettingsAtom } from "../../core/tablet/SettingsStore";
 import { useServices } from "../serviceAtoms";
 import { type UnsentCommand, unsentCommandsAtom } from "../unsentCommandsAtom";
 import { ACCOUNT_QUERY_KEY } from "./account";
-import { cacheCommands, getDashboardQueryKey, isDashboardSettled } from "./dashboard";
+import { cacheCommands, canCacheCommands, getDashboardQueryKey } from "./dashboard";
 
 type CommandSender = {
   /** Newest first. A failed one stays, also after a restart, until it is retried or discarded. */
@@ -37,10 +37,9 @@ export async function createRemoteCommand(
   command: NewCommand,
 ): Promise<void> {
   const storedCommand = await commandQueue.create(childId, command);
-  const isSettled = isDashboardSettled(queryClient, childId);
+  const isRefetchNeeded = !canCacheCommands(queryClient, childId);
   cacheCommands(queryClient, childId, [storedCommand]);
-  if (!isSettled) {
-    // Also cancels a refetch that began before the command existed.
+  if (isRefetchNeeded) {
     queryClient.invalidateQueries({ queryKey: getDashboardQueryKey(childId) }).catch(logError);
   }
 }

@@ -5,6 +5,7 @@ import type { ApiCommand, ApiSchemas } from "../../core/api/types";
 import { CONNECTION_TIMEOUT_MS } from "../../core/overview/connectionCheck";
 import { isCommandUnfinished } from "../../core/overview/controls";
 import { mergeCommands } from "../../core/overview/mergeCommands";
+import type { Services } from "../../core/services/createServices";
 import { useServices } from "../serviceAtoms";
 
 /** Polling replaces a failed socket, and notices a tablet that went silent. */
@@ -33,10 +34,31 @@ export function cacheCommands(
   );
 }
 
-/** Whether the cached dashboard is up to date, with no request in flight that would replace it. */
-export function isDashboardSettled(queryClient: QueryClient, childId: string): boolean {
+/** Whether `cacheCommands` alone keeps the dashboard up to date. It marks a stale one as fresh. */
+export function canCacheCommands(queryClient: QueryClient, childId: string): boolean {
   const state = queryClient.getQueryState(getDashboardQueryKey(childId));
-  return state?.status === "success" && state.fetchStatus === "idle" && !state.isInvalidated;
+  return state?.status === "success" && (state.fetchStatus === "fetching" || !state.isInvalidated);
+}
+
+function listCachedCommands(queryClient: QueryClient, childId: string): ApiCommand[] {
+  return queryClient.getQueryData<FetchedDashboard>(getDashboardQueryKey(childId))?.commands ?? [];
+}
+
+/** The response can predate commands that were cached while it was in flight, so they are kept. */
+async function fetchDashboard(
+  { account, clock }: Services,
+  queryClient: QueryClient,
+  childId: string,
+): Promise<FetchedDashboard> {
+  const previousCommands = listCachedCommands(queryClient, childId);
+  const dashboard = await getResponseData(
+    account.api.GET("/api/v1/children/{childId}/dashboard", { params: { path: { childId } } }),
+  );
+  const updates = listCachedCommands(queryClient, childId).filter(
+    ({ id, status }) =>
+      !previousCommands.some((previous) => previous.id === id && previous.status === status),
+  );
+  return { ...dashboard, ...mergeCommands(dashboard, updates), fetchedAtMs: clock.getNowMs() };
 }
 
 /** Shorter while a connected tablet could still answer a command. */
@@ -50,15 +72,11 @@ export function getPollIntervalMs(dashboard: FetchedDashboard | undefined, nowMs
 }
 
 export function useDashboardQuery(childId: string): UseQueryResult<FetchedDashboard> {
-  const { account, clock } = useServices();
+  const services = useServices();
+  const { account, clock } = services;
   return useQuery({
     queryKey: getDashboardQueryKey(childId),
-    queryFn: async () => {
-      const dashboard = await getResponseData(
-        account.api.GET("/api/v1/children/{childId}/dashboard", { params: { path: { childId } } }),
-      );
-      return { ...dashboard, fetchedAtMs: clock.getNowMs() };
-    },
+    queryFn: ({ client }) => fetchDashboard(services, client, childId),
     enabled: account.getToken() !== null,
     staleTime: POLL_INTERVAL_MS,
     refetchInterval: (query) => getPollIntervalMs(query.state.data, clock.getNowMs()),

@@ -9,7 +9,7 @@ import type { PushMessage } from "../../core/platform/types";
 import { useServices } from "../serviceAtoms";
 import { deviceRoleAtom } from "../tabletAtoms";
 import { ACCOUNT_QUERY_KEY } from "./account";
-import { cacheCommands, isDashboardSettled } from "./dashboard";
+import { cacheCommands, canCacheCommands } from "./dashboard";
 
 /** Messages come in bursts. Only the dashboard is refetched without waiting. */
 export const DEBOUNCE_MS = 500;
@@ -71,7 +71,7 @@ export function useLiveUpdates(): void {
     }
 
     function handleChange(message: ChangeMessage): void {
-      if (message.subject === "commands" && isDashboardSettled(queryClient, message.childId)) {
+      if (message.subject === "commands" && canCacheCommands(queryClient, message.childId)) {
         cacheCommands(queryClient, message.childId, message.commands);
         return;
       }
