@@ -4,6 +4,8 @@ from typing import TypedDict
 
 from accounts.models import ParentToken, User
 from accounts.tokens import PARENT_TOKEN_PREFIX
+from activity.models import Session
+from activity.serializers import SessionReportSerializer
 from common.clock import get_current_time
 from common.hashing import hash_token
 from households.models import Child, Household, Member, Role
@@ -11,6 +13,7 @@ from memberships.models import Membership, MembershipStatus, Plan
 from schedules.models import Schedule, build_default_bedtimes
 from tablets.models import Platform, Tablet, TabletMode
 from tablets.tokens import issue_device_token
+from testing.bodies import build_session
 from testing.workload.history import insert_history
 from testing.workload.scenario import build_email
 
@@ -27,7 +30,7 @@ class PairedHousehold(TypedDict):
 
 
 def create_fleet(household_count: int) -> list[PairedHousehold]:
-    """Create paying households, each with a parent, a paired tablet and today's history."""
+    """Create paying households, each with a parent and a paired tablet that has reported today."""
     expires_at = get_current_time() + timedelta(days=30)
     users = [User(email=build_email()) for _ in range(household_count)]
     tokens = [PARENT_TOKEN_PREFIX + secrets.token_urlsafe(32) for _ in users]
@@ -69,6 +72,10 @@ def create_fleet(household_count: int) -> list[PairedHousehold]:
         BATCH_SIZE,
     )
     Tablet.objects.bulk_create(tablets, BATCH_SIZE)
+    session_values = SessionReportSerializer.parse(build_session(sequence=0))
+    Session.objects.bulk_create(
+        (Session(tablet=tablet, **session_values) for tablet in tablets), BATCH_SIZE
+    )
     insert_history([tablet.id for tablet in tablets], day_count=1)
 
     return [
