@@ -1,5 +1,6 @@
 """Look-ups scoped to the caller. What belongs to another household raises `Http404`."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
@@ -23,9 +24,14 @@ def get_editing_member(request: Request, household_id: UUID) -> Member:
     return member
 
 
-def get_child(request: Request, child_id: UUID) -> Child:
-    """Return a child of the calling parent or tablet, with its one-to-one rows."""
-    children = Child.objects.select_related("household__membership", "schedule", "tablet")
+def get_child(
+    request: Request,
+    child_id: UUID,
+    *,
+    relations: Sequence[str] = ("household__membership", "schedule", "tablet"),
+) -> Child:
+    """Return a child of the calling parent or tablet. One query also loads its `relations`."""
+    children = Child.objects.select_related(*relations)
     if isinstance(request.auth, Tablet):
         return get_object_or_404(children, pk=child_id, tablet=request.auth)
     return get_object_or_404(children, pk=child_id, household__members__user=get_user(request))

@@ -33,7 +33,7 @@ def create_command(
 ) -> Command:
     """Queue a command for the child's tablet, or return the stored one that has this id."""
     lock_child(child.id)
-    stored_command = Command.objects.select_related("sender").filter(pk=command_id).first()
+    stored_command = Command.objects.filter(pk=command_id).first()
     if stored_command is not None:
         if stored_command.child_id != child.id:
             raise ApiError(ErrorCode.ID_CONFLICT)

@@ -34,7 +34,7 @@ class CommandListView(APIView):
     def post(self, request: Request, child_id: UUID) -> Response:
         """Queue a command. Idempotent by `id`. All types but ping need an active membership."""
         command = create_command(
-            child=get_child(request, child_id),
+            child=get_child(request, child_id, relations=["household__membership"]),
             sender=get_user(request),
             **NewCommandSerializer.parse(request.data),
         )

@@ -6,8 +6,9 @@ from django.db.models.expressions import RawSQL
 
 
 def select_ids(ids: Collection[UUID]) -> RawSQL:
-    """Return `ids` for an `__in` lookup as one parameter, which the ORM need not visit singly."""
-    return RawSQL("SELECT unnest(%s::uuid[])", [list(ids)])
+    """Return `ids` for an `__in` lookup as one string. A list is converted item by item."""
+    id_list = ",".join(item.hex for item in ids)
+    return RawSQL("SELECT unnest(string_to_array(%s, ',')::uuid[])", [id_list])
 
 
 def release_connection() -> None:

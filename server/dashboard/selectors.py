@@ -3,7 +3,6 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 
-from activity.models import Session
 from activity.selectors import Activity, get_activity
 from commands.models import Command
 from commands.selectors import get_last_ping, list_recent_commands
@@ -16,7 +15,6 @@ from schedules.local_time import get_day_range
 @dataclass(frozen=True)
 class Dashboard:
     child: Child
-    session: Session | None
     activity: Activity
     commands: list[Command]
     last_ping: Command | None
@@ -26,7 +24,6 @@ def get_dashboard(child: Child) -> Dashboard:
     start, end = get_day_range(get_current_time(), child.schedule.zone_info)
     return Dashboard(
         child=child,
-        session=Session.objects.filter(tablet__child=child).first(),
         activity=get_activity(child=child, start=start, end=end),
         commands=list(list_recent_commands(child)),
         last_ping=get_last_ping(child),

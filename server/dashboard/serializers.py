@@ -8,7 +8,7 @@ from schedules.serializers import ScheduleSerializer
 class DashboardSerializer(ApiSerializer):
     child = ChildSerializer()
     schedule = ScheduleSerializer(source="child.schedule")
-    session = SessionReportSerializer(allow_null=True)
+    session = SessionReportSerializer(source="child.tablet.session", allow_null=True)
     activity = ActivitySerializer()
     commands = CommandSerializer(many=True)
     lastPing = CommandSerializer(source="last_ping", allow_null=True)

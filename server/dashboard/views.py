@@ -14,8 +14,8 @@ class DashboardView(APIView):
     @extend_schema(operation_id="getDashboard", responses=DashboardSerializer)
     def get(self, request: Request, child_id: UUID) -> Response:
         """Return a child's state, commands and activity for today in the schedule's zone."""
-        dashboard = get_dashboard(get_child(request, child_id))
-        return Response(DashboardSerializer.serialize(dashboard))
+        child = get_child(request, child_id, relations=["schedule", "tablet__session"])
+        return Response(DashboardSerializer.serialize(get_dashboard(child)))
 
 
 class OverviewView(APIView):

@@ -3,6 +3,7 @@ import json
 from contextlib import suppress
 from typing import Any
 
+from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.conf import settings
@@ -49,6 +50,11 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
             self.cancel_authentication_timer()
             keepalive_loop.remove_socket(self)
 
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base class first switches threads to close old database connections. The only query
+        # here runs in `database_sync_to_async`, which closes them itself.
+        await getattr(self, get_handler_name(message))(message)
+
     async def connect(self) -> None:
         await self.accept()
         self.authentication_timer = asyncio.create_task(self.close_after_timeout())
@@ -84,7 +90,7 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
         if not self.is_closed:
             # An ASGI server raises `OSError` for a client that has just disconnected.
             with suppress(OSError):
-                await self.send(json.dumps(message, separators=(",", ":")))
+                await self.send(json.dumps(message))
 
     async def close(self, code: int | bool | None = None, reason: str | None = None) -> None:
         if not self.is_closed:

@@ -76,7 +76,7 @@ def build_messages(identities: Collection[SocketIdentity]) -> dict[UUID, Message
 
 async def load_messages(identities: Collection[SocketIdentity]) -> dict[UUID, Message]:
     """Run `build_messages`. A slow or failed database gives every identity a bare keepalive."""
-    # Every consumer's dispatch waits for the shared thread, so these queries use another.
+    # Sockets authenticate on the shared thread, so these queries use another.
     build_in_thread = database_sync_to_async(build_messages, thread_sensitive=False)
     task = asyncio.ensure_future(build_in_thread(identities))
     try:
@@ -90,8 +90,8 @@ async def load_messages(identities: Collection[SocketIdentity]) -> dict[UUID, Me
 async def send_keepalives(batch: dict[Socket, SocketIdentity]) -> None:
     messages = await load_messages(batch.values()) if batch else {}
     for socket, identity in batch.items():
-        if identity.id in messages:
-            await socket.send_message(messages[identity.id])
+        if message := messages.get(identity.id):
+            await socket.send_message(message)
         else:
             await socket.close(CloseCode.UNAUTHENTICATED)
 

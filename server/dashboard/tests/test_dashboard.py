@@ -55,14 +55,14 @@ def test_last_ping_outlives_the_recent_commands(tablet: Tablet, owner_client: Ap
     assert dashboard["lastPing"]["deliveredAt"] == START_INSTANT
 
 
-def test_dashboard_takes_nine_queries_for_any_amount_of_history(
+def test_dashboard_takes_eight_queries_for_any_amount_of_history(
     tablet: Tablet, owner_client: ApiClient, django_assert_num_queries: DjangoAssertNumQueries
 ) -> None:
     for command in CommandFactory.create_batch(5, tablet=tablet, type="ping"):
         ActivityEntryFactory.create(child=tablet.child, details={"commandId": str(command.id)})
         LearningEventFactory.create(child=tablet.child)
 
-    with django_assert_num_queries(9):
+    with django_assert_num_queries(8):
         owner_client.get(f"/children/{tablet.child_id}/dashboard")
 
 
