@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { parentGateAtom } from "../../src/core/pin/ParentGate";
 import {
@@ -7,7 +8,7 @@ import {
   runCommand,
   startChildScreens,
 } from "../features/child-shell/childScreens";
-import { spyOnBackButton } from "../features/child-shell/spyOnBackButton";
+import { stubHardwareBack } from "../support/stubHardwareBack";
 
 async function startLesson() {
   const device = await startChildScreens();
@@ -70,11 +71,12 @@ describe("when the Break screen fails to render", () => {
   });
 
   it("Android's back button does not leave the lock", async () => {
-    const pressBackButton = spyOnBackButton();
+    jest.replaceProperty(Platform, "OS", "android");
+    const pressBack = stubHardwareBack();
 
     await startFailingBreak();
 
-    expect(pressBackButton()).toBe(true);
+    expect(await pressBack()).toBe(true);
   });
 
   it("the next state shows its own screen", async () => {
@@ -92,11 +94,12 @@ describe("Android's back button", () => {
     ["Break", 30, true],
     ["Bedtime", 240, true],
   ])("on %s, after %d minutes, has isConsumed %j", async (_screenName, minutes, expected) => {
-    const pressBackButton = spyOnBackButton();
+    jest.replaceProperty(Platform, "OS", "android");
+    const pressBack = stubHardwareBack();
     const device = await startChildScreens();
 
     await advanceMinutes(device, minutes);
 
-    expect(pressBackButton()).toBe(expected);
+    expect(await pressBack()).toBe(expected);
   });
 });

@@ -3,21 +3,21 @@ import { screen } from "@testing-library/react-native";
 import { parentGateAtom } from "../../src/core/pin/ParentGate";
 import {
   openTab,
-  pressControl,
   startPhoneScreens,
   startTabletScreens,
 } from "../features/child-overview/parentScreens";
 import { renderParentArea, stubAccount } from "../features/family/familyStub";
 import { buildChild, buildHousehold, buildMembership, HOUSEHOLD_ID } from "../support/builders";
 import { runAndRender } from "../support/renderOnDevice";
-import { fillField, stubHardwareBack } from "../support/setupActions";
+import { fillField, pressControl } from "../support/setupActions";
+import { stubHardwareBack } from "../support/stubHardwareBack";
 import { startChildTablet } from "../support/TestDevice";
 
 it("returns to the child's screen from the tablet's tabs", async () => {
   const device = await startTabletScreens();
   await openTab("Schedule");
 
-  await pressControl("button", "Back to Mia’s screen");
+  await pressControl("Back to Mia’s screen");
 
   expect(device.read(parentGateAtom).status).toBe("closed");
 });
@@ -45,7 +45,7 @@ it.each([
 ])("leads from the dashboard to $heading", async ({ name, heading }) => {
   await startPhoneScreens();
 
-  await pressControl("button", name);
+  await pressControl(name);
 
   expect(screen.getByRole("heading", { name: heading })).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ it.each([
 it("leads from a child without a tablet to pairing", async () => {
   await startPhoneScreens({ dashboard: { child: buildChild(), session: null } });
 
-  await pressControl("button", "Pair a tablet");
+  await pressControl("Pair a tablet");
 
   expect(screen.getByLabelText("6-character code")).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ it("leads from a revoked permission to the tablet's protection", async () => {
   const device = await startTabletScreens();
   await runAndRender(() => device.dependencies.screenTime.setPermission("authorisation", "denied"));
 
-  await pressControl("button", "Turn it back on");
+  await pressControl("Turn it back on");
 
   expect(screen.getByRole("button", { name: /^Allow/ })).toBeOnTheScreen();
 });
@@ -70,7 +70,7 @@ it("leads from a revoked permission to the tablet's protection", async () => {
 it("creates a household with the first child of a parent who has none", async () => {
   await startPhoneScreens({ households: [] });
 
-  await pressControl("button", "Add a child");
+  await pressControl("Add a child");
 
   expect(screen.getByLabelText("Household name")).toBeOnTheScreen();
 });
@@ -81,11 +81,11 @@ it.each([
   { row: /Name and age/, heading: "Child’s details" },
 ])("leads from Settings to $row and back", async ({ row, heading }) => {
   await startPhoneScreens();
-  await pressControl("button", "Settings");
+  await pressControl("Settings");
 
-  await pressControl("button", row);
+  await pressControl(row);
   expect(screen.getByRole("heading", { name: heading })).toBeOnTheScreen();
-  await pressControl("button", "Back");
+  await pressControl("Back");
 
   expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
 });
@@ -94,7 +94,7 @@ it("leads from locked controls to the membership", async () => {
   const membership = buildMembership({ plan: "monthly", status: "expired", isActive: false });
   await startPhoneScreens({ households: [buildHousehold({ membership })] });
 
-  await pressControl("button", "See membership");
+  await pressControl("See membership");
 
   expect(screen.getByRole("heading", { name: "Your membership has ended" })).toBeOnTheScreen();
 });
@@ -102,7 +102,7 @@ it("leads from locked controls to the membership", async () => {
 it("leads from the dashboard to the invite form's tab", async () => {
   await startPhoneScreens();
 
-  await pressControl("button", /Invite a co-parent/);
+  await pressControl(/Invite a co-parent/);
 
   expect(screen.getByRole("heading", { name: "Family" })).toBeOnTheScreen();
 });
@@ -113,11 +113,11 @@ it("returns to Family after a child is added on a tablet", async () => {
   tablet.server.handle(`POST /households/${HOUSEHOLD_ID}/children`, ({ body }) => buildChild(body));
   await renderParentArea(tablet);
   await openTab("Family");
-  await pressControl("button", /Add a child/);
+  await pressControl(/Add a child/);
 
   await fillField("Child’s first name or nickname", "Leo");
-  await pressControl("radio", "4 years old");
-  await pressControl("button", "Add child");
+  await pressControl("4 years old", "radio");
+  await pressControl("Add child");
 
   expect(screen.getByRole("heading", { name: "Family" })).toBeOnTheScreen();
 });

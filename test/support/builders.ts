@@ -58,6 +58,8 @@ export function buildMembership(overrides: Partial<Membership> = {}): Membership
   };
 }
 
+export const EXPIRED_TRIAL = buildMembership({ status: "expired", isActive: false });
+
 export function buildTabletConfig(overrides: Partial<TabletConfig> = {}): TabletConfig {
   return {
     configVersion: 1,

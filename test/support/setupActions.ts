@@ -1,5 +1,4 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
 
 import { PARENT } from "./builders";
 import { runAndRender } from "./renderOnDevice";
@@ -56,19 +55,4 @@ export async function submitEmail(email = PARENT.email): Promise<void> {
 export async function signIn(email?: string): Promise<void> {
   await submitEmail(email);
   await fillField("6-digit code", SIGN_IN_CODE);
-}
-
-/** Call before rendering. The returned function presses Android's back button. */
-export function stubHardwareBack(): () => Promise<void> {
-  let listeners: (() => unknown)[] = [];
-  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, handler) => {
-    const listener = handler as () => unknown;
-    listeners = [listener, ...listeners];
-    return {
-      remove: () => {
-        listeners = listeners.filter((other) => other !== listener);
-      },
-    };
-  });
-  return () => runAndRender(() => listeners.some((listener) => listener()));
 }

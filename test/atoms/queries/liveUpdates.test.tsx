@@ -7,7 +7,6 @@ import type { PushMessage } from "../../../src/core/platform/types";
 import { openPhoneRemote } from "../../features/child-overview/overviewScreens";
 import {
   DASHBOARD_ROUTE,
-  flushQueries,
   getCommandList,
   preparePhone,
   publishChange,
@@ -17,13 +16,14 @@ import {
 } from "../../features/child-overview/parentScreens";
 import { CHILD_ID, HOUSEHOLD_ID } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
+import { flushUpdates } from "../../support/setupActions";
 import type { TestDevice } from "../../support/TestDevice";
 
 const CHANGE = { type: "changed", householdId: HOUSEHOLD_ID, childId: CHILD_ID } as const;
 
 async function publishMessage(device: TestDevice, message: PushMessage) {
   await runAndRender(() => device.dependencies.pushChannel.publish(message));
-  await flushQueries();
+  await flushUpdates();
 }
 
 it("registers the parent's token only while the phone is in the foreground", async () => {
@@ -159,7 +159,7 @@ it("refetches the dashboard once for changes that arrive together", async () => 
     device.dependencies.pushChannel.publish(CHANGE);
     device.dependencies.pushChannel.publish(CHANGE);
   });
-  await flushQueries();
+  await flushUpdates();
 
   expect(device.server.listRequests(DASHBOARD_ROUTE)).toHaveLength(1);
 });
@@ -190,7 +190,7 @@ it("refetches after the socket reconnects", async () => {
   device.server.requests.length = 0;
 
   await runAndRender(() => device.dependencies.pushChannel.publish({ type: "ready" }));
-  await flushQueries();
+  await flushUpdates();
 
   expect(device.server.listRequests(DASHBOARD_ROUTE)).toHaveLength(1);
 });

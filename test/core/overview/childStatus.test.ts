@@ -1,12 +1,9 @@
 import { getChildStatus, getTabletContact } from "../../../src/core/overview/childStatus";
 import { parseReportedSession } from "../../../src/core/overview/reportedSession";
 import { reduceSession } from "../../../src/core/session";
-import {
-  buildSession,
-  buildSessionReport,
-  buildTablet,
-} from "../../features/child-overview/parentScreens";
+import { buildSession, buildSessionReport } from "../../features/child-overview/parentScreens";
 import { parseTestTime } from "../../support/builders";
+import { buildTablet } from "../../support/tabletBuilder";
 
 it.each([
   { tablet: {}, time: "16:02:00", expected: "online" },

@@ -2,7 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 
 import { parentGateAtom } from "../../../src/core/pin/ParentGate";
 import { SAMPLE_ALLOWED_APP } from "../../fakes/FakeScreenTime";
-import { buildMembership } from "../../support/builders";
+import { EXPIRED_TRIAL } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
 import type { TabletOptions } from "../../support/TestDevice";
 import {
@@ -64,9 +64,7 @@ it("has no replay button when the voice is off", async () => {
 });
 
 it("offers only the off-screen options without a membership", async () => {
-  const membership = buildMembership({ status: "expired", isActive: false });
-
-  await startBreak({ config: { membership } });
+  await startBreak({ config: { membership: EXPIRED_TRIAL } });
 
   expect(screen.getByRole("button", { name: "Breathe" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Learn something" })).toBeNull();

@@ -3,12 +3,12 @@ import { screen } from "@testing-library/react-native";
 import { reduceSession, type Session } from "../../../src/core/session";
 import { buildChild, buildHousehold, HOUSEHOLD_ID, parseTestTime } from "../../support/builders";
 import { pressControl } from "../../support/setupActions";
+import { buildTablet } from "../../support/tabletBuilder";
 import type { TestDevice } from "../../support/TestDevice";
 import { openPhoneDashboard, renderDashboard } from "./overviewScreens";
 import {
   buildSession,
   buildSessionReport,
-  buildTablet,
   openTab,
   preparePhone,
   restartScreens,

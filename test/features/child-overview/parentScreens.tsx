@@ -8,12 +8,13 @@ import {
   buildChildSchedule,
   buildHousehold,
   CHILD_ID,
-  DEVICE_ID,
   HOUSEHOLD_ID,
   PARENT,
   parseTestTime,
 } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
+import { flushUpdates } from "../../support/setupActions";
+import { buildTablet } from "../../support/tabletBuilder";
 import {
   flushAsyncWork,
   startChildTablet,
@@ -39,21 +40,6 @@ export function formatTestInstant(wallTime: string): string {
 
 export function buildSession(startTime = "15:48:00"): Session {
   return createSession(buildChildSchedule({ timeRequestsOn: true }), parseTestTime(startTime));
-}
-
-export function buildTablet(overrides: Partial<ApiSchemas["Tablet"]> = {}): ApiSchemas["Tablet"] {
-  return {
-    id: DEVICE_ID,
-    mode: "paired",
-    platform: "android",
-    authorised: true,
-    isRevoked: false,
-    lastSeenAt: formatTestInstant("16:00:00"),
-    isScreenOn: true,
-    timeZone: "Europe/Berlin",
-    protection: null,
-    ...overrides,
-  };
 }
 
 export function buildSessionReport(session: Session): ApiSchemas["SessionReport"] {
@@ -87,16 +73,9 @@ export async function preparePhone(options: PhoneOptions = {}): Promise<TestDevi
   return device;
 }
 
-/** Lets a query's response, and the queries that it enables, be rendered. */
-export async function flushQueries(): Promise<void> {
-  for (let roundIndex = 0; roundIndex < 3; roundIndex += 1) {
-    await runAndRender(() => new Promise((resolve) => setTimeout(resolve)));
-  }
-}
-
 export async function renderParentScreens(device: TestDevice): Promise<TestDevice> {
   await renderOnDevice(device, <ParentNavigator />);
-  await flushQueries();
+  await flushUpdates();
   return device;
 }
 
@@ -111,18 +90,13 @@ export async function startTabletScreens(options?: TabletOptions): Promise<TestD
   return renderParentScreens(device);
 }
 
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await fireEvent.press(screen.getByRole(role, { name }));
-  await flushQueries();
-}
-
 /** Paper's tabs are buttons on iOS, which Jest simulates, and ignore touches until measured. */
 export async function openTab(name: string): Promise<void> {
   const nativeEvent = { layout: { width: 390, height: 80 } };
   await fireEvent(screen.getByTestId("bottom-navigation-bar"), "layout", { nativeEvent });
   // The press lasts long enough for the tab transition to finish.
   await userEvent.press(screen.getByRole("button", { name }));
-  await flushQueries();
+  await flushUpdates();
 }
 
 export async function restartScreens(device: TestDevice): Promise<void> {
@@ -134,7 +108,7 @@ export async function restartScreens(device: TestDevice): Promise<void> {
 export async function publishChange(device: TestDevice): Promise<void> {
   const message = { type: "changed", householdId: HOUSEHOLD_ID, childId: CHILD_ID } as const;
   await runAndRender(() => device.dependencies.pushChannel.publish(message));
-  await flushQueries();
+  await flushUpdates();
 }
 
 export function getCommandList(): ReturnType<typeof within> {

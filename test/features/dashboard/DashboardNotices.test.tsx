@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { addNotice } from "../../../src/core/tablet/notices";
-import { buildHousehold, buildMembership, MINUTE_MS } from "../../support/builders";
+import { buildHousehold, EXPIRED_TRIAL, MINUTE_MS } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
 import { pressControl } from "../../support/setupActions";
 import { openPhoneDashboard, openTabletDashboard } from "../child-overview/overviewScreens";
@@ -56,11 +56,9 @@ it("adopts the tablet's time zone on request, and then labels the times", async 
 });
 
 it("does not offer the tablet's time zone to a co-parent who cannot save it", async () => {
-  const membership = buildMembership({ status: "expired", isActive: false });
-
   await openPhoneDashboard({
     tablet: { timeZone: "Europe/London" },
-    households: [buildHousehold({ membership, role: "coparent" })],
+    households: [buildHousehold({ membership: EXPIRED_TRIAL, role: "coparent" })],
   });
 
   expect(screen.getByRole("heading", { name: "Playing" })).toBeOnTheScreen();

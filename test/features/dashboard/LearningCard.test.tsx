@@ -1,13 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildHousehold, buildMembership, MINUTE_MS } from "../../support/builders";
+import { buildHousehold, EXPIRED_TRIAL, MINUTE_MS } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
 import { openPhoneDashboard, openTabletDashboard } from "../child-overview/overviewScreens";
 
 it("explains that a lapsed membership has paused it", async () => {
-  const membership = buildMembership({ status: "expired", isActive: false });
-
-  await openPhoneDashboard({ households: [buildHousehold({ membership })] });
+  await openPhoneDashboard({ households: [buildHousehold({ membership: EXPIRED_TRIAL })] });
 
   expect(screen.getByText(/Learning in breaks needs a membership/)).toBeOnTheScreen();
 });

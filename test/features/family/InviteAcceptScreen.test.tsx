@@ -11,10 +11,10 @@ import {
   pressControl,
   SIGN_IN_CODE,
   signIn,
-  stubHardwareBack,
   stubSignIn,
   submitEmail,
 } from "../../support/setupActions";
+import { stubHardwareBack } from "../../support/stubHardwareBack";
 import { StubError } from "../../support/StubServer";
 import {
   startChildTablet,

@@ -1,14 +1,15 @@
 import { screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { Dimensions, Platform } from "react-native";
 
 import { recentEventsAtom } from "../../../src/core/tablet/EventLog";
 import { ActivityScreen } from "../../../src/features/learning";
 import type { LessonContent } from "../../../src/models/lesson";
 import { ChildNavigator } from "../../../src/navigation/ChildNavigator";
-import { buildMembership, MINUTE_MS } from "../../support/builders";
+import { setWindowSize } from "../../components/renderThemed";
+import { EXPIRED_TRIAL, MINUTE_MS } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
+import { stubHardwareBack } from "../../support/stubHardwareBack";
 import type { TestDevice } from "../../support/TestDevice";
-import { spyOnBackButton } from "../child-shell/spyOnBackButton";
 import {
   completeCheckQuestion,
   completeQuiz,
@@ -19,7 +20,6 @@ import {
   startBreak,
 } from "./activityHelpers";
 
-const EXPIRED_MEMBERSHIP = buildMembership({ status: "expired", isActive: false });
 const DEFAULT_WINDOW = Dimensions.get("window");
 
 function listLearningEvents(device: TestDevice) {
@@ -97,7 +97,7 @@ describe("finishing", () => {
 
   test("is possible after the membership has lapsed", async () => {
     const { device, lesson } = await openCheckQuestion();
-    device.server.updateConfig({ membership: EXPIRED_MEMBERSHIP });
+    device.server.updateConfig({ membership: EXPIRED_TRIAL });
 
     await runAndRender(() => device.services.tablet.synchronise());
     await completeCheckQuestion(lesson);
@@ -117,10 +117,11 @@ describe("leaving", () => {
   });
 
   test("Android's back button leaves the lesson", async () => {
-    const pressBackButton = spyOnBackButton();
+    jest.replaceProperty(Platform, "OS", "android");
+    const pressBack = stubHardwareBack();
     await openFromBreak();
 
-    await runAndRender(pressBackButton);
+    await pressBack();
 
     expect(screen.queryByRole("button", { name: "Leave the lesson" })).toBeNull();
     expect(screen.getByRole("button", { name: "Learn something" })).toBeOnTheScreen();
@@ -149,7 +150,7 @@ describe("starting", () => {
   });
 
   test.each([
-    ["without a membership", { config: { membership: EXPIRED_MEMBERSHIP } }],
+    ["without a membership", { config: { membership: EXPIRED_TRIAL } }],
     ["when learning is off", { schedule: { learningOn: false } }],
     ["when no lesson suits the age", { age: 3 }],
   ])("no lesson starts %s", async (_name, options) => {
@@ -176,17 +177,20 @@ describe("voice", () => {
     { width: 360, height: 640 },
     { width: 640, height: 360 },
     { width: 1180, height: 820 },
-  ])("the tip is shown, spoken and can be replayed at $width x $height", async (size) => {
-    Dimensions.set({ window: { ...size, scale: 1, fontScale: 1 } });
-    const { device, lesson } = await openActivity({ practiceType: "dots" });
+  ])(
+    "the tip is shown, spoken and can be replayed at $width x $height",
+    async ({ width, height }) => {
+      await setWindowSize(width, height);
+      const { device, lesson } = await openActivity({ practiceType: "dots" });
 
-    await pressButton("Say it again");
+      await pressButton("Say it again");
 
-    expect(screen.getByText(lesson.tip)).toBeOnTheScreen();
-    expect(
-      device.dependencies.speech.listTexts().filter((text) => text.includes(lesson.tip)),
-    ).toHaveLength(2);
-  });
+      expect(screen.getByText(lesson.tip)).toBeOnTheScreen();
+      expect(
+        device.dependencies.speech.listTexts().filter((text) => text.includes(lesson.tip)),
+      ).toHaveLength(2);
+    },
+  );
 
   test("the tip ends with the instruction for the next step", async () => {
     const { device } = await openActivity({ practiceType: "dots" });
@@ -195,7 +199,7 @@ describe("voice", () => {
   });
 
   test("a phone shows the robot when the voice is off", async () => {
-    Dimensions.set({ window: { width: 360, height: 640, scale: 1, fontScale: 1 } });
+    await setWindowSize(360, 640);
 
     await openActivity({ practiceType: "quiz", schedule: { voiceOn: false } });
 

@@ -10,13 +10,8 @@ import { scheduleDraftsAtom } from "../../../src/features/schedule/scheduleDraft
 import { SetupNavigator } from "../../../src/navigation/SetupNavigator";
 import { CHILD_ID, MINUTE_MS, PARENT, TEST_PIN } from "../../support/builders";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
-import {
-  enterNewPin,
-  enterPin,
-  fillField,
-  pressControl,
-  stubHardwareBack,
-} from "../../support/setupActions";
+import { enterNewPin, enterPin, fillField, pressControl } from "../../support/setupActions";
+import { stubHardwareBack } from "../../support/stubHardwareBack";
 import { startNewDevice, type TestDevice } from "../../support/TestDevice";
 
 const ALLOW_LABEL = "Allow: Breaks over other apps";

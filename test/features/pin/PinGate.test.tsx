@@ -4,7 +4,8 @@ import { parentGateAtom } from "../../../src/core/pin/ParentGate";
 import { sessionAtom } from "../../../src/core/tablet/SessionStore";
 import { HOUR_MS, MINUTE_MS, TEST_PIN } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
-import { enterPin, pressControl, stubHardwareBack } from "../../support/setupActions";
+import { enterPin, pressControl } from "../../support/setupActions";
+import { stubHardwareBack } from "../../support/stubHardwareBack";
 import { startChildTablet } from "../../support/TestDevice";
 import { enterWrongPins, openGate, renderGate } from "./pinGateActions";
 

@@ -5,15 +5,8 @@ import { ProtectionCard } from "../../../src/features/protection";
 import { SAMPLE_ALLOWED_APP } from "../../fakes/FakeScreenTime";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
 import { flushUpdates, pressControl } from "../../support/setupActions";
-import { buildTablet } from "../../support/tabletBuilder";
+import { ALL_GRANTED, buildTablet } from "../../support/tabletBuilder";
 import { startChildTablet, startParentPhone } from "../../support/TestDevice";
-
-const ALL_GRANTED: ApiSchemas["Protection"] = {
-  authorisation: "granted",
-  notifications: "granted",
-  batteryExemption: "granted",
-  usageAccess: "granted",
-};
 
 async function renderReported(overrides: Partial<ApiSchemas["Tablet"]>): Promise<void> {
   const tablet = buildTablet(overrides);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { reduceSession } from "../../../src/core/session";
-import { buildHousehold, buildMembership, parseTestTime } from "../../support/builders";
+import { buildHousehold, EXPIRED_TRIAL, parseTestTime } from "../../support/builders";
 import { pressControl } from "../../support/setupActions";
 import { openPhoneDashboard, openPhoneRemote } from "../child-overview/overviewScreens";
 import {
@@ -13,7 +13,6 @@ import {
 import { acknowledgeLatest } from "./remoteActions";
 
 const SILENT_TABLET = { lastSeenAt: formatTestInstant("15:50:00") };
-const LAPSED_MEMBERSHIP = buildMembership({ status: "expired", isActive: false });
 
 async function enterBedtime(hour: string, minute: string): Promise<void> {
   await pressControl(/Now or at a time/);
@@ -142,7 +141,7 @@ describe("bedtime", () => {
 
 describe("locks", () => {
   it("leaves only the connection test when the membership has lapsed", async () => {
-    await openPhoneRemote({ households: [buildHousehold({ membership: LAPSED_MEMBERSHIP })] });
+    await openPhoneRemote({ households: [buildHousehold({ membership: EXPIRED_TRIAL })] });
 
     expect(screen.getByRole("button", { name: "See membership" })).toBeEnabled();
     expect(screen.getByRole("button", { name: /Test connection/ })).toBeEnabled();
@@ -150,7 +149,7 @@ describe("locks", () => {
   });
 
   it("tells a co-parent who can renew the membership", async () => {
-    const household = buildHousehold({ membership: LAPSED_MEMBERSHIP, role: "coparent" });
+    const household = buildHousehold({ membership: EXPIRED_TRIAL, role: "coparent" });
 
     await openPhoneRemote({ households: [household] });
 

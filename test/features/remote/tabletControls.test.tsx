@@ -1,15 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
 import { sessionAtom } from "../../../src/core/tablet/SessionStore";
-import { buildBedtimes, buildMembership, MINUTE_MS, parseTestTime } from "../../support/builders";
+import { buildBedtimes, EXPIRED_TRIAL, MINUTE_MS, parseTestTime } from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
 import { pressControl } from "../../support/setupActions";
 import { openTabletRemote } from "../child-overview/overviewScreens";
 import { getCommandList } from "../child-overview/parentScreens";
 
 it("applies a command offline, without a parent's token or a membership", async () => {
-  const membership = buildMembership({ status: "expired", isActive: false });
-  const device = await openTabletRemote({ config: { mode: "paired", membership } });
+  const device = await openTabletRemote({ config: { mode: "paired", membership: EXPIRED_TRIAL } });
   await runAndRender(() => device.setOnline(false));
 
   await pressControl("Add 5 minutes of play");

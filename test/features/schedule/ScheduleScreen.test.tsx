@@ -1,11 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildBedtimes, buildMembership } from "../../support/builders";
+import { buildBedtimes, EXPIRED_TRIAL } from "../../support/builders";
 import { fillField, pressControl } from "../../support/setupActions";
 import { startChildTablet } from "../../support/TestDevice";
 import { renderScheduleScreen, startPhoneWithSchedule } from "./renderScheduleScreen";
-
-const LAPSED_MEMBERSHIP = buildMembership({ status: "expired", isActive: false });
 
 describe("unsaved edits", () => {
   it("survive an unmount", async () => {
@@ -69,7 +67,7 @@ describe("when a change applies", () => {
 
 describe("after a lapse", () => {
   it("leads the owner from learning to the membership", async () => {
-    const device = await startPhoneWithSchedule({ membership: LAPSED_MEMBERSHIP });
+    const device = await startPhoneWithSchedule({ membership: EXPIRED_TRIAL });
     const { onOpenMembership } = await renderScheduleScreen(device);
 
     await pressControl("See membership");
@@ -79,7 +77,7 @@ describe("after a lapse", () => {
 
   it("shows a co-parent the schedule without controls", async () => {
     await renderScheduleScreen(
-      await startPhoneWithSchedule({ membership: LAPSED_MEMBERSHIP, role: "coparent" }),
+      await startPhoneWithSchedule({ membership: EXPIRED_TRIAL, role: "coparent" }),
     );
 
     expect(await screen.findByText("Changes are locked")).toBeOnTheScreen();
