@@ -1,4 +1,5 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import type { Query } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { type ReactNode, useEffect, useState } from "react";
 
@@ -12,6 +13,14 @@ import { createQueryClient, QUERY_CACHE_AGE_MS } from "./queryClient";
 const QUERY_CACHE_VERSION = "1";
 
 type Props = { children: ReactNode };
+
+/**
+ * The default drops a query whose latest refetch failed, which is the offline case. A query with
+ * `gcTime` 0 is left out, because it would be restored with the default `gcTime`.
+ */
+function shouldPersistQuery({ state, gcTime }: Query): boolean {
+  return state.data !== undefined && gcTime > 0;
+}
 
 /** Caches server data across restarts, and discards it when the parent signs out. */
 export function QueryProvider({ children }: Props) {
@@ -48,8 +57,7 @@ export function QueryProvider({ children }: Props) {
         persister,
         maxAge: QUERY_CACHE_AGE_MS,
         buster: QUERY_CACHE_VERSION,
-        // The default drops a query whose latest refetch failed, which is the offline case.
-        dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+        dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
       }}
       // No socket reported changes while the app was closed, so restored data is never fresh.
       onSuccess={() => client.invalidateQueries({ refetchType: "none" })}

@@ -105,9 +105,6 @@ export function useDeletionMutation(
       // If this device was a deleted child's tablet, the contact removes its locks at once.
       await tablet.synchronise();
       await queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
-      // The cache is persisted, so the deleted history would otherwise stay on this device.
-      queryClient.removeQueries({ queryKey: ["child"], type: "inactive" });
-      queryClient.removeQueries({ queryKey: ["household"], type: "inactive" });
     },
   });
 }
