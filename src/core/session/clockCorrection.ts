@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from "date-fns/constants";
 
 import { moveBedtime } from "./bedtime";
-import { getNextBedtime, getNightEnd } from "./calendar";
+import { getNextBedtime, getNightDate, getNightEnd, getScheduledBedtime } from "./calendar";
 import { deriveState } from "./state";
 import type { Lock, Session } from "./types";
 
@@ -43,8 +43,12 @@ export function shiftSession(session: Session, offsetMs: number): Session {
 function getCorrectedBedtime(original: Session, correctedNowMs: number): number | null {
   const { bedtimeAt, schedule } = original;
   const scheduledAt = getNextBedtime(schedule, correctedNowMs);
-  if (bedtimeAt === null || getNightEnd(bedtimeAt, schedule.timeZone) <= correctedNowMs) {
+  if (bedtimeAt === null) {
     return scheduledAt;
+  }
+  if (getNightEnd(bedtimeAt, schedule.timeZone) <= correctedNowMs) {
+    const nightDate = getNightDate(correctedNowMs, schedule.timeZone);
+    return getScheduledBedtime(schedule, nightDate) ?? scheduledAt;
   }
   const isEarlierBedtimeDueAgain =
     scheduledAt !== null &&

@@ -9,6 +9,7 @@ import type { EventLog } from "./EventLog";
 import { addNotice } from "./notices";
 import {
   appendEntry,
+  applyClockCorrection,
   applyCommand,
   applyEvent,
   applyNativeEvent,
@@ -139,8 +140,7 @@ export class SessionStore {
     const nowMs = clock.getNowMs();
     const offsetMs = getPendingCorrectionMs(record, clock.getAnchor());
     if (offsetMs !== 0) {
-      record = applyEvent(record, { type: "clockCorrected", offsetMs }, nowMs);
-      record = { ...record, clockCorrectionMs: record.clockCorrectionMs + offsetMs };
+      record = applyClockCorrection(record, offsetMs, nowMs);
     }
 
     const wallClockChangeMs = clock.getWallClockChangeMs();

@@ -106,6 +106,17 @@ export function applyEvent(
   return isIdleTick ? record : applyResult(record, reduceSession(record.session, event, nowMs));
 }
 
+/** Discards `latestWarning`, whose uncorrected time could now be in the future. */
+export function applyClockCorrection(
+  record: SessionRecord,
+  offsetMs: number,
+  nowMs: number,
+): SessionRecord {
+  const clockCorrectionMs = record.clockCorrectionMs + offsetMs;
+  const correctedRecord = { ...record, latestWarning: null, clockCorrectionMs };
+  return applyEvent(correctedRecord, { type: "clockCorrected", offsetMs }, nowMs);
+}
+
 /** A command whose id was already handled changes nothing. */
 export function applyCommand(
   record: SessionRecord,

@@ -72,6 +72,14 @@ describe("a clock correction", () => {
     expect(session.bedtimeAt).toBe(parseTime("19:00", 2));
   });
 
+  it("gives a minute's notice when it jumps past the bedtime of a later night", () => {
+    const toMs = parseTime("19:30", 2);
+
+    const { session } = correctClock(startSession("15:00"), parseTime("15:05"), toMs);
+
+    expect(session.bedtimeAt).toBe(parseTime("19:31", 2));
+  });
+
   it("brings back a bedtime that is ahead again", () => {
     const { session } = correctClock(startSession("20:00"), parseTime("20:05"), parseTime("15:00"));
 

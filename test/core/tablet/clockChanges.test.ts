@@ -104,6 +104,21 @@ describe("a correction from the server", () => {
     expect(screenTime.getActiveLock()).toBeUndefined();
   });
 
+  it("does not plan a past banner again when it goes back", async () => {
+    const device = await startChildTablet();
+    const { clock, tablet } = device.services;
+    await device.setOnline(false);
+    await tablet.runCommand("addTime", { target: "play" });
+    await device.advance(MINUTE_MS);
+
+    await clock.correctFromServer(clock.getNowMs() - 10 * MINUTE_MS, 0);
+    await device.advance(0);
+
+    expect(device.dependencies.screenTime.plan?.transitions).not.toContainEqual(
+      expect.objectContaining({ remainingMinutes: 35 }),
+    );
+  });
+
   it("is ignored when X-Server-Time is not a number", async () => {
     const { clock } = (await startChildTablet()).services;
     const expectedNowMs = clock.getNowMs();

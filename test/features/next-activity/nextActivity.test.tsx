@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { runAndRender } from "../../support/renderOnDevice";
 import {
   advanceMinutes,
   pressButton,
@@ -41,6 +42,22 @@ it("offers the cards again in the next interval", async () => {
   await pressButton("Back to the game");
 
   expect(screen.getByRole("heading", { name: "What comes next?" })).toBeOnTheScreen();
+});
+
+it("keeps the chosen card through a clock correction", async () => {
+  const device = await startWithCards();
+  const { clock } = device.services;
+  await device.setOnline(false);
+  await runCommand(device, "startBreak");
+  await advanceMinutes(device, 2);
+  await runCommand(device, "resume");
+  await pressButton("Back to the game");
+  await pressButton("Blocks");
+
+  await runAndRender(() => clock.correctFromServer(clock.getNowMs() + 5000, 0));
+  await advanceMinutes(device, 30);
+
+  expect(screen.getByRole("button", { name: /First break, then blocks/ })).toBeOnTheScreen();
 });
 
 it("shows the bedtime steps from the first bedtime warning", async () => {
