@@ -105,6 +105,18 @@ describe("on a running tablet", () => {
     expect(device.read(parentGateAtom).status).toBe("open");
   });
 
+  test.each([
+    ["keeps the screen on while the code is valid", 9, true],
+    ["lets the screen turn off once the code has expired", 10, false],
+  ])("%s", async (_name, elapsedMinutes, expectedValue) => {
+    const device = await startChildTablet();
+    await renderCode(device);
+
+    await runAndRender(() => device.advance(elapsedMinutes * MINUTE_MS));
+
+    expect(device.dependencies.screenTime.isKeptAwake).toBe(expectedValue);
+  });
+
   test("relocks on leaving after the idle timeout", async () => {
     const device = await startChildTablet();
     device.services.parentGate.open();
