@@ -84,6 +84,15 @@ it("asks for the PIN from the Grown-ups button", async () => {
   expect(device.read(parentGateAtom)).toEqual({ status: "pinEntry", purpose: "parentArea" });
 });
 
+it("hides the practice button while a banner covers the top bar", async () => {
+  const device = await startChildScreens();
+
+  await runCommand(device, "addTime", { target: "play" });
+
+  expect(screen.getByText("Break in 35 minutes")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Try it together" })).toBeNull();
+});
+
 it.each([
   [1, "row"],
   [2, "column"],

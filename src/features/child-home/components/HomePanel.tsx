@@ -12,7 +12,7 @@ import { TodayLearningCard } from "../../learning";
 
 /** At 100% text size. Larger text wraps the button onto its own line. */
 const CARD_MIN_WIDTH = 200;
-const BUTTON_WIDTHS = { compact: 116, regular: 156 };
+const BUTTON_WIDTHS = { compact: 124, regular: 156 };
 
 const PanelRow = styled(Row)`
   flex-grow: 1;

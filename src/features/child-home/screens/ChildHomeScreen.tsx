@@ -1,9 +1,11 @@
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
 import { useSession } from "../../../atoms/tabletAtoms";
 import { useChildLayout } from "../../../components/child/useChildLayout";
 import { ColoredText } from "../../../components/ColoredText";
+import { activeWarningAtom } from "../../../core/tablet/ChildPrompts";
 import {
   ParentButton,
   SessionDisc,
@@ -30,6 +32,7 @@ export function ChildHomeScreen({ onStartPractice }: Props) {
   const message = useHomeMessage();
   const context = useWordingContext();
   const isWarning = session.state !== "playing";
+  const isBannerVisible = Boolean(useAtomValue(activeWarningAtom));
 
   function renderDisc(size: number) {
     return session.areBreaksPaused && !isWarning ? (
@@ -53,7 +56,7 @@ export function ChildHomeScreen({ onStartPractice }: Props) {
       topBarStart={<WeatherBadge />}
       topBarEnd={
         <>
-          {!isWarning && (
+          {!isWarning && !isBannerVisible && (
             <TopBarButton
               icon="human-male-child"
               label={t("practice.start")}

@@ -89,12 +89,13 @@ const MessageArea = styled.View<{ $isLandscape: boolean; $indent: number }>`
 /** Keeps the robot, the disc and the step strip in the same positions in every daytime state. */
 export function ChildStage(props: Props) {
   const { tone, robotPose, hasFlyIn, renderDisc, secondaryRow } = props;
-  const { width, fontScale, isCompact, isLandscape, isNarrow, isSmallPhone } = useChildLayout();
+  const { width, height, fontScale, isCompact, isLandscape, isNarrow, isSmallPhone } =
+    useChildLayout();
   const wordingContext = useWordingContext();
   const isSideBySide = isLandscape && width / fontScale >= SIDE_BY_SIDE_MIN_WIDTH;
   const gap = isCompact ? 8 : 16;
   const minDiscSize = MIN_DISC_SIZES[isNarrow ? "narrow" : "wide"];
-  const maxDiscSize = Math.min(440, width * 0.55);
+  const maxDiscSize = Math.min(440, Math.min(width, height) * 0.55);
 
   return (
     <ChildFrame

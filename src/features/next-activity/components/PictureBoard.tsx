@@ -26,7 +26,7 @@ const Board = styled(ChildCard)<{ $isNarrow: boolean }>`
   align-items: center;
   justify-content: center;
   gap: 8px 16px;
-  padding: 12px ${({ $isNarrow }) => ($isNarrow ? 4 : 12)}px;
+  padding: 12px ${({ $isNarrow }) => ($isNarrow ? 4 : 24)}px;
 `;
 
 const ScrollingBoard = styled(ChildCard)`
