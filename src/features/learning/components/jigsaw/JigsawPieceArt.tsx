@@ -29,7 +29,7 @@ export const JigsawPieceArt = memo(function JigsawPieceArt(props: Props) {
         <Path
           d={piece.outline}
           stroke={isActive ? tones.break.color : tones.break.onContainer}
-          strokeOpacity={isActive ? 1 : 0.12}
+          strokeOpacity={isActive ? 1 : 0.3}
           strokeWidth={7.5}
           strokeLinejoin="round"
           fill="none"

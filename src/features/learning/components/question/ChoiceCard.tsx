@@ -48,7 +48,9 @@ const Surface = styled(PressableSurface)<{
   border-width: 4px;
   border-style: ${({ $status }) => ($status === "hinted" ? "dashed" : "solid")};
   border-color: ${({ theme, $status }) =>
-    $status === "hinted" || $status === "correct" ? theme.tones.break.color : theme.colors.surface};
+    $status === "hinted" || $status === "correct"
+      ? theme.tones.break.color
+      : theme.tones.play.container};
   background-color: ${({ theme }) => theme.colors.surface};
   ${({ $status }) => $status === "rejected" && "opacity: 0.45;"}
 `;
