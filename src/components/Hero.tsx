@@ -29,7 +29,7 @@ const Hills = styled.View`
 `;
 
 const Copy = styled.View`
-  max-width: 560px;
+  max-width: 640px;
   align-self: center;
   gap: ${({ theme }) => theme.spacing.sm}px;
   padding: 8px 24px 16px;
@@ -50,7 +50,7 @@ export function Hero({ title, message, pose = "wave", isLarge = false }: Props) 
   return (
     <>
       <Sky $height={height} $topInset={top}>
-        <Cloud left="7%" top="42%" width={height * 0.24} color={cloudColor} />
+        <Cloud left={isLarge ? "7%" : "17%"} top="42%" width={height * 0.24} color={cloudColor} />
         <Cloud left="74%" top="24%" width={height * 0.22} color={cloudColor} />
         <Hills aria-hidden>
           <Svg width="100%" height="100%" viewBox="0 0 400 100" preserveAspectRatio="none">
