@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { sessionAtom } from "../../../src/core/tablet/SessionStore";
 import { PracticeRunScreen } from "../../../src/features/practice-run";
 import { renderOnDevice, runAndRender } from "../../support/renderOnDevice";
-import { startParentPhone, type TestDevice } from "../../support/TestDevice";
+import { startNewDevice, type TestDevice } from "../../support/TestDevice";
 import {
   advanceMinutes,
   pressButton,
@@ -83,9 +83,14 @@ it("gives way to a real break", async () => {
   expect(screen.getByRole("button", { name: "Breathe" })).toBeOnTheScreen();
 });
 
-it("runs and stops on a device without a session", async () => {
+it("runs and stops during setup, before there is a session", async () => {
   const onClose = jest.fn();
-  await renderOnDevice(await startParentPhone(), <PracticeRunScreen onClose={onClose} />);
+  const device = await startNewDevice();
+  await device.services.tablet.register({
+    deviceToken: "device-token",
+    config: device.server.config,
+  });
+  await renderOnDevice(device, <PracticeRunScreen onClose={onClose} />);
 
   await pressButton("Next");
   await pressButton("Stop practice");

@@ -19,13 +19,6 @@ export type PracticeStep = {
   segment?: PracticeSegment;
 };
 
-/** Used on a parent's phone, which has no schedule of its own. */
-export const SAMPLE_SCHEDULE: PracticeSchedule = {
-  playMinutes: 30,
-  headsUpMinutes: 5,
-  breakMinutes: 5,
-};
-
 /** The child's own schedule in 80 seconds, followed by the two steps that wait for a tap. */
 export function createPracticeSteps(schedule: PracticeSchedule): PracticeStep[] {
   const { playMinutes, headsUpMinutes, breakMinutes } = schedule;

@@ -1,10 +1,9 @@
-import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../../atoms/serviceAtoms";
+import { useTabletSettings } from "../../../atoms/tabletAtoms";
 import { ChildThemeScope } from "../../../components/child/ChildThemeScope";
-import { tabletSettingsAtom } from "../../../core/tablet/SettingsStore";
 import { BreakView } from "../../break";
 import { HomeView } from "../../child-home";
 import { type StageSlots, TopBarButton, useTimeout, useWordingContext } from "../../child-shell";
@@ -12,7 +11,7 @@ import { PracticeBanner } from "../components/PracticeBanner";
 import { PracticeDisc } from "../components/PracticeDisc";
 import { PracticeGuide } from "../components/PracticeGuide";
 import { useRealSessionTakeover } from "../hooks/useRealSessionTakeover";
-import { createPracticeSteps, SAMPLE_SCHEDULE } from "../logic/practiceSteps";
+import { createPracticeSteps } from "../logic/practiceSteps";
 
 type Props = { onClose: () => void };
 
@@ -30,7 +29,7 @@ export function PracticeRunScreen({ onClose }: Props) {
   const { t } = useTranslation("child");
   const { clock } = useServices();
   const context = useWordingContext();
-  const steps = createPracticeSteps(useAtomValue(tabletSettingsAtom)?.schedule ?? SAMPLE_SCHEDULE);
+  const steps = createPracticeSteps(useTabletSettings().schedule);
   const [{ stepIndex, startedAt }, setProgress] = useState(() => ({
     stepIndex: 0,
     startedAt: clock.getNowMs(),
