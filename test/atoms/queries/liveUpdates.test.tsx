@@ -89,7 +89,7 @@ describe("a pushed command", () => {
     await publishMessage(device, { type: "ready" });
     return async () => {
       resolveResponse(dashboard);
-      await flushQueries();
+      await flushUpdates();
     };
   }
 
