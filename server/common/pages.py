@@ -1,13 +1,19 @@
+from collections.abc import Callable
+from functools import wraps
+from http import HTTPStatus
 from typing import Any
 
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 
+from common.error_handlers import SERVICE_ERRORS, handle_service_error
+
 CONTENT_SECURITY_POLICY = (
     "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; "
     "base-uri 'none'; frame-ancestors 'none'"
 )
+OUTAGE_TEXT = "Something went wrong on our side. Please try again in a few minutes."
 
 
 def render_page(
@@ -29,3 +35,22 @@ def render_message_page(
 ) -> HttpResponse:
     context = {"heading": heading, "message": message}
     return render_page(request, "pages/message.html", context, status)
+
+
+def handle_page_outage(view: Callable[..., HttpResponse]) -> Callable[..., HttpResponse]:
+    """Make `view` answer with a 503 page while a backing service is unavailable."""
+
+    @wraps(view)
+    def call_view(request: HttpRequest, **kwargs: Any) -> HttpResponse:
+        try:
+            return view(request, **kwargs)
+        except SERVICE_ERRORS as error:
+            handle_service_error(error)
+            return render_message_page(
+                request,
+                heading="We can't open this right now",
+                message=OUTAGE_TEXT,
+                status=HTTPStatus.SERVICE_UNAVAILABLE,
+            )
+
+    return call_view

@@ -5,7 +5,7 @@ from django.http import HttpRequest, HttpResponse
 from django.views.decorators.http import require_safe
 
 from accounts.models import TOKEN_IDLE_TIMEOUT
-from common.pages import render_message_page, render_page
+from common.pages import handle_page_outage, render_message_page, render_page
 from family.models import MAX_MEMBER_COUNT
 from family.tasks import EXPIRED_INVITE_RETENTION
 from privacy.exports import find_downloadable_export
@@ -30,6 +30,7 @@ def show_terms(request: HttpRequest) -> HttpResponse:
 
 
 @require_safe
+@handle_page_outage
 def download_export(request: HttpRequest, token: str) -> HttpResponse:
     export = find_downloadable_export(token)
     if export is None:
@@ -39,9 +40,18 @@ def download_export(request: HttpRequest, token: str) -> HttpResponse:
             message="Links last a few minutes. Go back to the Lullwing app to get a new one.",
             status=HTTPStatus.GONE,
         )
-    # `FileResponse` would occupy a thread for as long as the download takes.
-    with default_storage.open(export.file_name) as file:
-        response = HttpResponse(file.read(), content_type="application/json")
+    try:
+        # `FileResponse` would occupy a thread for as long as the download takes.
+        with default_storage.open(export.file_name) as file:
+            response = HttpResponse(file.read(), content_type="application/json")
+    except FileNotFoundError:
+        # A database restore brings back rows, but not their files.
+        return render_message_page(
+            request,
+            heading="This export is no longer available",
+            message="Go back to the Lullwing app to make a new one.",
+            status=HTTPStatus.GONE,
+        )
     download_name = f"lullwing-export-{export.created_at:%Y-%m-%d}.json"
     response["Content-Disposition"] = f'attachment; filename="{download_name}"'
     return response

@@ -1,17 +1,16 @@
 import json
-from contextlib import suppress
 from typing import Any
 from unittest.mock import Mock
 
 import pytest
 from channels.testing import HttpCommunicator
-from django.db import OperationalError, connection
 from django.test import Client
 from pytest_django import Settings
 
 from config.asgi import application
 from testing.clients import ApiClient, get_error
 from testing.clock import START_TIME
+from testing.database import terminate_connection
 
 
 @pytest.mark.parametrize("path", ["/me", "/unknown"])
@@ -64,12 +63,10 @@ def test_unexpected_failure_reveals_no_detail(monkeypatch: pytest.MonkeyPatch) -
 
 @pytest.mark.django_db(transaction=True)
 def test_lost_database_connection_fails_one_request(owner_client: ApiClient) -> None:
-    with suppress(OperationalError), connection.cursor() as cursor:
-        cursor.execute("SELECT pg_terminate_backend(pg_backend_pid())")
+    with terminate_connection():
+        response = owner_client.get("/me")
 
-    assert get_error(owner_client.get("/me")) == (503, "serviceUnavailable")
-    # Django does this after each request, but its test client does not.
-    connection.close()
+    assert get_error(response) == (503, "serviceUnavailable")
     assert owner_client.get("/me").status_code == 200
 
 

@@ -5,6 +5,7 @@ from pytest_django import Settings
 from common.logs import redact_text
 from family.models import Invite
 from households.models import Household
+from testing.database import terminate_connection
 
 
 def test_links_to_the_app(client: Client, token: str) -> None:
@@ -67,3 +68,12 @@ def test_the_token_of_a_failed_request_is_not_logged(
     client.get(f"/invite/{token}.")
 
     assert list(map(redact_text, caplog.messages)) == ["Gone: /invite/[redacted]"]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_a_database_outage_shows_a_retry_page(client: Client, token: str) -> None:
+    with terminate_connection():
+        response = client.get(f"/invite/{token}")
+
+    assert response.status_code == 503
+    assert "try again" in response.text
