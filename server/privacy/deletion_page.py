@@ -1,11 +1,12 @@
 """Deletion without the app, in three forms: e-mail address, confirmation code, target."""
 
+from contextlib import suppress
 from datetime import timedelta
 from http import HTTPStatus
 from typing import Any
 
 from django.core.signing import BadSignature
-from django.http import HttpRequest, HttpResponse
+from django.http import Http404, HttpRequest, HttpResponse
 from django.views.decorators.csrf import csrf_protect
 from django.views.decorators.http import require_http_methods
 from rest_framework.exceptions import Throttled, ValidationError
@@ -18,7 +19,7 @@ from accounts.serializers import CodeRequestSerializer, SignInRequestSerializer
 from accounts.services import request_code
 from common.error_handlers import SERVICE_ERRORS, handle_service_error
 from common.errors import ApiError, ErrorCode
-from common.pages import render_message_page, render_page
+from common.pages import OUTAGE_TEXT, render_message_page, render_page
 from common.rate_limits import get_client_address
 from privacy.deletion_targets import list_deletion_targets
 from privacy.signed_tokens import sign_ids, unsign_ids
@@ -49,8 +50,7 @@ def handle_deletion_page(request: HttpRequest) -> HttpResponse:
         return render_form(request, step, error=error, status=HTTPStatus.TOO_MANY_REQUESTS)
     except SERVICE_ERRORS as service_error:
         handle_service_error(service_error)
-        error = "Something went wrong on our side. Please try again in a few minutes."
-        return render_form(request, step, error=error, status=HTTPStatus.SERVICE_UNAVAILABLE)
+        return render_form(request, step, error=OUTAGE_TEXT, status=HTTPStatus.SERVICE_UNAVAILABLE)
 
 
 def handle_email_form(request: HttpRequest) -> HttpResponse:
@@ -82,19 +82,30 @@ def handle_code_form(request: HttpRequest) -> HttpResponse:
 
 
 def handle_target_form(request: HttpRequest) -> HttpResponse:
+    """A double click or a reload submits this form twice, and only the second reply is shown."""
     grant = request.POST["grant"]
     try:
         [user_id] = unsign_ids(grant, purpose=GRANT_PURPOSE)
-        targets = list_deletion_targets(User.objects.get(pk=user_id))
-    except (BadSignature, User.DoesNotExist):
+        user = User.objects.get(pk=user_id)
+    except BadSignature:
         return render_form(request, "email", error=TIMEOUT_TEXT)
+    except User.DoesNotExist:
+        message = "There's nothing left to delete."
+        return render_message_page(
+            request, heading="Your account has been deleted", message=message
+        )
 
-    target = targets.get(request.POST.get("target", ""))
-    if target is None or "confirmed" not in request.POST:
+    if "target" not in request.POST or "confirmed" not in request.POST:
         error = "Choose what to delete, and tick the box to confirm."
-        return render_form(request, "target", error=error, grant=grant, targets=targets)
-    target.delete()
-    return render_page(request, "privacy/delete_done.html", {"label": target.label})
+    else:
+        # `Http404` means that a concurrent request deleted the household first.
+        with suppress(Http404):
+            if target := list_deletion_targets(user).get(request.POST["target"]):
+                target.delete()
+                return render_page(request, "privacy/delete_done.html", {"label": target.label})
+        error = "What you chose has already been deleted. This list shows what's left."
+    targets = list_deletion_targets(user)
+    return render_form(request, "target", error=error, grant=grant, targets=targets)
 
 
 def handle_csrf_failure(request: HttpRequest, reason: str = "") -> HttpResponse:

@@ -1,6 +1,7 @@
 import re
 from datetime import timedelta
 from typing import Any
+from uuid import UUID
 
 import pytest
 from django.test import Client, TestCase
@@ -9,6 +10,7 @@ from time_machine import TimeMachineFixture
 
 from accounts.models import User
 from households.models import Child, Household
+from privacy.deletion import delete_household
 from privacy.exports import create_download_url, request_export
 from privacy.tests.helpers import count_rows
 from testing.factories import HouseholdFactory
@@ -55,6 +57,35 @@ def test_deletes_an_account(owner: User) -> None:
     response = submit_form(grant=request_grant(owner), target="account", confirmed="on")
 
     assert (response.status_code, count_rows()) == (200, {})
+
+
+def test_a_repeated_account_deletion_says_that_it_is_done(owner: User) -> None:
+    fields = {"grant": request_grant(owner), "target": "account", "confirmed": "on"}
+    submit_form(**fields)
+
+    assert "Your account has been deleted" in submit_form(**fields).text
+
+
+def test_a_repeated_child_deletion_says_that_it_is_done(owner: User, child: Child) -> None:
+    fields = {"grant": request_grant(owner), "target": f"child:{child.id}", "confirmed": "on"}
+    submit_form(**fields)
+
+    assert "already been deleted" in submit_form(**fields).text
+
+
+def test_a_concurrent_household_deletion_says_that_it_is_done(
+    owner: User, household: Household, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    def delete_household_twice(household_id: UUID) -> None:
+        delete_household(household_id)
+        delete_household(household_id)
+
+    monkeypatch.setattr("privacy.deletion_targets.delete_household", delete_household_twice)
+    target = f"household:{household.id}"
+
+    response = submit_form(grant=request_grant(owner), target=target, confirmed="on")
+
+    assert "already been deleted" in response.text
 
 
 def test_needs_the_confirmation_checkbox(owner: User) -> None:
