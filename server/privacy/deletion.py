@@ -13,8 +13,7 @@ from households.models import Child, Role
 from privacy.emails import build_household_deletion_email
 from privacy.models import Export
 from realtime.publishing import notify_parents
-from tablets.models import Tablet
-from tablets.services import record_removals
+from tablets.services import delete_tablets
 
 
 @transaction.atomic
@@ -63,5 +62,5 @@ def delete_children(child_ids: list[UUID]) -> None:
     """Wait for writers first: a row that one inserted during the cascade would abort it."""
     children = Child.objects.filter(pk__in=child_ids)
     list(children.select_for_update(no_key=True))
-    record_removals(Tablet.objects.filter(child__in=child_ids).select_for_update(no_key=True))
+    delete_tablets(child_ids)
     children.delete()

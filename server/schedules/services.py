@@ -37,6 +37,7 @@ def update_schedule(*, child_id: UUID, revision: int, **values: Any) -> Schedule
 
 @transaction.atomic
 def set_pin(*, child: Child, pin_hash: str, pin_salt: str) -> None:
+    lock_child(child.id)
     Schedule.objects.filter(child=child).update(pin_hash=pin_hash, pin_salt=pin_salt)
     notify_config_changed(household_id=child.household_id, child_id=child.id)
 

@@ -1,13 +1,12 @@
-from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Exists, OuterRef
 
 from accounts.models import ParentToken
 from common.errors import ApiError, ErrorCode
 from households.locks import lock_child
-from households.models import Child
 from households.notices import email_parents
 from realtime.publishing import notify_parents
 from tablets.config import notify_config_changed
@@ -39,7 +38,7 @@ def create_tablet(
     if Tablet.objects.filter(child=child).exists():
         if not replace_tablet:
             raise ApiError(ErrorCode.TABLET_EXISTS)
-        delete_tablet(child, retained_token=registration_token)
+        delete_tablets([child.id], retained_token=registration_token)
     notify_parents(household_id=child.household_id, child_id=child.id)
     return Tablet.objects.create(
         child=child,
@@ -54,31 +53,28 @@ def create_tablet(
 def remove_tablet(*, child_id: UUID) -> None:
     """Unpair the child's tablet, if any. The child's schedule and history stay."""
     child = lock_child(child_id)
-    delete_tablet(child)
+    delete_tablets([child.id])
     notify_parents(household_id=child.household_id, child_id=child.id)
 
 
-def record_removals(tablets: Iterable[Tablet]) -> None:
-    """Call it in the transaction that deletes `tablets`; without it they keep their locks."""
-    RemovedTablet.objects.bulk_create(
-        (RemovedTablet(pk=tablet.id) for tablet in tablets), ignore_conflicts=True
-    )
+def delete_tablets(child_ids: list[UUID], *, retained_token: ParentToken | None = None) -> None:
+    """Also revoke the parent token on each tablet, which may be lost and never sign out itself.
 
-
-def delete_tablet(child: Child, *, retained_token: ParentToken | None = None) -> None:
-    """Also revoke the parent token on the tablet, which may be lost and never sign out itself."""
+    The children must be locked.
+    """
+    tablets = Tablet.objects.filter(child__in=child_ids)
     # The lock waits for a report in progress, whose new rows the cascade would otherwise miss.
-    for tablet in Tablet.objects.select_for_update().filter(child=child):
-        record_removals([tablet])
-        tablet.delete()
-        token = tablet.registration_token
-        if token and token != retained_token:
-            revoke_token_if_unused(token)
-
-
-def revoke_token_if_unused(token: ParentToken) -> None:
-    if not Tablet.objects.filter(registration_token=token).exists():
-        token.delete()
+    locked_tablets = list(tablets.select_for_update())
+    # Without this record a tablet would keep its locks.
+    RemovedTablet.objects.bulk_create(
+        (RemovedTablet(pk=tablet.id) for tablet in locked_tablets), ignore_conflicts=True
+    )
+    tablets.delete()
+    token_ids = {tablet.registration_token_id for tablet in locked_tablets}
+    if retained_token is not None:
+        token_ids.discard(retained_token.id)
+    is_in_use = Exists(Tablet.objects.filter(registration_token=OuterRef("pk")))
+    ParentToken.objects.filter(~is_in_use, pk__in=filter(None, token_ids)).delete()
 
 
 @transaction.atomic

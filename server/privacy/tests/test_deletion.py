@@ -1,27 +1,32 @@
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from unittest.mock import Mock
 
 import pytest
 from django.apps import apps
 from django.core.mail import EmailMessage
+from django.db import transaction
 from kombu.exceptions import OperationalError
 
 from accounts.models import User
 from commands.models import Command
 from common.tasks import send_notice_email
 from family.tests.invites import insert_invite
+from households.locks import lock_child
 from households.models import Child, Household
-from privacy.deletion import delete_household
+from privacy.deletion import delete_child, delete_household
 from privacy.tests.helpers import (
     count_rows,
     create_child_with_history,
     list_stored_files,
     populate_household,
 )
+from tablets.services import lock_tablet
 from testing import bodies
 from testing.clients import ApiClient, get_error
 from testing.concurrency import run_concurrently
 from testing.confirmation import request_confirmation
+from testing.database import wait_until_blocking
 from testing.factories import ActivityEntryFactory, HouseholdFactory
 from testing.mail import get_latest_code
 from testing.queries import count_queries
@@ -113,6 +118,15 @@ class TestEveryDeletion:
 
         assert get_error(tablet_client.get("/tablet/config")) == (401, "deviceRemoved")
 
+    def test_revokes_the_parent_token_on_a_single_mode_tablet(
+        self, owner_client: ApiClient, coparent_client: ApiClient, child: Child, path: str
+    ) -> None:
+        coparent_client.post(f"/children/{child.id}/tablet", bodies.DEVICE_INFO)
+
+        owner_client.post(path.format(child=child), request_confirmation(owner_client))
+
+        assert coparent_client.get("/me").status_code == 401
+
     def test_rejects_a_sign_in_code(
         self, owner_client: ApiClient, owner: User, child: Child, path: str
     ) -> None:
@@ -162,6 +176,22 @@ def test_a_concurrent_report_does_not_abort_a_deletion(
     run_concurrently([*requests, partial(delete_household, household.id)])
 
     assert count_rows() == {"User": 1, "RemovedTablet": 1}
+
+
+@pytest.mark.django_db(transaction=True)
+def test_a_concurrent_pin_change_does_not_deadlock_a_deletion(
+    tablet_client: ApiClient, child: Child
+) -> None:
+    set_pin = partial(tablet_client.put, f"/children/{child.id}/pin", bodies.PIN)
+
+    with ThreadPoolExecutor() as executor, transaction.atomic():
+        lock_child(child.id)
+        lock_tablet(child.tablet)
+        pin_change = executor.submit(run_concurrently, [set_pin])
+        wait_until_blocking()
+        delete_child(child)
+
+    assert get_error(pin_change.result()[0]) == (404, "notFound")
 
 
 def test_the_query_count_does_not_grow_with_the_history(household: Household) -> None:
