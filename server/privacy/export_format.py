@@ -3,6 +3,7 @@
 import json
 from typing import IO, Any
 
+from django.db import transaction
 from django.db.models import QuerySet
 
 from activity.models import ActivityEntry, LearningEvent
@@ -21,8 +22,12 @@ from privacy.serializers import (
 )
 
 
+@transaction.atomic
 def write_export(household: Household, file: IO[bytes]) -> None:
-    """Write one row at a time, so that memory use does not grow with the history."""
+    """Write one row at a time, so that memory use does not grow with the history.
+
+    Behind PgBouncer in transaction mode, a server-side cursor works only inside a transaction.
+    """
     file.write(f'{{\n"household": {encode_row(ExportedHouseholdSerializer(), household)}'.encode())
     for key, serializer, rows in list_sections(household):
         file.write(f',\n"{key}": ['.encode())

@@ -4,12 +4,14 @@ from unittest.mock import Mock
 
 import pytest
 from django.core.files.storage import FileSystemStorage
+from django.db import connection
 from kombu.exceptions import OperationalError
 from pytest_django import Settings
 from time_machine import TimeMachineFixture
 
 from households.models import Household
 from privacy.deletion import delete_household
+from privacy.export_format import write_export
 from privacy.exports import request_export
 from privacy.models import Export
 from privacy.tasks import build_export
@@ -123,6 +125,20 @@ def test_a_deletion_during_the_build_leaves_no_file(
     build_export(household.exports.create().id)
 
     assert list_stored_files() == []
+
+
+@pytest.mark.django_db(transaction=True)
+def test_no_cursor_outlives_its_transaction_as_pgbouncer_requires(household: Household) -> None:
+    holdable_flags = set()
+
+    def record_cursors(data: bytes) -> None:
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT is_holdable FROM pg_cursors")
+            holdable_flags.update(cursor.fetchall())
+
+    write_export(household, Mock(write=record_cursors))
+
+    assert holdable_flags == {(False,)}
 
 
 @pytest.mark.usefixtures("export")
