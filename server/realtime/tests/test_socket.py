@@ -2,12 +2,20 @@ from datetime import timedelta
 from typing import Any
 
 import pytest
+from channels.testing import WebsocketCommunicator
 from pytest_django import Settings
 from time_machine import TimeMachineFixture
 
 from accounts.models import User
+from config.asgi import application
 from households.models import Child
-from realtime.tests.sockets import SocketPool, receive_close_code, receive_message, send_request
+from realtime.tests.sockets import (
+    RECEIVE_TIMEOUT_SECONDS,
+    SocketPool,
+    receive_close_code,
+    receive_message,
+    send_request,
+)
 from testing import bodies
 from testing.clients import ApiClient
 
@@ -42,6 +50,15 @@ async def test_closes_a_socket_that_never_authenticates(
     settings.SOCKET_AUTHENTICATION_TIMEOUT_SECONDS = 0
 
     assert await receive_close_code(await sockets.connect()) == 4401
+
+
+async def test_refuses_a_handshake_on_an_unknown_path(sockets: SocketPool) -> None:
+    socket = WebsocketCommunicator(application, "/ws/v0")
+    sockets.communicators.append(socket)
+
+    is_accepted, _ = await socket.connect(RECEIVE_TIMEOUT_SECONDS)
+
+    assert not is_accepted
 
 
 async def test_ignores_messages_after_authentication(
