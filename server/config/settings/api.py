@@ -1,6 +1,23 @@
 """The HTTP API and the socket: limits, DRF and the OpenAPI file."""
 
+import re
+
+from django.core.exceptions import ImproperlyConfigured
+
 from config.settings.core import NUM_PROXIES, env
+
+RATE_PATTERN = re.compile(r"\s*\d+\s*/(second|minute|hour|day)\s*")
+
+
+def read_rates(variable: str, default_rates: str) -> str:
+    rates: str = env.str(variable, default=default_rates)
+    if not all(RATE_PATTERN.fullmatch(rate) for rate in rates.split(",")):
+        raise ImproperlyConfigured(
+            f"{variable} must be a comma-separated list of COUNT/PERIOD, "
+            f"where PERIOD is second, minute, hour or day; got {rates!r}"
+        )
+    return rates
+
 
 DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 
@@ -17,7 +34,7 @@ SOCKET_KEEPALIVE_INTERVAL_SECONDS = 10.0
 
 # Each value is a comma-separated list of COUNT/PERIOD. RATE_LIMIT_<SCOPE> overrides it.
 RATE_LIMITS = {
-    scope: env.str(f"RATE_LIMIT_{scope.upper()}", default=default_rates)
+    scope: read_rates(f"RATE_LIMIT_{scope.upper()}", default_rates)
     for scope, default_rates in {
         "code_request_per_address": "30/hour",
         "code_request_per_email": "5/hour,20/day",

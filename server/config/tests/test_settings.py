@@ -35,6 +35,12 @@ def test_production_refuses_a_short_secret_key() -> None:
     assert "SECRET_KEY must have" in start_production({**DEFAULTS, "SECRET_KEY": "short"}).stderr
 
 
+def test_production_refuses_a_malformed_rate_limit() -> None:
+    result = start_production({**DEFAULTS, "RATE_LIMIT_WRITE_PER_USER": "5/hour,20/min"})
+
+    assert "RATE_LIMIT_WRITE_PER_USER must be" in result.stderr
+
+
 def test_every_periodic_job_is_a_registered_task() -> None:
     celery_app.autodiscover_tasks(force=True)
 
