@@ -22,7 +22,7 @@ def list_identities(*tablets: Tablet) -> list[SocketIdentity]:
 
 
 @pytest.fixture(autouse=True)
-def long_query_timeout(monkeypatch: pytest.MonkeyPatch) -> None:
+def extend_query_timeout(monkeypatch: pytest.MonkeyPatch) -> None:
     monkeypatch.setattr("realtime.keepalive.QUERY_TIMEOUT_SECONDS", 60)
 
 

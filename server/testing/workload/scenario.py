@@ -29,9 +29,10 @@ def build_email() -> str:
 
 
 class Scenario:
-    """A household with `scale` of each kind of row, and `9 * scale` days of one child's history.
+    """A household of two parents, with `9 * scale` days of one child's history.
 
-    The exception is children: there is one fewer, so that a scale of 10 is below the limit.
+    It has `scale` pending commands, exports and invites. It has one child fewer than `scale`, but
+    at least one, so that a scale of 10 is below the limit.
     """
 
     def __init__(self, scale: int) -> None:
