@@ -12,7 +12,7 @@ function listControlNames(role: string): string[] {
       (control) =>
         control.props["aria-label"] ??
         control.props.accessibilityLabel ??
-        within(control).getAllByText(/\w/)[0].props.children,
+        within(control).getAllByText(/\w/)[0]!.props.children,
     );
 }
 

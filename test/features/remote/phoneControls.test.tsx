@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { reduceSession } from "../../../src/core/session";
 import { buildHousehold, EXPIRED_TRIAL, parseTestTime } from "../../support/builders";
+import { runAndRender } from "../../support/renderOnDevice";
 import { pressControl } from "../../support/setupActions";
 import { openPhoneDashboard, openPhoneRemote } from "../child-overview/overviewScreens";
 import {
@@ -10,7 +11,7 @@ import {
   formatTestInstant,
   getCommandList,
 } from "../child-overview/parentScreens";
-import { acknowledgeLatest } from "./remoteActions";
+import { acknowledgeLatest, pushLatestAsApplied } from "./remoteActions";
 
 const SILENT_TABLET = { lastSeenAt: formatTestInstant("15:50:00") };
 
@@ -91,6 +92,16 @@ describe("commands", () => {
 
     const types = device.server.commandQueue.commands.map(({ type }) => type);
     expect(types).toEqual(["pauseBreaks", "restoreBreaks"]);
+  });
+
+  it("keeps a day without breaks on between its outcome and the new session", async () => {
+    const device = await openPhoneRemote();
+    await runAndRender(() => device.advance(1000));
+    await pressControl("A day without breaks", "switch");
+
+    await pushLatestAsApplied(device);
+
+    expect(screen.getByRole("switch", { name: "A day without breaks" })).toBeChecked();
   });
 
   it("answers a request for more time once", async () => {
