@@ -72,6 +72,20 @@ describe("large text", () => {
   );
 
   test.each([
+    [1, "row"],
+    [2, "column"],
+  ] as const)(
+    "at a font scale of %d the tip's picture and text form a %s",
+    async (fontScale, flexDirection) => {
+      await setWindowSize(1180, 820, fontScale);
+
+      const { lesson } = await openActivity({ practiceType: "quiz" });
+
+      expect(screen.getByText(lesson.tip).parent?.parent).toHaveStyle({ flexDirection });
+    },
+  );
+
+  test.each([
     [1, 1],
     [2, 0],
   ])("at a font scale of %d the header has %d wrap-up labels", async (fontScale, expectedCount) => {

@@ -80,7 +80,11 @@ export function WarningBanner({ warning }: Props) {
           <Robot size={isCompact ? 46 : 64} isStill />
         </View>
         <Fill>
-          <ColoredText variant={isCompact ? "titleMedium" : "headlineMedium"} $color={color}>
+          <ColoredText
+            variant={isCompact ? "titleMedium" : "headlineMedium"}
+            maxFontSizeMultiplier={isCompact ? undefined : 1.5}
+            $color={color}
+          >
             {title}
           </ColoredText>
           <ColoredText variant={isCompact ? "bodyMedium" : "titleMedium"} $color={color}>

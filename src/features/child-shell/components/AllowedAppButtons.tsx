@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
 import { useServices } from "../../../atoms/serviceAtoms";
+import { useChildLayout } from "../../../components/child/useChildLayout";
 import { ColoredText } from "../../../components/ColoredText";
 import { PressableSurface } from "../../../components/PressableSurface";
 import { useShowSnackbar } from "../../../components/SnackbarHost";
@@ -27,8 +28,8 @@ const AppIcon = styled.Image`
   height: 42px;
 `;
 
-const Hint = styled.View<{ $background: string }>`
-  max-width: 232px;
+const Hint = styled.View<{ $background: string; $maxWidth: number }>`
+  max-width: ${({ $maxWidth }) => $maxWidth}px;
   min-height: 48px;
   justify-content: center;
   padding: 8px 16px;
@@ -40,6 +41,7 @@ const Hint = styled.View<{ $background: string }>`
 export function AllowedAppButtons({ isNight = false }: Props) {
   const { t } = useTranslation("child");
   const { colors, tones } = useTheme();
+  const { width, fontScale } = useChildLayout();
   const { screenTime } = useServices().dependencies;
   const showSnackbar = useShowSnackbar();
   const { count, apps } = useAllowedApps();
@@ -55,7 +57,7 @@ export function AllowedAppButtons({ isNight = false }: Props) {
 
   if (count > 0 && apps.length === 0) {
     return (
-      <Hint $background={background}>
+      <Hint $background={background} $maxWidth={Math.min(232 * fontScale, width * 0.9)}>
         <ColoredText variant="labelMedium" $color={textColor}>
           {t("allowedAppsHint")}
         </ColoredText>

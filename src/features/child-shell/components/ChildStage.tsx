@@ -3,6 +3,7 @@ import styled from "styled-components/native";
 
 import { StepStrip } from "../../../components/child/StepStrip";
 import { useChildLayout } from "../../../components/child/useChildLayout";
+import { useIsTextLarge } from "../../../components/hooks/useIsTextLarge";
 import type { RobotPose } from "../../../components/robot/Robot";
 import type { SceneVariant } from "../../../components/scene/scenePalettes";
 import { useWordingContext } from "../hooks/useWordingContext";
@@ -91,6 +92,7 @@ export function ChildStage(props: Props) {
   const { tone, robotPose, hasFlyIn, renderDisc, secondaryRow } = props;
   const { width, height, fontScale, isCompact, isLandscape, isNarrow, isSmallPhone } =
     useChildLayout();
+  const isTextLarge = useIsTextLarge();
   const wordingContext = useWordingContext();
   const isSideBySide = isLandscape && width / fontScale >= SIDE_BY_SIDE_MIN_WIDTH;
   const gap = isCompact ? 8 : 16;
@@ -107,7 +109,7 @@ export function ChildStage(props: Props) {
       <Stage $minHeight={minDiscSize}>
         <MessageArea
           $isLandscape={isLandscape}
-          $indent={isCompact && !isLandscape ? 12 : width * 0.08}
+          $indent={isTextLarge || (isCompact && !isLandscape) ? 12 : width * 0.08}
         >
           <RobotMessage
             text={props.message}

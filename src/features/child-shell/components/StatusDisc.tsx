@@ -6,6 +6,9 @@ import type { ToneName } from "../../../components/toneTypes";
 
 type Props = { size: number; tone: ToneName; icon: IconName; label: string };
 
+/** A smaller disc shows only the icon, because the label would overflow it. */
+const LABEL_MIN_DISC_SIZE = 140;
+
 const Rim = styled(FadeIn)<{ $size: number }>`
   width: ${({ $size }) => $size}px;
   height: ${({ $size }) => $size}px;
@@ -35,14 +38,17 @@ const Label = styled.Text<{ $fontSize: number; $tone: ToneName }>`
 /** Takes the countdown disc's position while nothing is counting down. */
 export function StatusDisc({ size, tone, icon, label }: Props) {
   const { tones } = useTheme();
+  const hasLabel = size >= LABEL_MIN_DISC_SIZE;
 
   return (
     <Rim $size={size}>
-      <Face $tone={tone}>
-        <Icon name={icon} size={size * 0.32} color={tones[tone].color} />
-        <Label allowFontScaling={false} $tone={tone} $fontSize={Math.max(15, size * 0.07)}>
-          {label}
-        </Label>
+      <Face accessible role="img" aria-label={label} $tone={tone}>
+        <Icon name={icon} size={size * (hasLabel ? 0.32 : 0.5)} color={tones[tone].color} />
+        {hasLabel && (
+          <Label allowFontScaling={false} $tone={tone} $fontSize={Math.max(15, size * 0.07)}>
+            {label}
+          </Label>
+        )}
       </Face>
     </Rim>
   );

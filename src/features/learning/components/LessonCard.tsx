@@ -4,6 +4,7 @@ import styled, { useTheme } from "styled-components/native";
 import { ChildCard } from "../../../components/child/ChildCard";
 import { useChildLayout } from "../../../components/child/useChildLayout";
 import { ColoredText } from "../../../components/ColoredText";
+import { useIsTextLarge } from "../../../components/hooks/useIsTextLarge";
 import { Illustration } from "../../../components/illustration";
 import { getIllustration } from "../../../core/lessons";
 import type { LessonContent } from "../../../models/lesson";
@@ -37,9 +38,10 @@ export function LessonCard({ lesson, title, illustrationId, children }: Props) {
   const { shape, tones } = useTheme();
   const { width, height, isLandscape } = useChildLayout();
   const { isPhone, isShort, gap } = useActivityLayout();
-  const isRow = isLandscape && !isShort;
+  const isTextLarge = useIsTextLarge();
+  const isRow = isLandscape && !isShort && !isTextLarge;
   const hasPicture = !(isPhone && isLandscape);
-  const stackedPictureWidth = isShort
+  const stackedPictureWidth = isLandscape
     ? height * 0.42
     : Math.min(width - gap * 7, (height - 330) * 0.72);
   const pictureWidth = isRow ? Math.min(width * 0.38, 460) : stackedPictureWidth;
@@ -61,6 +63,7 @@ export function LessonCard({ lesson, title, illustrationId, children }: Props) {
           <ColoredText
             role="heading"
             variant={isPhone ? "headlineSmall" : "displaySmall"}
+            maxFontSizeMultiplier={1.5}
             $color={tones.break.color}
           >
             {title}
