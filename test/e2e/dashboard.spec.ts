@@ -1,3 +1,4 @@
+import { joinAsCoparent } from "./support/familyActions";
 import { expect, test } from "./support/fixtures";
 import { createSibling, getActivityRows, getCommandRows, openTab } from "./support/parentActions";
 
@@ -66,20 +67,23 @@ test("a command that an offline phone could not send is sent again on request", 
   await expect(tablet.getByRole("timer", { name: "35 minutes until your break" })).toBeVisible();
 });
 
-test("a phone in another time zone sets bedtime in the child's time", async ({
+test("a co-parent in another time zone sets bedtime in the child's time", async ({
   phone,
+  inbox,
   seedPaired,
+  openDevice,
 }) => {
   await seedPaired();
-  await phone.device.updateSettings({ timeZone: "Asia/Tokyo" });
-  await phone.device.restart();
-  await expect(phone.getByText(/shown in London time\. It is 3:0\d PM there/)).toBeVisible();
+  const coparentPhone = await openDevice("phone");
+  await coparentPhone.device.updateSettings({ timeZone: "Asia/Tokyo" });
+  await joinAsCoparent(phone, coparentPhone, inbox);
+  await expect(coparentPhone.getByText(/London time\. It is 3:0\d PM on Tuesday/)).toBeVisible();
 
-  await openTab(phone, "Remote");
-  await phone.getByRole("button", { name: /Now or at a time/ }).click();
-  await phone.getByRole("radio", { name: "At a time" }).click();
-  await phone.getByRole("textbox", { name: "Hour" }).fill("7");
-  await phone.getByRole("button", { name: "Set bedtime" }).click();
+  await openTab(coparentPhone, "Remote");
+  await coparentPhone.getByRole("button", { name: /Now or at a time/ }).click();
+  await coparentPhone.getByRole("radio", { name: "At a time" }).click();
+  await coparentPhone.getByRole("textbox", { name: "Hour" }).fill("7");
+  await coparentPhone.getByRole("button", { name: "Set bedtime" }).click();
   await openTab(phone, "Today");
 
   await expect(getActivityRows(phone).first()).toContainText("Bedtime moved to 7:00 PM");

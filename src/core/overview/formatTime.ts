@@ -9,6 +9,11 @@ export function formatClockTime(atMs: number, timeZone: string, uses24HourClock:
   return format(atMs, uses24HourClock ? "HH:mm" : "h:mm a", { in: tz(timeZone) });
 }
 
+/** "Tuesday". */
+export function formatWeekday(atMs: number, timeZone: string): string {
+  return format(atMs, "EEEE", { in: tz(timeZone) });
+}
+
 /** "37 min", "2 h" or "1 h 37 min", rounded to the nearest minute. */
 export function formatHoursAndMinutes(durationMs: number): string {
   const totalMinutes = Math.round(durationMs / millisecondsInMinute);

@@ -3,10 +3,12 @@ import { v4 as createUuid } from "uuid";
 
 import { captureScreen } from "../support/captureScreen";
 import { captureWithText } from "../support/captureWithText";
-import { openFamilyTab } from "../support/familyActions";
+import { joinAsCoparent, openFamilyTab } from "../support/familyActions";
 import { expect, test } from "../support/fixtures";
 import { holdRequests } from "../support/holdRequests";
 import { createSibling, getCommandRows, openParentArea, openTab } from "../support/parentActions";
+import { openScheduleTab, reportPastDays } from "../support/scheduleActions";
+import { expectHeading, pressButton } from "../support/setupActions";
 
 async function captureBothTabs(page: Page, text: string | RegExp, state: string): Promise<void> {
   await captureWithText(page, `dashboard-${state}`, text);
@@ -66,12 +68,31 @@ test("notices and locks", async ({ tablet, phone, seedPaired, server }) => {
   await captureWithText(phone, "dashboard-notices", "Use New York time");
 });
 
-test("a phone in another time zone", async ({ phone, seedPaired, advanceClock }) => {
+test("a co-parent in another time zone", async ({
+  tablet,
+  phone,
+  inbox,
+  seedPaired,
+  openDevice,
+}) => {
   await seedPaired();
-  await phone.device.updateSettings({ timeZone: "America/Los_Angeles" });
-  await phone.device.restart();
-  await advanceClock(12);
-  await captureWithText(phone, "dashboard-other-time-zone", "Times are shown in London time");
+  await reportPastDays(tablet, "2030-02-27T20:00:00Z");
+  const coparentPhone = await openDevice("phone");
+  await coparentPhone.device.updateSettings({ timeZone: "Asia/Tokyo" });
+  await joinAsCoparent(phone, coparentPhone, inbox);
+  await captureWithText(coparentPhone, "dashboard-other-time-zone", "shown in London time");
+  await pressButton(coparentPhone, /This week/);
+  await expectHeading(coparentPhone, "Day by day");
+  await captureWithText(coparentPhone, "week-other-time-zone", "shown in London time");
+  await pressButton(coparentPhone, /^Back$/);
+  await openTab(coparentPhone, "Remote");
+  await pressButton(coparentPhone, /Now or at a time/);
+  await coparentPhone.getByRole("radio", { name: "At a time" }).click();
+  await captureWithText(coparentPhone, "remote-bedtime-other-time-zone", "For tonight only");
+  await pressButton(coparentPhone, "Cancel");
+  await openScheduleTab(coparentPhone);
+  await pressButton(coparentPhone, /^Tuesday bedtime/);
+  await captureScreen(coparentPhone, "schedule-bedtime-other-time-zone", { audience: "parent" });
 });
 
 test("several children", async ({ phone, seedPaired, openDevice }) => {

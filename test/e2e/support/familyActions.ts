@@ -2,7 +2,13 @@ import { expect, type Page } from "@playwright/test";
 
 import type { DevicePage } from "./fixtures";
 import type { Inbox } from "./Inbox";
-import { enterSignInCode, expectHeading, pressButton, signIn } from "./setupActions";
+import {
+  createUniqueEmail,
+  enterSignInCode,
+  expectHeading,
+  pressButton,
+  signIn,
+} from "./setupActions";
 
 export async function openFamilyTab(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Family" }).click();
@@ -32,6 +38,18 @@ export async function followInviteLink(phone: DevicePage, link: string): Promise
 export async function acceptInviteAs(page: Page, inbox: Inbox, email: string): Promise<void> {
   await signIn(page, inbox, email);
   await pressButton(page, "Accept invite");
+}
+
+/** Invites a new account from `ownerPhone` and accepts on `coparentPhone`. */
+export async function joinAsCoparent(
+  ownerPhone: Page,
+  coparentPhone: DevicePage,
+  inbox: Inbox,
+): Promise<void> {
+  const email = createUniqueEmail();
+  await openFamilyTab(ownerPhone);
+  await followInviteLink(coparentPhone, await sendInvite(ownerPhone, inbox, email));
+  await acceptInviteAs(coparentPhone, inbox, email);
 }
 
 export async function enterConfirmationCode(

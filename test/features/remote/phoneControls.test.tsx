@@ -1,7 +1,12 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
-import { reduceSession } from "../../../src/core/session";
-import { buildHousehold, EXPIRED_TRIAL, parseTestTime } from "../../support/builders";
+import { createSession, reduceSession } from "../../../src/core/session";
+import {
+  buildChildSchedule,
+  buildHousehold,
+  EXPIRED_TRIAL,
+  parseTestTime,
+} from "../../support/builders";
 import { runAndRender } from "../../support/renderOnDevice";
 import { pressControl } from "../../support/setupActions";
 import { openPhoneDashboard, openPhoneRemote } from "../child-overview/overviewScreens";
@@ -138,6 +143,20 @@ describe("bedtime", () => {
     expect(device.server.commandQueue.commands).toMatchObject([
       { type: "setBedtime", payload: { bedtimeAt: parseTestTime("19:15:00") } },
     ]);
+  });
+
+  it("gives the child's current time in the dialog when the time zones differ", async () => {
+    const schedule = buildChildSchedule({ timeZone: "Europe/London" });
+    await openPhoneRemote({
+      session: createSession(schedule, parseTestTime("15:48:00")),
+      dashboard: { schedule },
+    });
+
+    await pressControl(/Now or at a time/);
+    await pressControl("At a time", "radio");
+
+    const dialog = within(screen.getByTestId("dialog-area"));
+    expect(dialog.getByText(/London time\. It is 3:00 PM there/)).toBeOnTheScreen();
   });
 
   it("rejects a time that has passed", async () => {

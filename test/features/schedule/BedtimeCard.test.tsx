@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { setWindowSize } from "../../components/renderThemed";
 import { buildBedtimes, buildChildSchedule } from "../../support/builders";
@@ -109,6 +109,21 @@ it("labels a time zone other than the device's", async () => {
   await renderScheduleForm({ schedule: { timeZone: "America/New_York" } });
 
   expect(screen.getByText(/Times are shown in New York time/)).toBeOnTheScreen();
+});
+
+it("labels the other time zone in the dialog, which covers the card", async () => {
+  await renderScheduleForm({ schedule: { timeZone: "America/New_York" } });
+
+  await pressControl(/^Monday bedtime/);
+
+  const dialog = within(screen.getByTestId("dialog-area"));
+  expect(dialog.getByText(/Times are shown in New York time/)).toBeOnTheScreen();
+});
+
+it("names the weekday of a time zone that is on another day", async () => {
+  await renderScheduleForm({ schedule: { timeZone: "Pacific/Kiritimati" } });
+
+  expect(screen.getByText(/It is 5:00 AM on Tuesday there/)).toBeOnTheScreen();
 });
 
 it("does not label another name for the device's time zone", async () => {

@@ -12,8 +12,9 @@ import { TimeField } from "../../../components/forms/TimeField";
 import { Row } from "../../../components/Stack";
 import { useSchemaForm } from "../../../core/forms/useSchemaForm";
 import { getTonightBedtime } from "../../../core/overview/childStatus";
-import { formatClockTime, formatTimeZone } from "../../../core/overview/formatTime";
+import { formatClockTime } from "../../../core/overview/formatTime";
 import { resolveTonightTime, type Session } from "../../../core/session";
+import { TimeZoneNotice } from "../../child-overview";
 
 type Props = {
   session: Session;
@@ -80,12 +81,11 @@ export function BedtimeDialog({ session, onConfirm, onCancel }: Props) {
       </Row>
       {timing === "atTime" && (
         <FormikProvider value={form}>
+          <TimeZoneNotice timeZone={timeZone} />
           <TimeField name="time" uses24HourClock={dependencies.uses24HourClock} />
         </FormikProvider>
       )}
-      <MutedText variant="bodyMedium">
-        {t(`${timing}.explanation`, { zone: formatTimeZone(timeZone) })}
-      </MutedText>
+      <MutedText variant="bodyMedium">{t(`${timing}.explanation`)}</MutedText>
     </ConfirmDialog>
   );
 }

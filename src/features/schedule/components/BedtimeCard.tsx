@@ -62,6 +62,7 @@ export function BedtimeCard({ savedSchedule }: Props) {
           weekday={editedWeekday}
           bedtime={bedtimes[editedWeekday]}
           suggestedTime={getUsualBedtime(bedtimes) ?? SUGGESTED_BEDTIME}
+          timeZone={values.timeZone}
           onConfirm={setBedtime}
           onCancel={() => setEditedWeekday(null)}
         />

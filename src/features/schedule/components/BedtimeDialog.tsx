@@ -12,6 +12,7 @@ import { TimeField } from "../../../components/forms/TimeField";
 import { Row } from "../../../components/Stack";
 import { useSchemaForm } from "../../../core/forms/useSchemaForm";
 import { type Weekday, WEEKDAYS } from "../../../core/session";
+import { TimeZoneNotice } from "../../child-overview";
 import { classifyUnusualBedtime } from "../logic/bedtimes";
 import { toggleItem } from "../logic/toggleItem";
 
@@ -20,6 +21,7 @@ type Props = {
   bedtime: string | null;
   /** The time that is offered when `bedtime` is null. */
   suggestedTime: string;
+  timeZone: string;
   onConfirm: (weekdays: Weekday[], bedtime: string | null) => void;
   onCancel: () => void;
 };
@@ -29,7 +31,8 @@ const BEDTIME_SCHEMA = Joi.object({
   weekdays: Joi.array().min(1),
 });
 
-export function BedtimeDialog({ weekday, bedtime, suggestedTime, onConfirm, onCancel }: Props) {
+export function BedtimeDialog(props: Props) {
+  const { weekday, bedtime, suggestedTime, timeZone, onConfirm, onCancel } = props;
   const { t } = useTranslation("schedule");
   const { uses24HourClock } = useServices().dependencies;
   const form = useSchemaForm({
@@ -58,6 +61,7 @@ export function BedtimeDialog({ weekday, bedtime, suggestedTime, onConfirm, onCa
       onConfirm={form.submitForm}
       onCancel={onCancel}
     >
+      <TimeZoneNotice timeZone={timeZone} />
       <FormikProvider value={form}>
         <Row role="radiogroup" aria-label={t("bedtime.title")} $gap="sm" $isWrapping>
           <ChoiceChip
