@@ -1,5 +1,9 @@
+import { useAtomValue } from "jotai";
 import { createContext, type ReactNode, useCallback, useContext, useState } from "react";
 import { Snackbar } from "react-native-paper";
+import { useTheme } from "styled-components/native";
+
+import { tabletSettingsAtom } from "../core/tablet/SettingsStore";
 
 type ShowSnackbar = (text: string) => void;
 
@@ -9,10 +13,14 @@ const VISIBLE_DURATION_MS = 5000;
 
 /** Keeps the message above a tab bar or a pinned footer, and lets touches through to them. */
 const WRAPPER_STYLE = { bottom: 80, maxWidth: 560, alignSelf: "center" } as const;
+/** The tab bar on a child's tablet also holds the button that closes the parent area. */
+const TABLET_WRAPPER_STYLE = { ...WRAPPER_STYLE, bottom: 140 };
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 export function SnackbarHost({ children }: Props) {
+  const { shape } = useTheme();
+  const isChildTablet = Boolean(useAtomValue(tabletSettingsAtom));
   const [message, setMessage] = useState({ id: 0, text: "", isVisible: false });
   const showSnackbar = useCallback(
     (text: string) => setMessage(({ id }) => ({ id: id + 1, text, isVisible: true })),
@@ -26,7 +34,8 @@ export function SnackbarHost({ children }: Props) {
         key={message.id}
         visible={message.isVisible}
         duration={VISIBLE_DURATION_MS}
-        wrapperStyle={WRAPPER_STYLE}
+        style={{ borderRadius: shape.medium }}
+        wrapperStyle={isChildTablet ? TABLET_WRAPPER_STYLE : WRAPPER_STYLE}
         onDismiss={() => setMessage((current) => ({ ...current, isVisible: false }))}
       >
         {message.text}

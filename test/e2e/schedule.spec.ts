@@ -32,6 +32,21 @@ test("acceptance check 1: the Schedule tab rejects a heads-up of 1 minute and sa
   expect(await fetchSchedule(tablet, household)).toMatchObject({ headsUpMinutes: 5, revision: 1 });
 });
 
+test("the saved message leaves the way back to the child's screen uncovered", async ({
+  tablet,
+  seedSingle,
+}) => {
+  await seedSingle();
+  await openParentArea(tablet);
+  await openScheduleTab(tablet);
+
+  await saveSchedule(tablet);
+
+  const messageBox = (await tablet.getByText("Mia’s schedule is saved.").boundingBox())!;
+  const buttonBox = (await tablet.getByRole("button", { name: /^Back to Mia/ }).boundingBox())!;
+  expect(messageBox.y + messageBox.height).toBeLessThan(buttonBox.y);
+});
+
 test("a schedule change from the phone reaches the tablet", async ({
   tablet,
   phone,
