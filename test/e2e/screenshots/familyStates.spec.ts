@@ -50,7 +50,7 @@ test("family and an invite while offline", async ({ phone, createHousehold }) =>
   await expect(phone.getByRole("tab", { name: "Schedule" })).toBeVisible();
   await phone.device.setOnline(false);
   await phone.getByRole("tab", { name: "Family" }).click();
-  await captureWithText(phone, "family-offline", "That didn’t load");
+  await captureWithText(phone, "family-offline", "The list of parents didn’t load");
   await phone.device.openUrl("lullwing://invite/token");
   await captureWithText(phone, "invite-offline", "That didn’t load");
 });

@@ -4,6 +4,7 @@ import { signedInParentAtom } from "../../../src/core/account/ParentAccount";
 import type { ApiSchemas } from "../../../src/core/api/types";
 import { buildHousehold, PARENT } from "../../support/builders";
 import { fillField, pressControl } from "../../support/setupActions";
+import { StubError } from "../../support/StubServer";
 import { startChildTablet, startParentPhone, type TestDevice } from "../../support/TestDevice";
 import { openTab } from "../child-overview/parentScreens";
 import {
@@ -46,6 +47,20 @@ async function openFamily({ household, invites = [] }: Options = {}, existingDev
   await openTab("Family");
   return { device, family };
 }
+
+it("names the section that failed to load", async () => {
+  const device = await startParentPhone();
+  stubAccount(device);
+  device.server.handle(`GET ${HOUSEHOLD_PATH}/family`, () => {
+    throw new StubError(404, "notFound");
+  });
+  await renderParentArea(device);
+
+  await openTab("Family");
+
+  expect(screen.getByText("The list of parents didn’t load")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Try again" })).toBeEnabled();
+});
 
 describe("inviting", () => {
   it("sends the normalised address and lists the invite", async () => {

@@ -57,7 +57,9 @@ export function HouseholdPage(props: Props) {
       actions={actions}
       secondaryColumn={
         <>
-          {parentSections ?? <QueryStatus query={familyQuery} />}
+          {parentSections ?? (
+            <QueryStatus query={familyQuery} sectionErrorTitle={t("parentsLoadFailed")} />
+          )}
           <OtherHouseholdList onCreate={props.onCreateHousehold} />
         </>
       }
