@@ -10,7 +10,7 @@ import type { OverviewCommand, TabletContact } from "./types";
 export type CommandRequest = { type: CommandType; payload: CommandPayload };
 
 export type DisabledCause =
-  CommandFailureReason | "alreadyPlaying" | "alreadyOnBreak" | "lastMinute";
+  CommandFailureReason | "alreadyPlaying" | "alreadyOnBreak" | "breakOver" | "lastMinute";
 
 /** What the +5 and -5 buttons move in the current state. */
 export type AdjustmentSubject = "play" | "break" | "bedtime" | "nextPlay";
@@ -26,7 +26,10 @@ function getNoOpCause({ session }: ChildStatus, type: CommandType): DisabledCaus
   if (session.state === "bedtime") {
     return "alreadyBedtime";
   }
-  return type === "startBreak" && session.lock ? "alreadyOnBreak" : "lastMinute";
+  if (type === "startBreak" && session.lock) {
+    return session.state === "breakOver" ? "breakOver" : "alreadyOnBreak";
+  }
+  return "lastMinute";
 }
 
 /** Null when the command is worth sending, which it always is to a tablet whose state is unknown. */

@@ -30,6 +30,7 @@ it.each([
   { minutes: 0, title: "Resume", cause: "Nothing is locked" },
   { minutes: 29.5, title: "Start break", cause: "Under a minute to go" },
   { minutes: 31, title: "Start break", cause: "Already on a break" },
+  { minutes: 36, title: "Start break", cause: "Resume first" },
   { minutes: 240, title: "Start break", cause: "It is already bedtime" },
   { minutes: 240, title: "Bedtime", cause: "It is already bedtime" },
 ])("disables $title after $minutes minutes: $cause", async ({ minutes, title, cause }) => {

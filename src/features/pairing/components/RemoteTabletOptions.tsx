@@ -35,6 +35,7 @@ export function RemoteTabletOptions({ child, onPair }: Props) {
   return (
     <>
       <TabletSummary nickname={nickname} details={details} />
+      <ProtectionCard tablet={tablet} />
       <ListGroup>
         <ListRow
           icon="swap-horizontal"
@@ -44,7 +45,6 @@ export function RemoteTabletOptions({ child, onPair }: Props) {
         />
         <RemoveTabletRow child={child} />
       </ListGroup>
-      <ProtectionCard tablet={tablet} />
     </>
   );
 }
