@@ -25,6 +25,7 @@ export function saveOnOtherDevice(device: TestDevice, changes: Partial<ChildSche
 export async function refetchQueries(device: TestDevice): Promise<void> {
   await runAndRender(() => device.dependencies.lifecycle.setInForeground(false));
   await runAndRender(() => device.dependencies.lifecycle.setInForeground(true));
+  await flushUpdates();
 }
 
 export async function renderScheduleScreen(device: TestDevice) {
