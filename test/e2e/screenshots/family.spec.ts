@@ -10,6 +10,7 @@ import {
   sendInvite,
 } from "../support/familyActions";
 import { expect, test } from "../support/fixtures";
+import { waitForSnackbarToClose } from "../support/parentActions";
 import {
   createUniqueEmail,
   expectHeading,
@@ -45,6 +46,7 @@ test("family and invites", async ({ phone, inbox, server, createHousehold, openD
   await signIn(coparentPhone, inbox, email);
   await captureWithText(coparentPhone, "invite-accept", "Accept invite");
   await pressButton(coparentPhone, "Accept invite");
+  await waitForSnackbarToClose(coparentPhone, "You’ve joined");
   await openFamilyTab(coparentPhone);
   await captureWithText(coparentPhone, "family-coparent", "Leave this household");
   await pressButton(coparentPhone, /Free trial/);

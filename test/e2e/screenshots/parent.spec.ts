@@ -6,7 +6,13 @@ import { captureWithText } from "../support/captureWithText";
 import { joinAsCoparent, openFamilyTab } from "../support/familyActions";
 import { expect, test } from "../support/fixtures";
 import { holdRequests } from "../support/holdRequests";
-import { createSibling, getCommandRows, openParentArea, openTab } from "../support/parentActions";
+import {
+  createSibling,
+  getCommandRows,
+  openParentArea,
+  openTab,
+  waitForSnackbarToClose,
+} from "../support/parentActions";
 import { openScheduleTab, reportPastDays } from "../support/scheduleActions";
 import { expectHeading, pressButton } from "../support/setupActions";
 
@@ -80,6 +86,7 @@ test("a co-parent in another time zone", async ({
   const coparentPhone = await openDevice("phone");
   await coparentPhone.device.updateSettings({ timeZone: "Asia/Tokyo" });
   await joinAsCoparent(phone, coparentPhone, inbox);
+  await waitForSnackbarToClose(coparentPhone, "You’ve joined");
   await captureWithText(coparentPhone, "dashboard-other-time-zone", "shown in London time");
   await pressButton(coparentPhone, /This week/);
   await expectHeading(coparentPhone, "Day by day");
@@ -160,7 +167,7 @@ test("a household without children", async ({ phone, createHousehold }) => {
   });
   await phone.device.seedPhone(await createHousehold());
   await openFamilyTab(phone);
-  await captureWithText(phone, "family-households", "Switch household");
+  await captureWithText(phone, "family-households", "The Lees");
   await phone.getByRole("button", { name: /The Lees/ }).click();
   await openTab(phone, "Today");
   await captureWithText(phone, "dashboard-no-child", "No children in The Lees yet");

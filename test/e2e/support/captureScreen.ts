@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 const OUTPUT_DIRECTORY = "build/screenshots";
 const DEFAULT_SIZES = "360x640,390x844,600x960,960x600,820x1180,1180x820";
@@ -9,7 +9,11 @@ const TRANSITION_DURATION_MS = 900;
 const LAYOUT_DURATION_MS = 250;
 const COLOR_SCHEMES = { parent: ["light", "dark"], child: ["light"] } as const;
 
-type Options = { audience: keyof typeof COLOR_SCHEMES };
+type Options = {
+  audience: keyof typeof COLOR_SCHEMES;
+  /** Scrolled into view at every size, because a resize changes the scroll offset. */
+  scrollTarget?: Locator;
+};
 
 function listViewports(): { width: number; height: number }[] {
   return (process.env.SCREENSHOT_SIZES || DEFAULT_SIZES).split(",").map((size) => {
@@ -33,6 +37,12 @@ async function listViolations(page: Page): Promise<string[]> {
   );
 }
 
+async function scrollIntoView(locator: Locator): Promise<void> {
+  // A refetch can replace the element while it is being scrolled to.
+  await expect(() => locator.scrollIntoViewIfNeeded()).toPass({ timeout: 30_000 });
+  await locator.page().waitForTimeout(LAYOUT_DURATION_MS);
+}
+
 /**
  * Writes `<name>-<size>[-dark].png` for every size, checks each colour scheme with axe at the
  * first size, and restores the viewport. A violation fails the test without stopping it.
@@ -48,6 +58,9 @@ export async function captureScreen(page: Page, name: string, options: Options):
     for (const [index, { width, height }] of listViewports().entries()) {
       await page.setViewportSize({ width, height });
       await page.waitForTimeout(LAYOUT_DURATION_MS);
+      if (options.scrollTarget) {
+        await scrollIntoView(options.scrollTarget);
+      }
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${name}-${width}x${height}${suffix}.png`,
       });

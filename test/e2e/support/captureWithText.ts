@@ -8,8 +8,7 @@ export async function captureWithText(
   name: string,
   text: string | RegExp,
 ): Promise<void> {
-  const element = page.getByText(text).filter({ visible: true }).first();
-  // A refetch can replace the element while it is being scrolled to.
-  await expect(() => element.scrollIntoViewIfNeeded()).toPass({ timeout: 30_000 });
-  await captureScreen(page, name, { audience: "parent" });
+  const scrollTarget = page.getByText(text).filter({ visible: true }).first();
+  await expect(scrollTarget).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, name, { audience: "parent", scrollTarget });
 }

@@ -14,6 +14,12 @@ export function openTab(page: Page, name: "Today" | "Remote"): Promise<void> {
   return page.getByRole("tab", { name }).click();
 }
 
+/** A snackbar that fades during a capture fails axe's contrast check. */
+export async function waitForSnackbarToClose(page: Page, text: string): Promise<void> {
+  await expect(page.getByText(text)).toBeVisible();
+  await expect(page.getByText(text)).toBeHidden();
+}
+
 export function getCommandRows(page: Page, title: string): Locator {
   return page
     .getByRole("list", { name: "Commands" })
