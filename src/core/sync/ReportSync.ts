@@ -61,6 +61,10 @@ export class ReportSync {
       entries: batch.entries.map((entry) => ({ ...entry, at: formatInstant(entry.at) })),
       learningEvents: batch.learningEvents,
     };
+    if (isStatusUnsent) {
+      // The server may store this status even if its reply is lost.
+      this.reportedStatusJson = undefined;
+    }
     try {
       const result = await getResponseData(this.api.POST("/api/v1/tablet/report", { body }));
       this.reportedSequence = record?.sequence ?? null;

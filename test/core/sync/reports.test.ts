@@ -34,6 +34,24 @@ describe("the tablet's reports", () => {
     expect(statuses.at(-1).isScreenOn).toBe(false);
   });
 
+  it("correct a status that the server may have stored without replying", async () => {
+    const device = await startChildTablet();
+    device.server.handle("POST /tablet/report", ({ body }) => {
+      if (body.status?.isScreenOn === false) {
+        throw new StubError(503, "serviceUnavailable");
+      }
+      return { configVersion: 1, rejectedIds: [] };
+    });
+    device.dependencies.screenTime.setScreenOn(false);
+    await flushAsyncWork();
+
+    device.dependencies.screenTime.setScreenOn(true);
+    await flushAsyncWork();
+
+    const statuses = listReports(device).flatMap(({ status }) => status ?? []);
+    expect(statuses.at(-1).isScreenOn).toBe(true);
+  });
+
   it("upload entries made offline, after a restart too", async () => {
     const device = await startOfflineTablet();
     await device.advance(30 * MINUTE_MS);
