@@ -7,12 +7,11 @@ from django.db import transaction
 from accounts.models import OneTimeCode, User
 from common.tasks import send_notice_email
 from family.models import Invite
-from family.services import remove_coparent
-from households.locks import lock_household
-from households.models import Child, Role
+from households.locks import lock_household, lock_households_of_user
+from households.models import Child, Household, Member, Role
 from privacy.emails import build_household_deletion_email
 from privacy.models import Export
-from realtime.publishing import notify_parents
+from realtime.publishing import notify_households, notify_parents
 from tablets.services import delete_tablets
 
 
@@ -27,18 +26,7 @@ def delete_child(child: Child) -> None:
 
 @transaction.atomic
 def delete_household(household_id: UUID) -> None:
-    household = lock_household(household_id)
-    coparents = household.members.filter(role=Role.COPARENT)
-    recipients = list(coparents.values_list("user__email", flat=True))
-    content = build_household_deletion_email(household_name=household.name)
-    delete_children(list(household.children.values_list("pk", flat=True)))
-    household.delete()
-
-    def queue_notices() -> None:
-        for recipient in recipients:
-            send_notice_email.delay(recipient, content)
-
-    transaction.on_commit(queue_notices, robust=True)
+    delete_households([lock_household(household_id).id])
 
 
 @transaction.atomic
@@ -47,15 +35,30 @@ def delete_account(user: User) -> None:
     users = User.objects.filter(pk=user.pk)
     # `create_household` takes the same lock.
     users.select_for_update(no_key=True).first()
-    for member in user.members.order_by("household_id"):
-        if member.role == Role.OWNER:
-            delete_household(member.household_id)
-        else:
-            remove_coparent(member)
-            Export.objects.filter(household_id=member.household_id).delete()
+    households = lock_households_of_user(user.id)
+    coparented_ids = [household.id for household in households if household.owner_id != user.id]
+    delete_households([household.id for household in households if household.owner_id == user.id])
+    Export.objects.filter(household__in=coparented_ids).delete()
     Invite.objects.filter(email=user.email).delete()
     OneTimeCode.objects.filter(email=user.email).delete()
     users.delete()
+    notify_households(coparented_ids)
+
+
+def delete_households(household_ids: list[UUID]) -> None:
+    """The households must be locked."""
+    coparents = Member.objects.filter(household__in=household_ids, role=Role.COPARENT)
+    notices = list(coparents.values_list("user__email", "household__name"))
+    children = Child.objects.filter(household__in=household_ids)
+    delete_children(list(children.values_list("pk", flat=True)))
+    Household.objects.filter(pk__in=household_ids).delete()
+
+    def queue_notices() -> None:
+        for recipient, household_name in notices:
+            content = build_household_deletion_email(household_name=household_name)
+            send_notice_email.delay(recipient, content)
+
+    transaction.on_commit(queue_notices, robust=True)
 
 
 def delete_children(child_ids: list[UUID]) -> None:

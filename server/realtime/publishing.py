@@ -41,6 +41,13 @@ def notify_parents(
     )
 
 
+def notify_households(household_ids: list[UUID]) -> None:
+    """Do what `notify_parents` does for each of `household_ids`, in one query."""
+    members = Member.objects.filter(household__in=household_ids)
+    for user_id, household_id in members.values_list("user_id", "household_id"):
+        publish_message([get_user_group(user_id)], build_changed_message(household_id))
+
+
 def build_changed_message(household_id: UUID, child_id: UUID | None = None) -> dict[str, Any]:
     return {
         "type": "changed",

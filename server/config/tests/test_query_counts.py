@@ -1,10 +1,11 @@
-"""No operation runs more queries for a household with ten times the data."""
+"""No operation runs more queries for an account with ten times the data."""
 
 import pytest
 import yaml
 from pytest_django import Settings
 
 from testing.clients import ApiClient
+from testing.factories import HouseholdFactory, MemberFactory, TabletFactory
 from testing.queries import count_queries
 from testing.workload.operations import REQUEST_BUILDERS
 from testing.workload.scenario import Scenario
@@ -15,8 +16,27 @@ def use_fake_store(settings: Settings) -> None:
     settings.PURCHASE_VERIFIERS = {"google": "dev.purchases.FakeVerifier"}
 
 
+def add_households_and_members(scenario: Scenario) -> None:
+    """Stay one below the limits on owned households and members, so that creating one succeeds."""
+    owned_households = HouseholdFactory.create_batch(
+        max(scenario.scale - 2, 0), owner=scenario.owner
+    )
+    for household in owned_households:
+        MemberFactory.create(household=household)
+    coparented_households = HouseholdFactory.create_batch(scenario.scale)
+    for household in coparented_households:
+        MemberFactory.create(household=household, user=scenario.owner)
+    for household in owned_households + coparented_households:
+        TabletFactory.create(child__household=household)
+        household.exports.create()
+    if scenario.scale > 1:
+        MemberFactory.create(household=scenario.household)
+
+
 def count_operation_queries(operation_id: str, scale: int) -> int:
-    request = REQUEST_BUILDERS[operation_id](Scenario(scale))
+    scenario = Scenario(scale)
+    add_households_and_members(scenario)
+    request = REQUEST_BUILDERS[operation_id](scenario)
 
     def send_request() -> None:
         response = ApiClient(request.token).send(request.method, request.path, request.body)

@@ -30,3 +30,14 @@ async def test_deleting_the_household_closes_the_tablets_socket(
 
     assert await receive_message(socket) == {"type": "fetch"}
     assert await receive_close_code(socket) == 4401
+
+
+async def test_deleting_a_coparents_account_notifies_the_owner(
+    sockets: SocketPool, owner_client: ApiClient, coparent_client: ApiClient, household: Household
+) -> None:
+    socket = await sockets.connect_as(owner_client)
+    body = await database_sync_to_async(request_confirmation)(coparent_client)
+
+    await send_request(coparent_client, "POST", "/me/delete", body)
+
+    assert (await receive_message(socket))["householdId"] == str(household.id)
