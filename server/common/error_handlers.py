@@ -6,11 +6,12 @@ from typing import Any
 
 import kombu.exceptions
 import redis
-from django.core.exceptions import RequestDataTooBig
-from django.db import OperationalError, connection
+from django.core.exceptions import ObjectDoesNotExist, RequestDataTooBig
+from django.db import IntegrityError, OperationalError, connection
 from django.http import Http404, HttpRequest, JsonResponse
 from psycopg_pool import PoolTimeout
 from rest_framework import exceptions
+from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
@@ -41,6 +42,8 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
         exception = ApiError(ErrorCode.SERVICE_UNAVAILABLE)
     elif isinstance(exception, RequestDataTooBig):
         exception = ApiError(ErrorCode.BODY_TOO_LARGE)
+    elif isinstance(exception, IntegrityError | ObjectDoesNotExist):
+        exception = find_authentication_error(context["request"]) or exception
 
     response = exception_handler(exception, context)
     if response is None:
@@ -52,6 +55,16 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
     if response.status_code == ErrorCode.INVALID_TOKEN.status_code:
         response["WWW-Authenticate"] = "Bearer"
     return response
+
+
+def find_authentication_error(request: Request) -> ApiError | None:
+    """Authenticate again, to detect a token or account that was deleted during `request`."""
+    try:
+        if request.successful_authenticator:
+            request.successful_authenticator.authenticate(request)
+    except ApiError as error:
+        return error
+    return None
 
 
 def handle_service_error(exception: Exception) -> None:

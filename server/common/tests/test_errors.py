@@ -4,10 +4,14 @@ from unittest.mock import Mock
 
 import pytest
 from channels.testing import HttpCommunicator
+from django.db import IntegrityError
 from django.test import Client
 from pytest_django import Settings
 
+from accounts.models import User
 from config.asgi import application
+from households.models import Child
+from testing import bodies
 from testing.clients import ApiClient, get_error
 from testing.clock import START_TIME
 from testing.database import terminate_connection
@@ -59,6 +63,31 @@ def test_unexpected_failure_reveals_no_detail(monkeypatch: pytest.MonkeyPatch) -
 
     assert get_error(response) == (500, "serverError")
     assert b"detail" not in response.content
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize(
+    ("path", "body"), [("/households", bodies.build_household()), ("/pairings", bodies.DEVICE_INFO)]
+)
+def test_an_account_deleted_after_authentication_gets_401(
+    owner_client: ApiClient, monkeypatch: pytest.MonkeyPatch, path: str, body: Any
+) -> None:
+    # The throttle runs between authentication and the view.
+    monkeypatch.setattr(
+        "access.throttling.WriteThrottle.allow_request", lambda *_: User.objects.all().delete()
+    )
+
+    assert get_error(owner_client.post(path, body)) == (401, "invalidToken")
+
+
+@pytest.mark.parametrize("error_class", [IntegrityError, Child.DoesNotExist])
+def test_a_database_error_with_a_valid_token_is_not_converted(
+    owner_client: ApiClient, monkeypatch: pytest.MonkeyPatch, error_class: type[Exception]
+) -> None:
+    monkeypatch.setattr("households.views.create_household", Mock(side_effect=error_class))
+
+    with pytest.raises(error_class):
+        owner_client.post("/households", bodies.build_household())
 
 
 @pytest.mark.django_db(transaction=True)
