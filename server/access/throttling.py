@@ -1,12 +1,9 @@
-from contextlib import suppress
-
-from redis import RedisError
 from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
 from accounts.models import ParentToken
-from common.rate_limits import enforce_rate_limit
+from common.rate_limits import enforce_rate_limit_if_available
 from tablets.models import Tablet
 
 
@@ -16,9 +13,8 @@ class WriteThrottle(BaseThrottle):
     def allow_request(self, request: Request, view: object) -> bool:
         if request.method in SAFE_METHODS:
             return True
-        with suppress(RedisError):
-            if isinstance(request.auth, Tablet):
-                enforce_rate_limit("write_per_tablet", str(request.auth.id))
-            elif isinstance(request.auth, ParentToken):
-                enforce_rate_limit("write_per_user", str(request.auth.user_id))
+        if isinstance(request.auth, Tablet):
+            enforce_rate_limit_if_available("write_per_tablet", str(request.auth.id))
+        elif isinstance(request.auth, ParentToken):
+            enforce_rate_limit_if_available("write_per_user", str(request.auth.user_id))
         return True

@@ -6,8 +6,11 @@ from typing import Any
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
+from rest_framework.exceptions import Throttled
+from rest_framework.request import Request
 
 from common.error_handlers import SERVICE_ERRORS, handle_service_error
+from common.rate_limits import enforce_rate_limit_if_available, get_client_address
 
 CONTENT_SECURITY_POLICY = (
     "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; "
@@ -52,5 +55,27 @@ def handle_page_outage(view: Callable[..., HttpResponse]) -> Callable[..., HttpR
                 message=OUTAGE_TEXT,
                 status=HTTPStatus.SERVICE_UNAVAILABLE,
             )
+
+    return call_view
+
+
+def limit_link_page_rate(view: Callable[..., HttpResponse]) -> Callable[..., HttpResponse]:
+    """Make `view` answer with a 429 page above the `link_page_per_address` rate."""
+
+    @wraps(view)
+    def call_view(request: HttpRequest, **kwargs: Any) -> HttpResponse:
+        client_address = get_client_address(Request(request))
+        try:
+            enforce_rate_limit_if_available("link_page_per_address", client_address)
+        except Throttled as error:
+            response = render_message_page(
+                request,
+                heading="We can't open this right now",
+                message="There have been too many tries. Please try again in a minute.",
+                status=HTTPStatus.TOO_MANY_REQUESTS,
+            )
+            response["Retry-After"] = error.wait  # type: ignore[attr-defined]
+            return response
+        return view(request, **kwargs)
 
     return call_view

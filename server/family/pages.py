@@ -5,7 +5,7 @@ from django.http import HttpRequest, HttpResponse
 from django.views.decorators.http import require_safe
 
 from common.errors import ApiError, ErrorCode
-from common.pages import handle_page_outage, render_message_page, render_page
+from common.pages import handle_page_outage, limit_link_page_rate, render_message_page, render_page
 from family.selectors import get_pending_invite
 
 REFUSAL_TEXTS = {
@@ -30,6 +30,7 @@ REFUSAL_TEXTS = {
 
 
 @require_safe
+@limit_link_page_rate
 @handle_page_outage
 def show_invite_page(request: HttpRequest, token: str) -> HttpResponse:
     """Link to the app. Mail scanners fetch this page too, so it changes nothing."""

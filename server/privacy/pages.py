@@ -5,7 +5,7 @@ from django.http import HttpRequest, HttpResponse
 from django.views.decorators.http import require_safe
 
 from accounts.models import TOKEN_IDLE_TIMEOUT
-from common.pages import handle_page_outage, render_message_page, render_page
+from common.pages import handle_page_outage, limit_link_page_rate, render_message_page, render_page
 from family.models import MAX_MEMBER_COUNT
 from family.tasks import EXPIRED_INVITE_RETENTION
 from privacy.exports import find_downloadable_export
@@ -30,6 +30,7 @@ def show_terms(request: HttpRequest) -> HttpResponse:
 
 
 @require_safe
+@limit_link_page_rate
 @handle_page_outage
 def download_export(request: HttpRequest, token: str) -> HttpResponse:
     export = find_downloadable_export(token)

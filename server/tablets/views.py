@@ -11,7 +11,11 @@ from access.callers import get_parent_token, get_tablet, get_user
 from access.lookups import get_child, get_editable_child
 from access.permissions import IsTablet
 from common.errors import ApiError, ErrorCode
-from common.rate_limits import enforce_rate_limit, get_client_address
+from common.rate_limits import (
+    enforce_rate_limit,
+    enforce_rate_limit_if_available,
+    get_client_address,
+)
 from common.views import PublicView
 from households.serializers import ChildSerializer
 from tablets.config import get_tablet_with_config
@@ -134,5 +138,6 @@ class PairingExchangeView(PublicView):
     )
     def post(self, request: Request) -> Response:
         """Poll a pairing, and collect the device token once it is claimed. Idempotent."""
+        enforce_rate_limit_if_available("pairing_exchange_per_address", get_client_address(request))
         result = exchange_pairing(**PairingSecretSerializer.parse(request.data))
         return Response(PairingExchangeSerializer.serialize(result))

@@ -1,6 +1,8 @@
 from contextlib import suppress
+from typing import Any
 
 import pytest
+from django.test import Client
 from pytest_django import Settings
 from rest_framework.exceptions import Throttled
 from rest_framework.request import Request
@@ -16,6 +18,8 @@ def configure_limits(settings: Settings) -> None:
     settings.RATE_LIMITS = {
         **settings.RATE_LIMITS,
         "example": "10/minute, 3/day",
+        "link_page_per_address": "1/hour",
+        "pairing_exchange_per_address": "1/hour",
         "sign_in_per_address": "1/hour",
     }
 
@@ -62,3 +66,41 @@ def test_groups_client_addresses(remote_address: str, expected_address: str) -> 
     request = Request(APIRequestFactory().get("/", REMOTE_ADDR=remote_address))
 
     assert get_client_address(request) == expected_address
+
+
+@pytest.mark.django_db
+@pytest.mark.parametrize("path", ["/invite/unknown", "/exports/unknown"])
+class TestLinkPages:
+    def test_refuse_an_address_above_the_limit(self, client: Client, path: str) -> None:
+        client.get(path)
+
+        response = client.get(path)
+
+        assert (response.status_code, "try again" in response.text) == (429, True)
+        assert 0 < int(response["Retry-After"]) <= 3600
+
+    def test_admit_another_address(self, client: Client, path: str) -> None:
+        client.get(path)
+
+        assert client.get(path, REMOTE_ADDR="192.0.2.1").status_code == 410
+
+    @pytest.mark.usefixtures("redis_outage")
+    def test_work_while_redis_is_down(self, client: Client, path: str) -> None:
+        assert [client.get(path).status_code for _ in range(2)] == [410, 410]
+
+
+def exchange_secret(client: ApiClient, address: str = "127.0.0.1") -> Any:
+    return client.post("/pairings/exchange", {"secret": "unknown"}, REMOTE_ADDR=address)
+
+
+def test_limits_the_pairing_exchanges_of_each_address(anonymous_client: ApiClient) -> None:
+    addresses = ["192.0.2.1", "192.0.2.1", "192.0.2.2"]
+
+    responses = [exchange_secret(anonymous_client, address) for address in addresses]
+
+    assert [response.status_code for response in responses] == [200, 429, 200]
+
+
+@pytest.mark.usefixtures("redis_outage")
+def test_pairing_exchanges_work_while_redis_is_down(anonymous_client: ApiClient) -> None:
+    assert [exchange_secret(anonymous_client).status_code for _ in range(2)] == [200, 200]
