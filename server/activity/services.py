@@ -17,7 +17,7 @@ def store_report(
     session: dict[str, Any] | None = None,
     status: dict[str, Any] | None = None,
 ) -> Tablet:
-    """Store a tablet's report. Idempotent. `status` has no sequence, so the last to arrive wins."""
+    """Store a tablet's report. Idempotent."""
     tablet = lock_tablet(tablet)
     child = tablet.child
 

@@ -45,6 +45,8 @@ class Tablet(models.Model):
     time_zone = models.CharField(max_length=MAX_TIME_ZONE_LENGTH)
     # A `PermissionStatus` by permission name; null before the first report.
     protection = models.JSONField(null=True)
+    # The highest `sequence` of a reported status.
+    status_sequence = models.BigIntegerField(db_default=0, default=0)
     is_revoked = models.BooleanField(default=False)
     is_revocation_email_due = models.BooleanField(default=False)
 

@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from common.fields import MAX_TIME_ZONE_LENGTH, CodeField, InstantField
+from common.fields import MAX_TIME_ZONE_LENGTH, CodeField, InstantField, SafeIntegerField
 from common.serializers import ApiSerializer
 from memberships.serializers import MembershipSerializer
 from schedules.serializers import ScheduleSerializer
@@ -25,6 +25,9 @@ class ProtectionSerializer(ApiSerializer):
 
 
 class TabletStatusSerializer(ApiSerializer):
+    sequence = SafeIntegerField(
+        required=False, help_text="Rises when the status changes; a lower one is ignored."
+    )
     protection = ProtectionSerializer()
     isScreenOn = serializers.BooleanField(source="is_screen_on")
     timeZone = build_device_time_zone_field()

@@ -83,11 +83,15 @@ def set_tablet_mode(*, tablet: Tablet, mode: str) -> None:
         notify_config_changed(household_id=tablet.child.household_id, child_id=tablet.child_id)
 
 
-def update_tablet_status(
-    tablet: Tablet, *, protection: dict[str, Any], is_screen_on: bool, time_zone: str
-) -> bool:
-    """Store what a locked `tablet` reported, and return whether anything changed."""
-    status = {"protection": protection, "is_screen_on": is_screen_on, "time_zone": time_zone}
+def update_tablet_status(tablet: Tablet, *, sequence: int | None = None, **status: Any) -> bool:
+    """Store what a locked `tablet` reported, and return whether anything changed.
+
+    A `sequence` below the stored one is from a delayed report, whose `status` is ignored.
+    """
+    if sequence is not None:
+        if sequence < tablet.status_sequence:
+            return False
+        status["status_sequence"] = sequence
     if all(getattr(tablet, name) == value for name, value in status.items()):
         return False
 

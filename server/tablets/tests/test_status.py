@@ -69,3 +69,25 @@ def test_an_email_that_could_not_be_queued_is_sent_with_the_next_report(
     tablet_client.post("/tablet/report", build_report())
 
     assert list_recipients() == [owner.email]
+
+
+@pytest.mark.parametrize(
+    ("statuses", "expected_is_screen_on"),
+    [
+        ([{"sequence": 1}, {"sequence": 2, "isScreenOn": False}], False),
+        ([{"sequence": 2}, {"sequence": 1, "isScreenOn": False}], True),
+        ([{"sequence": 1}, {"sequence": 3}, {"sequence": 2, "isScreenOn": False}], True),
+        ([{"sequence": 2}, {"sequence": 2, "isScreenOn": False}], False),
+        ([{"sequence": 2}, {"isScreenOn": False}], False),
+    ],
+)
+def test_ignores_only_a_status_with_a_lower_sequence(
+    tablet_client: ApiClient,
+    owner_client: ApiClient,
+    statuses: list[dict[str, Any]],
+    expected_is_screen_on: bool,
+) -> None:
+    for status in statuses:
+        tablet_client.post("/tablet/report", build_report(status=build_status(**status)))
+
+    assert fetch_tablet(owner_client)["isScreenOn"] == expected_is_screen_on

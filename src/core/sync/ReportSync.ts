@@ -8,6 +8,7 @@ import { protectionStatusAtom } from "../tablet/Protection";
 import type { SessionRecord } from "../tablet/sessionRecord";
 import { sessionRecordAtom } from "../tablet/SessionStore";
 import type { Outbox } from "./Outbox";
+import { assignStatusSequence } from "./statusSequence";
 
 function formatInstant(epochMs: number): string {
   return new Date(epochMs).toISOString();
@@ -57,7 +58,10 @@ export class ReportSync {
     }
     const body = {
       session: isSessionUnsent ? buildSessionReport(record) : undefined,
-      status: isStatusUnsent ? status : undefined,
+      status:
+        status && isStatusUnsent
+          ? { ...status, sequence: await assignStatusSequence(this.context, statusJson) }
+          : undefined,
       entries: batch.entries.map((entry) => ({ ...entry, at: formatInstant(entry.at) })),
       learningEvents: batch.learningEvents,
     };

@@ -19,6 +19,7 @@ describe("the tablet's sync", () => {
           effectsNotShownAsApplied: [],
           lostEvents: [],
           unlocksWithoutResume: [],
+          finalStateDifferences: [],
         });
       }),
       { seed: 20270301, numRuns: SEQUENCE_COUNT },

@@ -8,6 +8,12 @@ function listReports(device: TestDevice) {
   return device.server.listRequests("POST /tablet/report").map(({ body }) => body);
 }
 
+function getLastStatus(device: TestDevice) {
+  return listReports(device)
+    .flatMap(({ status }) => status ?? [])
+    .at(-1);
+}
+
 async function startOfflineTablet() {
   const device = await startChildTablet();
   await device.setOnline(false);
@@ -30,8 +36,7 @@ describe("the tablet's reports", () => {
     device.dependencies.screenTime.setScreenOn(false);
     await flushAsyncWork();
 
-    const statuses = listReports(device).flatMap(({ status }) => status ?? []);
-    expect(statuses.at(-1).isScreenOn).toBe(false);
+    expect(getLastStatus(device).isScreenOn).toBe(false);
   });
 
   it("correct a status that the server may have stored without replying", async () => {
@@ -48,8 +53,41 @@ describe("the tablet's reports", () => {
     device.dependencies.screenTime.setScreenOn(true);
     await flushAsyncWork();
 
-    const statuses = listReports(device).flatMap(({ status }) => status ?? []);
-    expect(statuses.at(-1).isScreenOn).toBe(true);
+    expect(getLastStatus(device).isScreenOn).toBe(true);
+  });
+
+  it("raise the status sequence for a change at the same instant, across a restart", async () => {
+    const device = await startChildTablet();
+    const { sequence } = getLastStatus(device);
+    await device.kill();
+    device.dependencies.screenTime.setScreenOn(false);
+
+    await device.start();
+
+    expect(getLastStatus(device).sequence).toBeGreaterThan(sequence);
+  });
+
+  it("keep the sequence of an unchanged status after a restart", async () => {
+    const device = await startChildTablet();
+    const { sequence } = getLastStatus(device);
+    await device.advance(MINUTE_MS);
+    device.server.requests.length = 0;
+
+    await device.restart();
+
+    expect(getLastStatus(device).sequence).toBe(sequence);
+  });
+
+  it("send a status without a sequence when the disk is full", async () => {
+    const device = await startChildTablet();
+    jest.spyOn(console, "error").mockImplementation();
+    jest.spyOn(device.dependencies.storage, "setItem").mockRejectedValue(new Error("Disk full"));
+
+    device.dependencies.screenTime.setScreenOn(false);
+    await flushAsyncWork();
+
+    expect(getLastStatus(device).isScreenOn).toBe(false);
+    expect(getLastStatus(device).sequence).toBeUndefined();
   });
 
   it("upload entries made offline, after a restart too", async () => {

@@ -5,6 +5,7 @@ export const NETWORK_FAULTS = [
   "dropRequest",
   "dropResponse",
   "delayRequest",
+  "delayRequestPastTimeout",
   "delayResponse",
   "duplicate",
 ] as const;
@@ -25,6 +26,10 @@ export class FaultyNetwork {
     }
     if (fault === "delayRequest") {
       await this.waitForRelease();
+    }
+    if (fault === "delayRequestPastTimeout") {
+      this.waitForRelease().then(() => this.serverTransport(request));
+      throw new Error("Request timed out");
     }
     if (fault === "duplicate") {
       const duplicate = request.clone();

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import type { ApiActivityEntry } from "../../../../src/core/api/types";
+import type { ApiActivityEntry, ApiSchemas, ChildSchedule } from "../../../../src/core/api/types";
 import {
   type CommandPayload,
   type CommandType,
@@ -8,7 +8,8 @@ import {
 } from "../../../../src/core/session";
 import type { SessionRecord } from "../../../../src/core/tablet/sessionRecord";
 import { sessionRecordAtom } from "../../../../src/core/tablet/SessionStore";
-import { CHILD_ID, HOUR_MS, MINUTE_MS, SECOND_MS } from "../../../support/builders";
+import { tabletSettingsAtom } from "../../../../src/core/tablet/SettingsStore";
+import { buildBedtimes, CHILD_ID, HOUR_MS, MINUTE_MS, SECOND_MS } from "../../../support/builders";
 import { flushAsyncWork, startChildTablet, type TestDevice } from "../../../support/TestDevice";
 import { FaultyNetwork, NETWORK_FAULTS } from "./FaultyNetwork";
 
@@ -20,6 +21,15 @@ const commandArbitrary = fc.constantFrom<[CommandType, CommandPayload]>(
   ["setBedtime", { bedtimeAt: null }],
   ["resume", {}],
   ["ping", {}],
+);
+
+const scheduleChangeArbitrary = fc.constantFrom<Partial<ChildSchedule>>(
+  { playMinutes: 15 },
+  { playMinutes: 60 },
+  { breakMinutes: 10 },
+  { bedtimes: buildBedtimes("17:00") },
+  { bedtimes: buildBedtimes(null) },
+  { timeZone: "Europe/London" },
 );
 
 function buildAction<Type extends string, Value>(type: Type, value: fc.Arbitrary<Value>) {
@@ -35,15 +45,25 @@ const actionArbitrary = fc.oneof(
   { weight: 3, arbitrary: buildAction("addFaults", fc.array(fc.constantFrom(...NETWORK_FAULTS))) },
   { weight: 2, arbitrary: buildAction("releaseMessage", fc.nat(5)) },
   { weight: 2, arbitrary: buildAction("crashAfterWrites", fc.nat(14)) },
+  buildAction("saveScheduleOnPhone", scheduleChangeArbitrary),
+  buildAction("saveScheduleOnTablet", scheduleChangeArbitrary),
+  buildAction("resumeWithPin", fc.constant(null)),
   buildAction("reboot", fc.constant(null)),
   buildAction("shiftWallClock", fc.integer({ min: -30 * HOUR_MS, max: 30 * HOUR_MS })),
-  buildAction("setScreenOn", fc.boolean()),
+  { weight: 2, arbitrary: buildAction("setScreenOn", fc.boolean()) },
   buildAction("finishLesson", fc.constant(null)),
 );
 
 export const actionsArbitrary = fc.array(actionArbitrary, { maxLength: 40, size: "max" });
 
 type Action = typeof actionArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+/** Applies the server's rule: a value replaces the stored one unless its sequence is lower. */
+function selectStoredValue<Value extends { sequence?: number }>(values: Value[]): Value {
+  return values.reduce((stored, value) =>
+    (value.sequence ?? Infinity) < (stored.sequence ?? 0) ? stored : value,
+  );
+}
 
 function blockForever(): Promise<never> {
   return new Promise(() => undefined);
@@ -94,6 +114,16 @@ export class TabletSimulation {
       .map(({ lessonId }) => lessonId);
   }
 
+  /** The server keeps the first of two sessions that have the same sequence. */
+  getServerSession(): ApiSchemas["SessionReport"] {
+    const sessions = this.listReports().flatMap((report) => report.session ?? []);
+    return selectStoredValue(sessions.reverse());
+  }
+
+  getServerStatus(): ApiSchemas["TabletStatus"] {
+    return selectStoredValue(this.listReports().flatMap((report) => report.status ?? []));
+  }
+
   /** Pairs of consecutive saved sessions between which a lock ended. */
   listUnlocks(): { before: SessionRecord; after: SessionRecord }[] {
     return this.savedRecords
@@ -117,6 +147,20 @@ export class TabletSimulation {
         await server.commandQueue.create(CHILD_ID, { id, type, payload });
         return;
       }
+      case "saveScheduleOnPhone": {
+        const { schedule } = server.config;
+        const revision = schedule.revision + 1;
+        return server.updateConfig({ schedule: { ...schedule, ...action.value, revision } });
+      }
+      case "saveScheduleOnTablet": {
+        const { schedule } = this.device.read(tabletSettingsAtom)!;
+        // A call that writes is not awaited, because it never settles after a crash.
+        services.tablet.saveSchedule({ ...schedule, ...action.value });
+        return;
+      }
+      case "resumeWithPin":
+        services.tablet.runCommand("resume");
+        return;
       case "pushMessage":
         return dependencies.pushChannel.publish({ type: "fetch" });
       case "keepalive":

@@ -1,4 +1,8 @@
-import { MAX_COMMAND_AGE_MS } from "../../../../src/core/session";
+import { isDeepStrictEqual } from "node:util";
+
+import { MAX_COMMAND_AGE_MS, pickTimingFields } from "../../../../src/core/session";
+import { protectionStatusAtom } from "../../../../src/core/tablet/Protection";
+import { sessionAtom } from "../../../../src/core/tablet/SessionStore";
 import type { TabletSimulation } from "./TabletSimulation";
 
 function listRepeatedCommandEffects(simulation: TabletSimulation) {
@@ -19,9 +23,14 @@ function listLostCommands({ device }: TabletSimulation) {
 
 function listEffectsNotShownAsApplied(simulation: TabletSimulation) {
   const { commandQueue } = simulation.device.server;
+  const localCommandIds = simulation.savedRecords
+    .flatMap(({ handledCommands }) => handledCommands)
+    .filter(({ origin }) => origin === "local")
+    .map(({ id }) => id);
   return simulation
     .listUploadedEntries()
     .flatMap(({ details }) => details.commandId ?? [])
+    .filter((commandId) => !localCommandIds.includes(commandId))
     .filter((commandId) => commandQueue.findCommand(commandId)?.status !== "applied");
 }
 
@@ -46,6 +55,23 @@ function listUnlocksWithoutResume(simulation: TabletSimulation) {
   });
 }
 
+function listFinalStateDifferences(simulation: TabletSimulation) {
+  const { device } = simulation;
+  const session = device.read(sessionAtom)!;
+  const { permissions, isScreenOn } = device.read(protectionStatusAtom)!;
+  const serverStatus = simulation.getServerStatus();
+  return [
+    { tablet: session, server: simulation.getServerSession().engineState },
+    { tablet: session.schedule, server: pickTimingFields(device.server.config.schedule) },
+    { tablet: isScreenOn, server: serverStatus.isScreenOn },
+    { tablet: permissions, server: serverStatus.protection },
+  ].filter(({ tablet, server }) => !isJsonEqual(tablet, server));
+}
+
+function isJsonEqual(left: unknown, right: unknown): boolean {
+  return isDeepStrictEqual(JSON.parse(JSON.stringify(left)), JSON.parse(JSON.stringify(right)));
+}
+
 export function listViolations(simulation: TabletSimulation) {
   return {
     repeatedCommandEffects: listRepeatedCommandEffects(simulation),
@@ -53,5 +79,6 @@ export function listViolations(simulation: TabletSimulation) {
     effectsNotShownAsApplied: listEffectsNotShownAsApplied(simulation),
     lostEvents: listLostEvents(simulation),
     unlocksWithoutResume: listUnlocksWithoutResume(simulation),
+    finalStateDifferences: listFinalStateDifferences(simulation),
   };
 }
