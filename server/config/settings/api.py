@@ -75,6 +75,16 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1",
     "SERVE_URLCONF": "config.urls",
     "SCHEMA_PATH_PREFIX": "/api/v1",
+    "APPEND_COMPONENTS": {
+        "responses": {
+            "Error": {
+                "description": "Error",
+                "content": {
+                    "application/json": {"schema": {"$ref": "#/components/schemas/ApiError"}}
+                },
+            }
+        }
+    },
     "CAMELIZE_NAMES": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
