@@ -12,6 +12,8 @@ type Props = {
   actions?: AppBarAction[];
   /** Full-width artwork that scrolls with the content and extends under the status bar. */
   hero?: ReactNode;
+  /** Above the columns, in the same position with and without `secondaryColumn`. */
+  header?: ReactNode;
   /** A second column on wide screens; it follows `children` on narrow ones. */
   secondaryColumn?: ReactNode;
   /** Pinned above the keyboard, or after the content if large text leaves too little height. */
@@ -51,6 +53,11 @@ const FloatingBar = styled.View<{ $top: number }>`
   pointer-events: box-none;
 `;
 
+const Header = styled(Centered)`
+  gap: ${({ theme }) => theme.spacing.md}px;
+  padding: 4px 16px 12px;
+`;
+
 const Columns = styled(Centered)<{ $isSplit: boolean }>`
   flex-grow: 1;
   flex-direction: ${({ $isSplit }) => ($isSplit ? "row" : "column")};
@@ -75,7 +82,8 @@ const PinnedArea = styled.View`
 `;
 
 /** The frame of every parent screen. Its navigator must hide the native header. */
-export function Page({ title, onBack, actions, hero, secondaryColumn, footer, children }: Props) {
+export function Page(props: Props) {
+  const { title, onBack, actions, hero, header, secondaryColumn, footer, children } = props;
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -103,6 +111,7 @@ export function Page({ title, onBack, actions, hero, secondaryColumn, footer, ch
         >
           {hero && <FloatingBar $top={insets.top}>{appBar}</FloatingBar>}
           {hero}
+          {header && <Header $maxWidth={SINGLE_COLUMN_MAX_WIDTH}>{header}</Header>}
           <Columns $maxWidth={maxWidth} $isSplit={isSplit}>
             <ContentColumn $isSplit={isSplit} $isFlexible={isSplit || !secondaryColumn}>
               {children}

@@ -61,8 +61,7 @@ export function WeekReport({ child, context, ...pageProps }: Props) {
   if (!week || week.days.every(isDayEmpty)) {
     const emptyKey = weeksAgo === 0 ? "empty.currentWeek" : "empty.pastWeek";
     return (
-      <Page {...pageProps}>
-        {header}
+      <Page {...pageProps} header={header}>
         {week ? (
           <EmptyState title={t("empty.title")} message={t(emptyKey, { name: child.nickname })} />
         ) : (
@@ -79,6 +78,7 @@ export function WeekReport({ child, context, ...pageProps }: Props) {
   return (
     <Page
       {...pageProps}
+      header={header}
       secondaryColumn={
         <>
           <DayDetails
@@ -91,7 +91,6 @@ export function WeekReport({ child, context, ...pageProps }: Props) {
         </>
       }
     >
-      {header}
       <TimeZoneNotice timeZone={timeZone} />
       <WeekTotals week={week} playContext={textOptions.playContext} />
       <WeekChart
