@@ -6,9 +6,12 @@ from django.db.models import Exists, OuterRef
 
 from accounts.models import ParentToken
 from common.errors import ApiError, ErrorCode
+from common.fields import get_time_zone_names
 from households.locks import lock_child
+from households.models import Child
 from households.notices import email_parents
 from realtime.publishing import notify_parents
+from schedules.services import update_schedule
 from tablets.config import notify_config_changed
 from tablets.emails import build_revocation_email
 from tablets.models import RemovedTablet, Tablet, TabletMode
@@ -39,6 +42,8 @@ def create_tablet(
         if not replace_tablet:
             raise ApiError(ErrorCode.TABLET_EXISTS)
         delete_tablets([child.id], retained_token=registration_token)
+    elif not child.activity_entries.exists():
+        adopt_time_zone(child, time_zone)
     notify_parents(household_id=child.household_id, child_id=child.id)
     return Tablet.objects.create(
         child=child,
@@ -47,6 +52,12 @@ def create_tablet(
         time_zone=time_zone,
         registration_token=registration_token,
     )
+
+
+def adopt_time_zone(child: Child, time_zone: str) -> None:
+    """Use the first tablet's `time_zone`, since the child was added in the zone of a phone."""
+    if time_zone in get_time_zone_names():
+        update_schedule(child_id=child.id, revision=child.schedule.revision, time_zone=time_zone)
 
 
 @transaction.atomic
