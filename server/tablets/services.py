@@ -57,7 +57,10 @@ def create_tablet(
 def adopt_time_zone(child: Child, time_zone: str) -> None:
     """Use the first tablet's `time_zone`, since the child was added in the zone of a phone."""
     if time_zone in get_time_zone_names():
-        update_schedule(child_id=child.id, revision=child.schedule.revision, time_zone=time_zone)
+        # `update_schedule` changes its own copy, and the registration response reads `child`.
+        child.schedule = update_schedule(
+            child_id=child.id, revision=child.schedule.revision, time_zone=time_zone
+        )
 
 
 @transaction.atomic

@@ -24,6 +24,17 @@ def test_the_schedule_takes_the_zone_of_the_first_tablet(
     assert get_time_zone(child) == "Asia/Tokyo"
 
 
+def test_the_registration_response_has_the_stored_schedule(
+    owner_client: ApiClient, child: Child
+) -> None:
+    body = {**DEVICE_INFO, "timeZone": "Asia/Tokyo"}
+
+    credentials = owner_client.post(f"/children/{child.id}/tablet", body).json()
+
+    stored_schedule = owner_client.get(f"/children/{child.id}/schedule").json()
+    assert credentials["config"]["schedule"] == stored_schedule
+
+
 def test_an_unknown_zone_is_not_taken(owner_client: ApiClient, child: Child) -> None:
     pair_tablet(owner_client, child, "GMT+03:00")
 
