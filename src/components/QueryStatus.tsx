@@ -1,10 +1,9 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "../core/api/getErrorMessage";
 import { useQueryRetry } from "./hooks/useQueryRetry";
-import { Notice } from "./Notice";
+import { RetryNotice } from "./RetryNotice";
 import { ErrorState, LoadingState } from "./StatusViews";
 
 type Props = {
@@ -15,7 +14,6 @@ type Props = {
 
 /** Takes the place of content whose `query` has no data yet. An error stays through refetches. */
 export function QueryStatus({ query, sectionErrorTitle }: Props) {
-  const { t } = useTranslation();
   const { retry, isRetrying } = useQueryRetry(query);
   // A query without data resets its `error` to null when a refetch starts.
   const [lastError, setLastError] = useState(query.error);
@@ -31,12 +29,11 @@ export function QueryStatus({ query, sectionErrorTitle }: Props) {
   return sectionErrorTitle === undefined ? (
     <ErrorState message={message} onRetry={retry} isRetrying={isRetrying} />
   ) : (
-    <Notice
-      tone="warning"
-      icon="cloud-off-outline"
+    <RetryNotice
       title={sectionErrorTitle}
       message={message}
-      action={{ label: t("actions.retry"), onPress: retry, isLoading: isRetrying }}
+      onRetry={retry}
+      isRetrying={isRetrying}
     />
   );
 }
